@@ -1,0 +1,57 @@
+"""Connections and transactions."""
+
+import logging
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+import asyncpg
+from sqlalchemy import exc
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
+
+from lunchbell.errors import DatabaseUnavailableError
+from lunchbell.settings import DatabaseSettings
+
+logger = logging.getLogger(__name__)
+
+
+async def open_connection(settings: DatabaseSettings) -> "asyncpg.Connection[asyncpg.Record]":
+    """Connect through asyncpg, which understands libpq's URL parameters such as `sslmode`."""
+    try:
+        return await asyncpg.connect(
+            settings.database_url, timeout=settings.database_timeout_seconds
+        )
+    except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
+        logger.warning("Cannot connect to DATABASE_URL: %r", error)
+        raise DatabaseUnavailableError from error
+
+
+class Database:
+    """A pool of connections to `settings.database_url`, opened on first use."""
+
+    def __init__(self, settings: DatabaseSettings) -> None:
+        self.engine = create_async_engine(
+            "postgresql+asyncpg://",
+            async_creator=lambda: open_connection(settings),
+            pool_size=settings.database_pool_size,
+            max_overflow=0,
+            pool_timeout=settings.database_timeout_seconds,
+            # Parameters hold names and emails, which must stay out of logged errors.
+            hide_parameters=True,
+        )
+        self._session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
+
+    @asynccontextmanager
+    async def begin_transaction(self) -> AsyncIterator[AsyncSession]:
+        """Yield a session that commits when the block ends, or rolls back if it raises."""
+        try:
+            async with self._session_factory.begin() as session:
+                yield session
+        except exc.TimeoutError as error:
+            raise DatabaseUnavailableError from error
+        except exc.DBAPIError as error:
+            if error.connection_invalidated:
+                raise DatabaseUnavailableError from error
+            raise
+
+    async def close_connections(self) -> None:
+        await self.engine.dispose()

@@ -1,0 +1,28 @@
+"""Publishes events to every worker through PostgreSQL's NOTIFY."""
+
+from uuid import UUID
+
+from pydantic import BaseModel
+from sqlalchemy import ARRAY, Text, bindparam, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from lunchbell.events.schemas import EventType
+
+EVENT_CHANNEL = "lunchbell_events"
+NOTIFY_STATEMENT = select(
+    func.pg_notify(EVENT_CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text))))
+)
+
+
+class Event(BaseModel, frozen=True):
+    """The payload of a notification. `user_id` or `device_id` addresses a private event."""
+
+    type: EventType
+    user_id: UUID | None = None
+    device_id: UUID | None = None
+
+
+async def publish_events(session: AsyncSession, *events: Event) -> None:
+    """Queue `events` in one statement. PostgreSQL delivers them only if `session` commits."""
+    payloads = [event.model_dump_json(exclude_none=True) for event in events]
+    await session.execute(NOTIFY_STATEMENT, {"payloads": payloads})

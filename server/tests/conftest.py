@@ -1,0 +1,85 @@
+from uuid import uuid4
+
+import hypothesis
+import pytest
+from httpx import ASGITransport, AsyncClient
+
+from dev.clock import FakeClock
+from dev.databases import capture_snapshot, create_temporary_database, restore_snapshot
+from lunchbell.app import create_app
+from lunchbell.database import Database
+from lunchbell.migrations.runner import migrate_database
+from tests.factories import Factory, build_settings
+
+hypothesis.settings.register_profile(
+    "seeded",
+    derandomize=True,
+    deadline=None,
+    suppress_health_check=[hypothesis.HealthCheck.too_slow],
+)
+hypothesis.settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session")
+async def database_url():
+    async with create_temporary_database("lunchbell_test") as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+async def migrated_database(database_url):
+    database = Database(build_settings(database_url=database_url, database_pool_size=3))
+    await migrate_database(database)
+    yield database
+    await database.close_connections()
+
+
+@pytest.fixture(scope="session")
+async def initial_snapshot(migrated_database):
+    return await capture_snapshot(migrated_database)
+
+
+@pytest.fixture
+async def database(migrated_database, initial_snapshot):
+    """The database as the migrations leave it, through a pool separate from the app's."""
+    await restore_snapshot(migrated_database, initial_snapshot)
+    return migrated_database
+
+
+@pytest.fixture
+def settings(database_url):
+    return build_settings(database_url=database_url)
+
+
+@pytest.fixture
+def clock():
+    """A Wednesday morning, when all three meal periods are open."""
+    return FakeClock("2027-01-13T07:00:00-08:00")
+
+
+@pytest.fixture
+async def app(database, settings, clock):
+    app = create_app(settings, clock)
+    async with app.router.lifespan_context(app):
+        yield app
+
+
+@pytest.fixture
+async def client(app):
+    """A guest's client."""
+    async with AsyncClient(
+        transport=ASGITransport(app),
+        base_url="http://localhost",
+        headers={"X-Device-Id": str(uuid4())},
+    ) as client:
+        yield client
+
+
+@pytest.fixture
+def factory(database, clock):
+    return Factory(database, clock)
+
+
+@pytest.fixture
+async def pizza(factory):
+    return await factory.create_menu_item(name="Pepperoni Slice", price_cents=350)
