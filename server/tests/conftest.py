@@ -1,3 +1,4 @@
+from contextlib import AsyncExitStack
 from uuid import uuid4
 
 import hypothesis
@@ -6,6 +7,8 @@ from httpx import ASGITransport, AsyncClient
 
 from dev.clock import FakeClock
 from dev.databases import capture_snapshot, create_temporary_database, restore_snapshot
+from lunchbell.accounts.models import Role
+from lunchbell.accounts.sessions import create_session_token
 from lunchbell.app import create_app
 from lunchbell.database import Database
 from lunchbell.migrations.runner import migrate_database
@@ -65,14 +68,64 @@ async def app(database, settings, clock):
 
 
 @pytest.fixture
-async def client(app):
+def create_token(database, settings, clock):
+    async def create_token(user):
+        async with database.begin_transaction() as session:
+            return await create_session_token(
+                session, user_id=user.id, now=clock.get_time(), secret_key=settings.secret_key
+            )
+
+    return create_token
+
+
+@pytest.fixture
+async def create_client(app, factory, create_token):
+    """Creates a client on a new device: a guest's, that of `user`, or a new user's with `role`."""
+    async with AsyncExitStack() as exit_stack:
+
+        async def create_client(role=None, *, user=None):
+            headers = {"X-Device-Id": str(uuid4())}
+            if role:
+                user = await factory.create_user(role=role)
+            if user:
+                headers["Authorization"] = f"Bearer {await create_token(user)}"
+            client = AsyncClient(
+                transport=ASGITransport(app), base_url="http://localhost", headers=headers
+            )
+            return await exit_stack.enter_async_context(client)
+
+        yield create_client
+
+
+@pytest.fixture
+async def client(create_client):
     """A guest's client."""
-    async with AsyncClient(
-        transport=ASGITransport(app),
-        base_url="http://localhost",
-        headers={"X-Device-Id": str(uuid4())},
-    ) as client:
-        yield client
+    return await create_client()
+
+
+@pytest.fixture
+async def student(factory):
+    return await factory.create_user(email="maya@westview.example")
+
+
+@pytest.fixture
+async def student_client(create_client, student):
+    return await create_client(user=student)
+
+
+@pytest.fixture
+async def other_student_client(create_client):
+    return await create_client(Role.STUDENT)
+
+
+@pytest.fixture
+async def staff_client(create_client):
+    return await create_client(Role.STAFF)
+
+
+@pytest.fixture
+async def manager_client(create_client):
+    return await create_client(Role.MANAGER)
 
 
 @pytest.fixture

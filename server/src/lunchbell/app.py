@@ -13,6 +13,7 @@ from lunchbell.errors import declare_errors
 from lunchbell.events import router as events
 from lunchbell.menu import router as menu
 from lunchbell.orders import router as orders
+from lunchbell.rate_limits import AddressRateLimiter
 from lunchbell.reports import router as reports
 from lunchbell.schedule import router as schedule
 from lunchbell.settings import Settings
@@ -23,6 +24,9 @@ def create_app(settings: Settings, clock: Clock) -> FastAPI:
     app.state.settings = settings
     app.state.clock = clock
     app.state.database = Database(settings)
+    app.state.guest_order_limiter = AddressRateLimiter(
+        settings.guest_order_rate_limit, name="guest orders"
+    )
     return app
 
 

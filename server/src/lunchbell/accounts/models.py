@@ -15,6 +15,9 @@ class Role(StrEnum):
     MANAGER = "manager"
 
 
+STAFF_ROLES = (Role.STAFF, Role.MANAGER)
+
+
 class User(Base):
     __tablename__ = "users"
     __table_args__ = (
