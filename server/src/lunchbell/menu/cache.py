@@ -1,0 +1,62 @@
+"""Serializes and compresses the menu once per version and week."""
+
+import asyncio
+import gzip
+import hashlib
+import re
+from collections.abc import Mapping
+from datetime import date
+from http import HTTPStatus
+from uuid import UUID
+
+from fastapi import Response
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from lunchbell.menu.queries import load_menu
+from lunchbell.menu.schemas import Menu
+from lunchbell.menu.version import get_menu_version
+from lunchbell.settings import Settings
+
+# Matches "gzip" unless its quality value is zero.
+GZIP_ACCEPTED_PATTERN = re.compile(r"gzip(?!\s*;\s*q=[0.]+\s*(,|$))", re.IGNORECASE)
+
+
+class EncodedMenu:
+    def __init__(self, menu: Menu) -> None:
+        self._body = menu.model_dump_json().encode()
+        self._compressed_body = gzip.compress(self._body, compresslevel=6)
+        self._entity_tag = f'"{hashlib.blake2b(self._body, digest_size=16).hexdigest()}"'
+
+    def build_response(self, request_headers: Mapping[str, str]) -> Response:
+        headers = {
+            # Weak, because both encodings share it.
+            "ETag": f"W/{self._entity_tag}",
+            "Cache-Control": "no-cache",
+            "Vary": "Accept-Encoding",
+        }
+        if self._entity_tag in request_headers.get("If-None-Match", ""):
+            return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=headers)
+
+        body = self._body
+        if GZIP_ACCEPTED_PATTERN.search(request_headers.get("Accept-Encoding", "")):
+            body = self._compressed_body
+            headers["Content-Encoding"] = "gzip"
+        return Response(body, headers=headers, media_type="application/json")
+
+
+class MenuCache:
+    """Holds one worker's latest menu. Every read checks the database's version first."""
+
+    def __init__(self, settings: Settings) -> None:
+        self._settings = settings
+        self._menus_by_key: dict[tuple[UUID, date], EncodedMenu] = {}
+        # Every client refetches after a change; the lock lets only the first one rebuild.
+        self._lock = asyncio.Lock()
+
+    async def get_menu(self, session: AsyncSession, *, week_start: date) -> EncodedMenu:
+        key = (await get_menu_version(session), week_start)
+        async with self._lock:
+            if key not in self._menus_by_key:
+                menu = await load_menu(session, settings=self._settings, week_start=week_start)
+                self._menus_by_key = {key: EncodedMenu(menu)}
+            return self._menus_by_key[key]

@@ -1,0 +1,14 @@
+from fastapi import UploadFile
+
+from lunchbell.errors import PayloadTooLargeError
+
+MEGABYTE = 1024 * 1024
+MAX_PHOTO_MEGABYTES = 10
+MAX_MENU_FILE_MEGABYTES = 2
+
+
+async def read_upload(file: UploadFile, *, max_megabytes: int) -> bytes:
+    content = await file.read()
+    if len(content) > max_megabytes * MEGABYTE:
+        raise PayloadTooLargeError(f"This file is too large. The limit is {max_megabytes} MB.")
+    return content
