@@ -13,6 +13,7 @@ from lunchbell.app import create_app
 from lunchbell.database import Database
 from lunchbell.migrations.runner import migrate_database
 from tests.factories import Factory, build_settings
+from tests.fakes import RecordingMailer, create_sequential_code_generator
 
 hypothesis.settings.register_profile(
     "seeded",
@@ -61,8 +62,13 @@ def clock():
 
 
 @pytest.fixture
-async def app(database, settings, clock):
-    app = create_app(settings, clock)
+def mailer():
+    return RecordingMailer()
+
+
+@pytest.fixture
+async def app(database, settings, clock, mailer):
+    app = create_app(settings, clock, mailer, create_sequential_code_generator())
     async with app.router.lifespan_context(app):
         yield app
 

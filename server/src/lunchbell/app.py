@@ -3,14 +3,24 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+from fastapi.openapi.constants import REF_TEMPLATE
+from pydantic.json_schema import JsonSchemaValue, models_json_schema
 
 from lunchbell import health
 from lunchbell.accounts import router as accounts
+from lunchbell.accounts.challenges import CodeGenerator
+from lunchbell.accounts.sign_in import SignInContext
+from lunchbell.body_limit import BodyLimitMiddleware
 from lunchbell.clock import Clock
 from lunchbell.database import Database
 from lunchbell.error_handler import add_error_handler
 from lunchbell.errors import declare_errors
 from lunchbell.events import router as events
+from lunchbell.events.listener import EventListener
+from lunchbell.events.schemas import ServerEvent
+from lunchbell.jobs import schedule_jobs
+from lunchbell.mailer import Mailer
 from lunchbell.menu import router as menu
 from lunchbell.orders import router as orders
 from lunchbell.rate_limits import AddressRateLimiter
@@ -18,21 +28,43 @@ from lunchbell.reports import router as reports
 from lunchbell.schedule import router as schedule
 from lunchbell.settings import Settings
 
+# A smaller response fits in one network packet, so compressing it saves no time.
+MIN_COMPRESSED_BYTES = 1400
 
-def create_app(settings: Settings, clock: Clock) -> FastAPI:
+
+class LunchbellApi(FastAPI):
+    def openapi(self) -> JsonSchemaValue:
+        """Add the WebSocket's message to the components, because no HTTP route refers to it."""
+        document = super().openapi()
+        _, schema = models_json_schema([(ServerEvent, "validation")], ref_template=REF_TEMPLATE)
+        document["components"]["schemas"].update(schema["$defs"])
+        return document
+
+
+def create_app(
+    settings: Settings, clock: Clock, mailer: Mailer, code_generator: CodeGenerator
+) -> FastAPI:
     app = create_api()
+    database = Database(settings)
     app.state.settings = settings
     app.state.clock = clock
-    app.state.database = Database(settings)
+    app.state.database = database
+    app.state.event_listener = EventListener(settings)
+    app.state.sign_in_context = SignInContext(settings, database, clock, mailer, code_generator)
+    app.state.sign_in_email_limiter = AddressRateLimiter(
+        accounts.SIGN_IN_EMAIL_RATE_LIMIT, name="sign-in emails"
+    )
     app.state.guest_order_limiter = AddressRateLimiter(
         settings.guest_order_rate_limit, name="guest orders"
     )
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_BYTES, compresslevel=4)
     return app
 
 
 def create_api() -> FastAPI:
     """Declare the routes alone, which is enough to generate the OpenAPI document."""
-    app = FastAPI(
+    app = LunchbellApi(
         title="Lunchbell",
         version=version("lunchbell"),
         lifespan=manage_lifespan,
@@ -52,5 +84,8 @@ def create_api() -> FastAPI:
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
-    yield
-    await app.state.database.close_connections()
+    state = app.state
+    async with state.event_listener.run_in_background():
+        with schedule_jobs(state.database, state.clock, state.settings.school_time_zone):
+            yield
+    await state.database.close_connections()
