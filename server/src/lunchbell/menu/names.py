@@ -10,9 +10,9 @@ def collapse_whitespace(text: str) -> str:
 
 
 def build_name_key(name: str) -> str:
-    """Return the same key for names that differ only in letter case."""
+    """Return the same key for names that differ only in letter case or apostrophe style."""
     # The unique indexes lower "İ" to a plain "i", whereas casefold() appends a combining dot.
-    return name.casefold().replace("\N{COMBINING DOT ABOVE}", "")
+    return name.casefold().replace("\N{COMBINING DOT ABOVE}", "").replace("’", "'")
 
 
 def validate_unique_name(name: str, other_names: Iterable[str]) -> None:

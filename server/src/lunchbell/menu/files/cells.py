@@ -17,7 +17,9 @@ from lunchbell.schedule.models import MealPeriod
 from lunchbell.schemas import MAX_PRICE_CENTS
 
 CURRENCY = r"(?:US\$|USD|EUR|GBP|[$€£])"
-PRICE_PATTERN = re.compile(rf"{CURRENCY}?\s*(\d*[.,]\d+|\d+[.,]?)\s*{CURRENCY}?", re.IGNORECASE)
+PRICE_PATTERN = re.compile(
+    rf"{CURRENCY}?\s*(\d{{0,9}}[.,]\d+|\d{{1,9}}[.,]?)\s*{CURRENCY}?", re.IGNORECASE
+)
 DIGIT_GROUP_PATTERN = re.compile(r"[1-9]\d{0,2}[.,]\d{3}")
 COUNT_PATTERN = re.compile(
     r"([1-9][,\s]\d{3}|\d{1,9})(?:[.,]00?)?\s*(?:k?cal|calories)?", re.IGNORECASE
@@ -56,7 +58,8 @@ def parse_price(text: str) -> int:
     match = PRICE_PATTERN.fullmatch(text)
     if not match:
         raise UnreadableRowError(f"{quote_text(text)} isn't a price. Write it like 3.50.")
-    cents = Decimal(match[1].replace(",", ".")) * 100
+    # Rounds away only the error of a binary float that was saved in full: 8.949999999999999.
+    cents = round(Decimal(match[1].replace(",", ".")) * 100, 8)
     # "1,250" and "1.250" are each 1250 in some countries and 1.25 in others.
     if DIGIT_GROUP_PATTERN.fullmatch(match[1]) or cents != cents.to_integral_value():
         raise UnreadableRowError(

@@ -36,14 +36,12 @@ PRICE = FieldColumn(
     field="price_cents",
     parse_cell=cells.parse_price,
 )
+DESCRIPTION = FieldColumn(
+    "Description", ("Item description",), field="description", parse_cell=cells.parse_description
+)
 FIELD_COLUMNS = (
     PRICE,
-    FieldColumn(
-        "Description",
-        ("Item description",),
-        field="description",
-        parse_cell=cells.parse_description,
-    ),
+    DESCRIPTION,
     FieldColumn(
         "Meal periods",
         ("Meal period", "Meals", "Meal", "Periods", "Period", "Served at"),

@@ -1,5 +1,6 @@
 import csv
 import io
+import math
 
 import charset_normalizer
 
@@ -14,19 +15,26 @@ from lunchbell.menu.files.tables import (
 )
 
 DELIMITERS = ",;\t|"
-# Without this restriction, a short Windows-1252 file is read as another code page.
+# In order of preference: almost any bytes are valid Windows-1252.
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 
 
 def read_csv_table(content: bytes) -> Table:
-    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS).best()
-    if match is None:
+    text = decode_text(content)
+    delimiter = min(DELIMITERS, key=lambda delimiter: count_missing_columns(text, delimiter))
+    return find_table(read_rows(text, delimiter, max_rows=MAX_READ_ROWS, strict=True))
+
+
+def decode_text(content: bytes) -> str:
+    # The library scores encodings by how much the text looks like prose, which a price list does
+    # not: its default threshold rejects valid files, and best() reads UTF-8 "½" as "Â½".
+    matches = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=math.inf)
+    match = min(matches, key=lambda match: ENCODINGS.index(match.encoding), default=None)
+    if match is None or "\0" in str(match):
         raise InvalidMenuFileError(
             "This file can't be read. Save it as CSV (UTF-8) or Excel (.xlsx) and try again."
         )
-    text = str(match)
-    delimiter = min(DELIMITERS, key=lambda delimiter: count_missing_columns(text, delimiter))
-    return find_table(read_rows(text, delimiter, max_rows=MAX_READ_ROWS, strict=True))
+    return str(match)
 
 
 def count_missing_columns(text: str, delimiter: str) -> int:

@@ -1,5 +1,6 @@
 """Turns an uploaded CSV or XLSX file into item rows, without consulting the database."""
 
+import re
 import unicodedata
 from dataclasses import dataclass
 
@@ -9,8 +10,10 @@ from lunchbell.csv_export import unescape_formula
 from lunchbell.menu.files.cells import UnreadableRowError, quote_text, validate_length
 from lunchbell.menu.files.columns import (
     CATEGORY,
+    DESCRIPTION,
     FIELD_COLUMNS,
     NAME,
+    PRICE,
     VARIATION,
     Column,
     FieldColumn,
@@ -27,6 +30,8 @@ from lunchbell.menu.files.tables import (
 from lunchbell.menu.files.xlsx_reader import ZIP_SIGNATURE, read_xlsx_tables
 from lunchbell.menu.names import collapse_whitespace
 from lunchbell.menu.schemas import MAX_NAME_LENGTH
+
+SPLIT_PRICE_PATTERN = re.compile(r"\W*\d+,\d{1,2}\W*")
 
 
 @dataclass(frozen=True)
@@ -58,7 +63,7 @@ def parse_menu_file(content: bytes) -> MenuFile:
             continue
         texts = extract_texts(row, indexes)
         try:
-            validate_width(row, table.header)
+            validate_alignment(row, table.header, indexes)
             menu_file.item_rows.append(parse_row(row.number, texts))
         except UnreadableRowError as error:
             name = build_item_name(texts)[:MAX_NAME_LENGTH]
@@ -91,11 +96,17 @@ def extract_texts(row: Row, indexes: dict[Column, int]) -> dict[Column, str]:
     return {column: text for column, text in texts.items() if text}
 
 
-def validate_width(row: Row, header: Row) -> None:
-    # An unquoted 3,50 in a comma-separated file would otherwise be imported as $3.00.
-    if "".join(row.cells[len(header.cells) :]).strip():
+def validate_alignment(row: Row, header: Row, indexes: dict[Column, int]) -> None:
+    """Reject a row in which an unquoted comma has pushed cells under the wrong headings."""
+    extra_cells = row.cells[len(header.cells) :]
+    price_index = indexes[PRICE]
+    # An unquoted 3,50 becomes the two cells 3 and 50, and must not be imported as $3.00.
+    is_price_split = SPLIT_PRICE_PATTERN.fullmatch(",".join(row.cells[price_index:][:2])) and (
+        extra_cells or indexes.get(DESCRIPTION) == price_index + 1
+    )
+    if is_price_split or "".join(extra_cells).strip():
         raise UnreadableRowError(
-            "This row has more cells than there are headings. "
+            "The cells in this row don't line up with the headings. "
             "Put quotation marks around a value that contains a comma."
         )
 
@@ -104,8 +115,6 @@ def parse_row(row_number: int, texts: dict[Column, str]) -> ItemRow:
     for column, text in texts.items():
         if text in ERROR_CODES:
             raise UnreadableRowError(f"{column.label} shows the spreadsheet error {text}")
-        if "\0" in text:
-            raise UnreadableRowError(f"{column.label} contains a character that can't be saved.")
     for column in (NAME, CATEGORY):
         if column not in texts:
             raise UnreadableRowError(f"This row has no {column.label.lower()}.")

@@ -44,13 +44,15 @@ def list_missing_columns(header: Row) -> list[Column]:
 
 
 def select_table(tables: Iterable[Table]) -> Table:
-    """Return the first of `tables` that has every required column."""
+    """Return the first of `tables` that has every required column, preferring one with rows."""
     table = min(
-        tables, key=lambda table: len(list_missing_columns(table.header)), default=find_table([])
+        tables,
+        key=lambda table: (len(list_missing_columns(table.header)), not table.rows),
+        default=find_table([]),
     )
     if missing_labels := [column.label.lower() for column in list_missing_columns(table.header)]:
         raise InvalidMenuFileError(
-            f"This file has no {' or '.join(missing_labels)} column. "
+            f"This file has no {' column and no '.join(missing_labels)} column. "
             "Put a row with the headings Name, Category and Price above the items.",
             missing_columns=missing_labels,
         )
