@@ -39,6 +39,9 @@ class SchoolTime:
         local_time = datetime.combine(day, time_of_day, self.time_zone)
         return local_time.astimezone(UTC).astimezone(self.time_zone)
 
+    def resolve_instant_today(self, time_of_day: time) -> datetime:
+        return self.resolve_instant(self.service_date, time_of_day)
+
 
 def get_week_start(day: date) -> date:
     return day - timedelta(days=day.weekday())

@@ -3,7 +3,14 @@ from enum import StrEnum
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, StrictBool, field_validator, model_validator
+from pydantic import (
+    AfterValidator,
+    Field,
+    StrictBool,
+    ValidationInfo,
+    field_validator,
+    model_validator,
+)
 
 from lunchbell.orders.models import OrderStatus, PaymentMethod
 from lunchbell.schedule.models import MealPeriod
@@ -14,6 +21,12 @@ MAX_LINE_QUANTITY = 10
 MAX_ORDER_QUANTITY = 20
 MAX_BULK_ORDER_COUNT = 800
 
+
+def convert_to_school_zone(instant: datetime, info: ValidationInfo) -> datetime:
+    return instant.astimezone(info.context["time_zone"]) if info.context else instant
+
+
+SchoolInstant = Annotated[datetime, AfterValidator(convert_to_school_zone)]
 OrderNote = Annotated[str, Field(max_length=140), NormalizedText]
 TotalCents = Annotated[int, Field(ge=0, le=MAX_ORDER_QUANTITY * MAX_PRICE_CENTS, strict=True)]
 
@@ -79,15 +92,15 @@ class Order(ApiModel):
     lines: list[OrderLine]
     user_id: UUID | None
     pickup_slot_start: time | None
-    pickup_starts_at: datetime
-    pickup_ends_at: datetime
+    pickup_starts_at: SchoolInstant
+    pickup_ends_at: SchoolInstant
     cancelled_by_staff: bool
     cancellation_reason: str | None
     idempotency_key: UUID | None
-    created_at: datetime
-    updated_at: datetime
-    ready_at: datetime | None
-    collected_at: datetime | None
+    created_at: SchoolInstant
+    updated_at: SchoolInstant
+    ready_at: SchoolInstant | None
+    collected_at: SchoolInstant | None
 
 
 class OrderPage(ApiModel):
@@ -128,6 +141,13 @@ class BulkOrderRequest(ApiModel):
     action: BulkAction
     orders: Annotated[list[BulkOrderEntry], Field(max_length=MAX_BULK_ORDER_COUNT)]
     reason: OrderNote | None = None
+
+    @field_validator("orders")
+    @classmethod
+    def validate_orders(cls, orders: list[BulkOrderEntry]) -> list[BulkOrderEntry]:
+        if len({order.id for order in orders}) < len(orders):
+            raise ValueError("each id may appear only once")
+        return orders
 
 
 class SkippedOrder(ApiModel):

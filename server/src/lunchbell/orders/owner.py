@@ -1,0 +1,83 @@
+"""Which orders belong to a student."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, bindparam, select, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from lunchbell.orders.models import UNFINISHED_STATUSES, Order
+from lunchbell.orders.pagination import PAGE_SIZE, OrderCursor
+from lunchbell.orders.queries import ORDERS_QUERY
+from lunchbell.schedule.models import MealPeriod
+
+IS_USER_ORDER = Order.user_id == bindparam("user_id")
+IS_GUEST_ORDER = Order.user_id.is_(None) & (Order.device_id == bindparam("device_id"))
+IS_TODAY = Order.service_date == bindparam("service_date")
+
+# Also matches the device's guest orders, for a student who signs in between two attempts.
+IDEMPOTENT_ORDER_QUERY = select(Order.id).where(
+    IS_USER_ORDER | IS_GUEST_ORDER, Order.idempotency_key == bindparam("idempotency_key")
+)
+OPEN_PERIODS_QUERY = select(Order.meal_period).where(
+    IS_TODAY, Order.status.in_(UNFINISHED_STATUSES)
+)
+USER_OPEN_PERIODS_QUERY = OPEN_PERIODS_QUERY.where(IS_USER_ORDER)
+GUEST_OPEN_PERIODS_QUERY = OPEN_PERIODS_QUERY.where(IS_GUEST_ORDER)
+
+
+@dataclass(frozen=True)
+class OrderOwner:
+    """The caller of a student's request. Without `user_id`, the device owns the order."""
+
+    user_id: UUID | None
+    device_id: UUID
+
+    @property
+    def is_guest(self) -> bool:
+        return self.user_id is None
+
+    @property
+    def query_parameters(self) -> dict[str, object]:
+        return {"user_id": self.user_id, "device_id": self.device_id}
+
+
+def build_visibility_condition(owner: OrderOwner, service_date: date) -> ColumnElement[bool]:
+    """Match all of the user's orders, and the device's guest orders of `service_date`."""
+    condition = IS_USER_ORDER | (IS_GUEST_ORDER & IS_TODAY)
+    return condition.params(owner.query_parameters | {"service_date": service_date})
+
+
+async def find_idempotent_order_id(
+    session: AsyncSession, *, owner: OrderOwner, idempotency_key: UUID
+) -> UUID | None:
+    return await session.scalar(
+        IDEMPOTENT_ORDER_QUERY, owner.query_parameters | {"idempotency_key": idempotency_key}
+    )
+
+
+async def list_open_order_periods(
+    session: AsyncSession, *, owner: OrderOwner, service_date: date
+) -> Sequence[MealPeriod]:
+    query = GUEST_OPEN_PERIODS_QUERY if owner.is_guest else USER_OPEN_PERIODS_QUERY
+    periods = await session.scalars(query, owner.query_parameters | {"service_date": service_date})
+    return periods.all()
+
+
+async def list_visible_orders(
+    session: AsyncSession, *, owner: OrderOwner, service_date: date, cursor: OrderCursor | None
+) -> tuple[Sequence[Order], OrderCursor | None]:
+    """Return the page that starts at `cursor`, newest first, and the next page's cursor."""
+    query = (
+        ORDERS_QUERY.where(build_visibility_condition(owner, service_date))
+        .order_by(Order.service_date.desc(), Order.order_number.desc())
+        .limit(PAGE_SIZE + 1)
+    )
+    if cursor is not None:
+        query = query.where(tuple_(Order.service_date, Order.order_number) <= cursor)
+    orders = (await session.scalars(query)).all()
+    if len(orders) <= PAGE_SIZE:
+        return orders, None
+    return orders[:-1], OrderCursor(orders[-1].service_date, orders[-1].order_number)

@@ -1,0 +1,76 @@
+"""Takes and returns an order's share of the daily stock and of a pickup slot.
+
+Every connected phone refetches on an availability event, so one is published only when an item
+or a slot runs out or becomes available again.
+"""
+
+from collections.abc import Mapping, Sequence
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from lunchbell.clock import SchoolTime
+from lunchbell.events.publisher import publish_events
+from lunchbell.orders.capacity import get_remaining_stock, list_pickup_slots, lock_capacity
+from lunchbell.orders.models import Order
+from lunchbell.orders.rules import OrderableItem, get_quantities, select_pickup_slot, validate_stock
+from lunchbell.orders.schemas import OrderCreate
+from lunchbell.schedule.models import MealWindow
+from lunchbell.schedule.schemas import PickupSlot
+from lunchbell.schedule.service import AVAILABILITY_EVENT, get_daily_schedule
+
+
+async def reserve_capacity(
+    session: AsyncSession,
+    *,
+    request: OrderCreate,
+    items: Mapping[UUID, OrderableItem],
+    window: MealWindow,
+    school_time: SchoolTime,
+) -> PickupSlot | None:
+    """Check that `request` fits, and hold the locks that keep it so until the order commits."""
+    item_ids = [item.id for item in items.values() if item.daily_stock is not None]
+    await lock_capacity(session, item_ids=item_ids, windows=[window])
+
+    quantities = get_quantities(request)
+    remaining_stock = await get_remaining_stock(
+        session, service_date=school_time.service_date, item_ids=item_ids
+    )
+    validate_stock(quantities, remaining_stock)
+    slots = await list_pickup_slots(session, window=window, school_time=school_time)
+    slot = select_pickup_slot(slots, request.pickup_slot_start)
+
+    empties_stock = any(count == quantities[item_id] for item_id, count in remaining_stock.items())
+    fills_slot = slot is not None and slot.remaining_capacity == 1
+    if empties_stock or fills_slot:
+        await publish_events(session, AVAILABILITY_EVENT)
+    return slot
+
+
+async def release_capacity(
+    session: AsyncSession, *, cancelled_orders: Sequence[Order], school_time: SchoolTime
+) -> None:
+    """Flush the pending cancellation of `cancelled_orders`, comparing capacity around it."""
+    item_ids = {line.menu_item_id for order in cancelled_orders for line in order.lines}
+    with session.no_autoflush:
+        schedule = await get_daily_schedule(session, service_date=school_time.service_date)
+        windows = {schedule.windows[order.meal_period] for order in cancelled_orders}
+        await lock_capacity(session, item_ids=item_ids, windows=windows)
+        previous_count = await count_exhausted_limits(session, item_ids, windows, school_time)
+    await session.flush()
+    if await count_exhausted_limits(session, item_ids, windows, school_time) < previous_count:
+        await publish_events(session, AVAILABILITY_EVENT)
+
+
+async def count_exhausted_limits(
+    session: AsyncSession, item_ids: set[UUID], windows: set[MealWindow], school_time: SchoolTime
+) -> int:
+    """Count the items with no stock left and the slots with no room."""
+    remaining_stock = await get_remaining_stock(
+        session, service_date=school_time.service_date, item_ids=item_ids
+    )
+    remaining_counts = list(remaining_stock.values())
+    for window in windows:
+        slots = await list_pickup_slots(session, window=window, school_time=school_time)
+        remaining_counts += [slot.remaining_capacity for slot in slots]
+    return remaining_counts.count(0)

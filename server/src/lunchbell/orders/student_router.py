@@ -1,0 +1,72 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, Header, Query, Request, Response
+
+from lunchbell.accounts.dependencies import DeviceId, OptionalUser
+from lunchbell.dependencies import CurrentSchoolTime, DatabaseSession
+from lunchbell.errors import declare_errors
+from lunchbell.orders import creation, schemas, updates
+from lunchbell.orders.owner import OrderOwner, list_visible_orders
+from lunchbell.orders.pagination import CURSOR_PATTERN, format_cursor, parse_cursor
+from lunchbell.orders.serializers import serialize_order
+
+router = APIRouter(prefix="/orders", responses=declare_errors(401))
+
+REPLAY_RESPONSE = {"model": schemas.Order, "description": "The order that the key already created"}
+
+
+async def get_order_owner(user: OptionalUser, device_id: DeviceId) -> OrderOwner:
+    return OrderOwner(user_id=user.id if user else None, device_id=device_id)
+
+
+CurrentOwner = Annotated[OrderOwner, Depends(get_order_owner)]
+
+
+@router.post("", status_code=201, responses={200: REPLAY_RESPONSE, **declare_errors(409, 429)})
+async def create_order(
+    body: schemas.OrderCreate,
+    request: Request,
+    response: Response,
+    owner: CurrentOwner,
+    session: DatabaseSession,
+    school_time: CurrentSchoolTime,
+    idempotency_key: Annotated[UUID | None, Header(alias="Idempotency-Key")] = None,
+) -> schemas.Order:
+    attempt = creation.OrderAttempt(body, owner, idempotency_key, school_time)
+    order, is_replay = await creation.create_order(session, attempt)
+    if is_replay:
+        response.status_code = 200
+    elif owner.is_guest:
+        # Only new orders count. Past the limit this raises, and the order is rolled back.
+        request.app.state.guest_order_limiter.count_request(request)
+    return serialize_order(order, school_time.time_zone)
+
+
+@router.get("/mine")
+async def list_my_orders(
+    owner: CurrentOwner,
+    session: DatabaseSession,
+    school_time: CurrentSchoolTime,
+    cursor: Annotated[str | None, Query(pattern=CURSOR_PATTERN)] = None,
+) -> schemas.OrderPage:
+    orders, next_cursor = await list_visible_orders(
+        session,
+        owner=owner,
+        service_date=school_time.service_date,
+        cursor=parse_cursor(cursor) if cursor else None,
+    )
+    return schemas.OrderPage(
+        orders=[serialize_order(order, school_time.time_zone) for order in orders],
+        next_cursor=format_cursor(next_cursor) if next_cursor else None,
+    )
+
+
+@router.post("/{order_id}/cancel", responses=declare_errors(404, 409))
+async def cancel_order(
+    order_id: UUID, owner: CurrentOwner, session: DatabaseSession, school_time: CurrentSchoolTime
+) -> schemas.Order:
+    order = await updates.cancel_own_order(
+        session, order_id=order_id, owner=owner, school_time=school_time
+    )
+    return serialize_order(order, school_time.time_zone)
