@@ -13,16 +13,20 @@ from lunchbell.orders.pagination import PAGE_SIZE, OrderCursor
 from lunchbell.orders.queries import ORDERS_QUERY
 from lunchbell.schedule.models import MealPeriod
 
+
+def build_guest_condition(device_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]:
+    return Order.user_id.is_(None) & (Order.device_id == device_id)
+
+
+IS_GUEST_ORDER = build_guest_condition(bindparam("device_id"))
 IS_USER_ORDER = Order.user_id == bindparam("user_id")
-IS_GUEST_ORDER = Order.user_id.is_(None) & (Order.device_id == bindparam("device_id"))
-IS_TODAY = Order.service_date == bindparam("service_date")
 
 # Also matches the device's guest orders, for a student who signs in between two attempts.
 IDEMPOTENT_ORDER_QUERY = select(Order.id).where(
     IS_USER_ORDER | IS_GUEST_ORDER, Order.idempotency_key == bindparam("idempotency_key")
 )
 OPEN_PERIODS_QUERY = select(Order.meal_period).where(
-    IS_TODAY, Order.status.in_(UNFINISHED_STATUSES)
+    Order.service_date == bindparam("service_date"), Order.status.in_(UNFINISHED_STATUSES)
 )
 USER_OPEN_PERIODS_QUERY = OPEN_PERIODS_QUERY.where(IS_USER_ORDER)
 GUEST_OPEN_PERIODS_QUERY = OPEN_PERIODS_QUERY.where(IS_GUEST_ORDER)
@@ -46,8 +50,8 @@ class OrderOwner:
 
 def build_visibility_condition(owner: OrderOwner, service_date: date) -> ColumnElement[bool]:
     """Match all of the user's orders, and the device's guest orders of `service_date`."""
-    condition = IS_USER_ORDER | (IS_GUEST_ORDER & IS_TODAY)
-    return condition.params(owner.query_parameters | {"service_date": service_date})
+    condition = build_guest_condition(owner.device_id) & (Order.service_date == service_date)
+    return condition if owner.is_guest else condition | (Order.user_id == owner.user_id)
 
 
 async def find_idempotent_order_id(
