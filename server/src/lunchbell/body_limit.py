@@ -7,11 +7,10 @@ from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from lunchbell.errors import PayloadTooLargeError
+from lunchbell.menu import uploads
 
-KIB = 1024
-MIB = 1024 * KIB
 # Room for the boundaries and part headers around a file. Its route checks the exact file size.
-MULTIPART_OVERHEAD_BYTES = 64 * KIB
+MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
 
 @dataclass(frozen=True)
@@ -24,14 +23,15 @@ class BodyLimit:
             raise PayloadTooLargeError(self.message)
 
 
-JSON_LIMIT = BodyLimit(64 * KIB, "The request is larger than 64 KB.")
+def build_upload_limit(max_megabytes: int) -> BodyLimit:
+    max_bytes = max_megabytes * uploads.MEGABYTE + MULTIPART_OVERHEAD_BYTES
+    return BodyLimit(max_bytes, f"This file is too large. The limit is {max_megabytes} MB.")
+
+
+JSON_LIMIT = BodyLimit(64 * 1024, "The request body is too large. The limit is 64 KB.")
 LIMITS_BY_PATH = {
-    re.compile(r"/staff/items/[^/]+/photo$"): BodyLimit(
-        10 * MIB + MULTIPART_OVERHEAD_BYTES, "The photo is larger than 10 MB."
-    ),
-    re.compile(r"/staff/menu/import$"): BodyLimit(
-        2 * MIB + MULTIPART_OVERHEAD_BYTES, "The file is larger than 2 MB."
-    ),
+    re.compile(r"/staff/items/[^/]+/photo$"): build_upload_limit(uploads.MAX_PHOTO_MEGABYTES),
+    re.compile(r"/staff/menu/import$"): build_upload_limit(uploads.MAX_MENU_FILE_MEGABYTES),
 }
 
 
