@@ -1,3 +1,4 @@
+import time
 from datetime import UTC, datetime, timedelta
 
 
@@ -17,3 +18,14 @@ class FakeClock:
 
     def advance_time(self, duration: timedelta) -> None:
         self.set_time(self.get_time() + duration)
+
+
+class RunningClock(FakeClock):
+    """A `Clock` that can be set, and then keeps running."""
+
+    def get_time(self) -> datetime:
+        return super().get_time() + timedelta(seconds=time.monotonic() - self._set_at)
+
+    def set_time(self, now: datetime | str) -> None:
+        super().set_time(now)
+        self._set_at = time.monotonic()
