@@ -3,7 +3,6 @@
 import asyncio
 import gzip
 import hashlib
-import re
 from collections.abc import Mapping
 from datetime import date
 from http import HTTPStatus
@@ -16,9 +15,6 @@ from lunchbell.menu.queries import load_menu
 from lunchbell.menu.schemas import Menu
 from lunchbell.menu.version import get_menu_version
 from lunchbell.settings import Settings
-
-# Matches "gzip" unless its quality value is zero.
-GZIP_ACCEPTED_PATTERN = re.compile(r"gzip(?!\s*;\s*q=[0.]+\s*(,|$))", re.IGNORECASE)
 
 
 class EncodedMenu:
@@ -38,7 +34,7 @@ class EncodedMenu:
             return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=headers)
 
         body = self._body
-        if GZIP_ACCEPTED_PATTERN.search(request_headers.get("Accept-Encoding", "")):
+        if "gzip" in request_headers.get("Accept-Encoding", ""):
             body = self._compressed_body
             headers["Content-Encoding"] = "gzip"
         return Response(body, headers=headers, media_type="application/json")

@@ -51,7 +51,7 @@ def quote_text(text: str) -> str:
 
 def build_keyword(text: str) -> str:
     """Return the same keyword for "Meal Periods:", "meal_periods" and "mealPeriods"."""
-    return re.sub(r"[\s_\-*:?.]", "", text.casefold())
+    return re.sub(r"[\s_\-*:.]", "", text.casefold())
 
 
 def parse_price(text: str) -> int:
