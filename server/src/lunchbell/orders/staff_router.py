@@ -1,5 +1,4 @@
 from typing import Annotated
-from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query
 
@@ -7,6 +6,7 @@ from lunchbell.accounts.dependencies import require_staff
 from lunchbell.dependencies import CurrentSchoolTime, DatabaseSession
 from lunchbell.errors import declare_errors
 from lunchbell.orders import bulk, queries, schemas, updates
+from lunchbell.orders.dependencies import OrderId
 from lunchbell.orders.serializers import serialize_staff_order
 from lunchbell.schedule.models import MealPeriod
 from lunchbell.schemas import BoundedDate
@@ -55,17 +55,17 @@ async def update_orders_in_bulk(
     )
 
 
-@router.get("/{order_id}", responses=declare_errors(404))
+@router.get("/{id}", responses=declare_errors(404))
 async def get_staff_order(
-    order_id: UUID, session: DatabaseSession, school_time: CurrentSchoolTime
+    order_id: OrderId, session: DatabaseSession, school_time: CurrentSchoolTime
 ) -> schemas.Order:
     order = await queries.get_order(session, order_id=order_id)
     return serialize_staff_order(order, school_time.time_zone)
 
 
-@router.post("/{order_id}/advance", responses=declare_errors(404, 409))
+@router.post("/{id}/advance", responses=declare_errors(404, 409))
 async def advance_order(
-    order_id: UUID,
+    order_id: OrderId,
     body: schemas.OrderAdvanceRequest,
     session: DatabaseSession,
     school_time: CurrentSchoolTime,
@@ -76,9 +76,9 @@ async def advance_order(
     return serialize_staff_order(order, school_time.time_zone)
 
 
-@router.post("/{order_id}/paid", responses=declare_errors(404, 409))
+@router.post("/{id}/paid", responses=declare_errors(404, 409))
 async def mark_order_paid(
-    order_id: UUID,
+    order_id: OrderId,
     session: DatabaseSession,
     school_time: CurrentSchoolTime,
     body: schemas.OrderPaymentRequest | None = None,
@@ -90,9 +90,9 @@ async def mark_order_paid(
     return serialize_staff_order(order, school_time.time_zone)
 
 
-@router.post("/{order_id}/cancel", responses=declare_errors(404, 409))
+@router.post("/{id}/cancel", responses=declare_errors(404, 409))
 async def cancel_order_as_staff(
-    order_id: UUID,
+    order_id: OrderId,
     session: DatabaseSession,
     school_time: CurrentSchoolTime,
     body: schemas.OrderCancellationRequest | None = None,
@@ -103,9 +103,9 @@ async def cancel_order_as_staff(
     return serialize_staff_order(order, school_time.time_zone)
 
 
-@router.post("/{order_id}/no-show", responses=declare_errors(404, 409))
+@router.post("/{id}/no-show", responses=declare_errors(404, 409))
 async def mark_order_no_show(
-    order_id: UUID, session: DatabaseSession, school_time: CurrentSchoolTime
+    order_id: OrderId, session: DatabaseSession, school_time: CurrentSchoolTime
 ) -> schemas.Order:
     order = await updates.mark_order_no_show(session, order_id=order_id, school_time=school_time)
     return serialize_staff_order(order, school_time.time_zone)

@@ -1,26 +1,19 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Header, Query, Request, Response
+from fastapi import APIRouter, Header, Query, Request, Response
 
-from lunchbell.accounts.dependencies import DeviceId, OptionalUser
 from lunchbell.dependencies import CurrentSchoolTime, DatabaseSession
 from lunchbell.errors import declare_errors
 from lunchbell.orders import creation, schemas, updates
-from lunchbell.orders.owner import OrderOwner, list_visible_orders
+from lunchbell.orders.dependencies import CurrentOwner, OrderId
+from lunchbell.orders.owner import list_visible_orders
 from lunchbell.orders.pagination import CURSOR_PATTERN, format_cursor, parse_cursor
 from lunchbell.orders.serializers import serialize_order
 
 router = APIRouter(prefix="/orders", responses=declare_errors(401))
 
 REPLAY_RESPONSE = {"model": schemas.Order, "description": "The order that the key already created"}
-
-
-async def get_order_owner(user: OptionalUser, device_id: DeviceId) -> OrderOwner:
-    return OrderOwner(user_id=user.id if user else None, device_id=device_id)
-
-
-CurrentOwner = Annotated[OrderOwner, Depends(get_order_owner)]
 
 
 @router.post("", status_code=201, responses={200: REPLAY_RESPONSE, **declare_errors(409, 429)})
@@ -62,9 +55,9 @@ async def list_my_orders(
     )
 
 
-@router.post("/{order_id}/cancel", responses=declare_errors(404, 409))
+@router.post("/{id}/cancel", responses=declare_errors(404, 409))
 async def cancel_order(
-    order_id: UUID, owner: CurrentOwner, session: DatabaseSession, school_time: CurrentSchoolTime
+    order_id: OrderId, owner: CurrentOwner, session: DatabaseSession, school_time: CurrentSchoolTime
 ) -> schemas.Order:
     order = await updates.cancel_own_order(
         session, order_id=order_id, owner=owner, school_time=school_time

@@ -1,7 +1,8 @@
 from datetime import date
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Response
+from fastapi import APIRouter, Depends, Path, Response
 
 from lunchbell.accounts.dependencies import require_manager
 from lunchbell.dependencies import CurrentSchoolTime, DatabaseSession
@@ -48,10 +49,10 @@ async def create_closed_day(
     return schemas.ClosedDay.model_validate(closed_day)
 
 
-@manager_router.delete(
-    "/closed-days/{closed_day_id}", status_code=204, responses=declare_errors(404)
-)
-async def delete_closed_day(closed_day_id: UUID, session: DatabaseSession) -> None:
+@manager_router.delete("/closed-days/{id}", status_code=204, responses=declare_errors(404))
+async def delete_closed_day(
+    closed_day_id: Annotated[UUID, Path(alias="id")], session: DatabaseSession
+) -> None:
     await service.delete_closed_day(session, closed_day_id=closed_day_id)
 
 
