@@ -6,14 +6,13 @@ from datetime import UTC
 from zoneinfo import ZoneInfo
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
-from sqlalchemy import func, select
 
 from lunchbell.accounts import retention
 from lunchbell.clock import Clock, SchoolTime
 from lunchbell.database import Database
+from lunchbell.locks import acquire_locks
 
 RETENTION_INTERVAL_SECONDS = 600
-RETENTION_LOCK_NAME = "retention"
 
 
 @contextmanager
@@ -35,11 +34,9 @@ def schedule_jobs(database: Database, clock: Clock, time_zone: ZoneInfo) -> Iter
 
 async def apply_retention_rules(database: Database, clock: Clock, time_zone: ZoneInfo) -> None:
     school_time = SchoolTime(clock.get_time(), time_zone)
-    lock_query = select(func.pg_try_advisory_xact_lock(func.hashtext(RETENTION_LOCK_NAME)))
     async with database.begin_transaction() as session:
-        # Workers start together, so their jobs are due together. One run is enough.
-        if not await session.scalar(lock_query):
-            return
+        # Workers start together, so their jobs are due together and could deadlock.
+        await acquire_locks(session, "retention")
         await retention.delete_expired_challenges(session, now=school_time.now)
         await retention.anonymize_old_orders(session, service_date=school_time.service_date)
         await retention.delete_expired_sessions(session, now=school_time.now)

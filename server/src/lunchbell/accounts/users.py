@@ -13,8 +13,7 @@ from lunchbell.accounts.retention import detach_orders
 from lunchbell.accounts.schemas import UserProfile
 from lunchbell.accounts.sessions import publish_account_event
 from lunchbell.errors import UnauthorizedError
-
-ROLES_LOCK_NAME = "roles"
+from lunchbell.locks import acquire_locks
 
 
 def is_school_email(email: str, school_email_domain: str) -> bool:
@@ -54,7 +53,7 @@ async def get_or_create_user(
 
 async def lock_roles(session: AsyncSession) -> None:
     """Serialize role changes and deletions, so that two managers cannot remove each other."""
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(ROLES_LOCK_NAME))))
+    await acquire_locks(session, "roles")
 
 
 async def validate_not_last_manager(session: AsyncSession, user: User) -> None:
