@@ -45,7 +45,9 @@ async def test_invalid_authorization_never_creates_guest_order(client, pizza, au
     assert (response.status_code, response.json()["code"]) == (401, "unauthorized")
 
 
-@pytest.mark.parametrize(("key", "algorithm"), [("another-key-" * 3, "HS256"), (None, "none")])
+@pytest.mark.parametrize(
+    ("key", "algorithm"), [(jwt.Key.from_secret("another-key-" * 3), "HS256"), (None, "none")]
+)
 async def test_token_without_our_signature_is_rejected(
     client, create_token, student, key, algorithm
 ):

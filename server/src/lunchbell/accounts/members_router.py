@@ -1,6 +1,7 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter, Depends, Path
 
 from lunchbell.accounts import members, schemas
 from lunchbell.accounts.dependencies import require_manager
@@ -12,6 +13,8 @@ router = APIRouter(
     dependencies=[Depends(require_manager)],
     responses=declare_errors(401, 403),
 )
+
+MemberId = Annotated[UUID, Path(alias="id")]
 
 
 @router.get("")
@@ -33,14 +36,14 @@ async def add_staff_member(
     return schemas.User.model_validate(member)
 
 
-@router.patch("/{member_id}", responses=declare_errors(404, 409))
+@router.patch("/{id}", responses=declare_errors(404, 409))
 async def update_staff_member(
-    member_id: UUID, body: schemas.StaffMemberUpdate, session: DatabaseSession
+    member_id: MemberId, body: schemas.StaffMemberUpdate, session: DatabaseSession
 ) -> schemas.User:
     member = await members.change_member_role(session, member_id=member_id, role=body.role)
     return schemas.User.model_validate(member)
 
 
-@router.delete("/{member_id}", status_code=204, responses=declare_errors(404, 409))
-async def remove_staff_member(member_id: UUID, session: DatabaseSession) -> None:
+@router.delete("/{id}", status_code=204, responses=declare_errors(404, 409))
+async def remove_staff_member(member_id: MemberId, session: DatabaseSession) -> None:
     await members.remove_member(session, member_id=member_id)
