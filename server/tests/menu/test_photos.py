@@ -4,12 +4,7 @@ import pytest
 from PIL import ExifTags, Image
 
 from lunchbell.menu.uploads import MEGABYTE
-
-
-def build_image(size=(60, 40), mode="RGB", image_format="JPEG", **options):
-    buffer = io.BytesIO()
-    Image.new(mode, size).save(buffer, image_format, **options)
-    return buffer.getvalue()
+from tests.menu.helpers import build_image
 
 
 def build_exif(tag, value):

@@ -3,7 +3,7 @@ import re
 import pytest
 
 from lunchbell.menu.errors import InvalidMenuFileError
-from tests.menu.files.parsing import parse_items, parse_skip_reasons
+from tests.menu.files.helpers import parse_items, parse_skip_reasons
 
 CLEAN_TEXT = "Name,Category,Price\nJalapeño Slice,Pizza,4.35\nMilk,Drinks,1.15\n"
 EXPECTED_ITEMS = [("Jalapeño Slice", "Pizza", 435), ("Milk", "Drinks", 115)]

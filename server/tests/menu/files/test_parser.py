@@ -1,7 +1,7 @@
 import pytest
 
 from lunchbell.menu.errors import InvalidMenuFileError
-from tests.menu.files.parsing import parse_items, parse_skip_reasons
+from tests.menu.files.helpers import parse_items, parse_skip_reasons
 
 
 def test_point_of_sale_export_has_an_item_for_each_variation():

@@ -7,7 +7,7 @@ import pytest
 
 from lunchbell.menu.errors import InvalidMenuFileError
 from lunchbell.menu.files.xlsx_reader import MAX_SHEETS, MAX_UNPACKED_BYTES
-from tests.menu.files.parsing import parse_items, parse_skip_reasons
+from tests.menu.files.helpers import parse_items, parse_skip_reasons
 
 HEADER = ["Name", "Category", "Price"]
 MILK_TABLE = [HEADER, ["Milk", "Drinks", 1.15]]
