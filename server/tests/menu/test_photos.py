@@ -45,6 +45,12 @@ async def test_photo_is_scaled_to_each_size(client, upload_photo, size, expected
     assert (await fetch_image(client, upload, size)).size == expected
 
 
+async def test_thin_photo_stays_one_pixel_high(client, upload_photo):
+    upload = await upload_photo(build_image((2000, 2)))
+
+    assert (await fetch_image(client, upload, "list")).size == (400, 1)
+
+
 async def test_photo_is_served_with_immutable_caching(client, upload_photo):
     response = await fetch_photo(client, await upload_photo(build_image()))
 
@@ -85,6 +91,16 @@ async def test_common_formats_are_accepted(client, upload_photo, mode, image_for
 )
 async def test_file_that_is_not_an_image_is_rejected(upload_photo, content):
     response = await upload_photo(content)
+
+    assert (response.status_code, response.json()["code"]) == (422, "invalid_image")
+
+
+async def test_photo_with_damaged_metadata_is_rejected(upload_photo):
+    exif = build_exif(ExifTags.Base.Orientation, 6)
+    exif[ExifTags.Base.Artist] = "Dana Brooks"
+    text_tag, numeric_tag = ExifTags.Base.Artist.to_bytes(2), ExifTags.Base.XResolution.to_bytes(2)
+
+    response = await upload_photo(build_image(exif=exif).replace(text_tag, numeric_tag, 1))
 
     assert (response.status_code, response.json()["code"]) == (422, "invalid_image")
 

@@ -14,8 +14,8 @@ from lunchbell.menu.schemas import PhotoSize
 
 MAX_MEGAPIXELS = 50
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "GIF")
-LIST_BOUNDS = (400, 400)
-DETAIL_BOUNDS = (1280, 1280)
+LIST_MAX_SIDE = 400
+DETAIL_MAX_SIDE = 1280
 WEBP_QUALITY = 80
 
 
@@ -27,13 +27,14 @@ def build_photo(content: bytes) -> Photo:
         raise InvalidImageError(
             f"This photo is larger than {MAX_MEGAPIXELS} megapixels. Choose a smaller one."
         ) from error
-    # Pillow's decoders report damaged data with any of these.
-    except (OSError, SyntaxError, ValueError) as error:
+    # Pillow has no error class for damaged metadata: lookup, type and struct errors all escape.
+    except Exception as error:
         raise InvalidImageError(
             "This file can't be opened as a photo. Choose a JPEG, PNG or WebP image."
         ) from error
     return Photo(
-        list_image=encode_image(image, LIST_BOUNDS), detail_image=encode_image(image, DETAIL_BOUNDS)
+        list_image=encode_image(image, LIST_MAX_SIDE),
+        detail_image=encode_image(image, DETAIL_MAX_SIDE),
     )
 
 
@@ -43,18 +44,19 @@ def decode_image(content: bytes) -> Image.Image:
         # Opening reads only the header, so an oversized image is never decoded.
         if source.width * source.height > MAX_MEGAPIXELS * 1_000_000:
             raise Image.DecompressionBombError(f"size {source.size} exceeds MAX_MEGAPIXELS")
-        source.draft(None, DETAIL_BOUNDS)
+        source.draft(None, (DETAIL_MAX_SIDE, DETAIL_MAX_SIDE))
         ImageOps.exif_transpose(source, in_place=True)
         image = source.convert("RGBA" if source.has_transparency_data else "RGB")
     image.info.clear()
     return image
 
 
-def encode_image(image: Image.Image, bounds: tuple[int, int]) -> bytes:
-    resized_image = image.copy()
-    resized_image.thumbnail(bounds, Image.Resampling.LANCZOS)
+def encode_image(image: Image.Image, max_side: int) -> bytes:
+    scale = min(1, max_side / max(image.size))
+    # Unlike Image.thumbnail, this never rounds the short side of a thin image down to zero.
+    size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
     buffer = io.BytesIO()
-    resized_image.save(buffer, "WEBP", quality=WEBP_QUALITY)
+    image.resize(size, Image.Resampling.LANCZOS).save(buffer, "WEBP", quality=WEBP_QUALITY)
     return buffer.getvalue()
 
 
