@@ -1,0 +1,16 @@
+declare module '*.css';
+
+declare module '*.webp' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.svg' {
+  const assetId: number;
+  export default assetId;
+}
