@@ -1,0 +1,14 @@
+import { ALLERGEN_LABELS } from '@/constants/labels';
+import type { Allergen, MenuItem } from '@/services/generated';
+
+import { formatList } from './text';
+
+/** An empty result does not mean that `item` is free of them: its allergens may not be listed. */
+export function listAvoidedAllergens(item: MenuItem, avoidedAllergens: Allergen[]): Allergen[] {
+  return avoidedAllergens.filter((allergen) => item.allergens?.includes(allergen));
+}
+
+/** Formats "Contains soy and sesame". */
+export function describeAllergens(allergens: Allergen[]): string {
+  return `Contains ${formatList(allergens.map((allergen) => ALLERGEN_LABELS[allergen].toLowerCase()))}`;
+}

@@ -1,0 +1,56 @@
+import type { MenuItem, WeeklySpecial } from '@/services/generated';
+
+import { addDaysToDate, formatDate } from './dates';
+import { listOpenPeriods, listPeriodsInState, type Schedule } from './schedule';
+import { formatList } from './text';
+
+/** Why an item cannot be ordered now. `label` is shown to the student. */
+export type ItemRestriction = { kind: 'sold_out' | 'not_served_today' | 'closed'; label: string };
+
+export function getSpecialDate(special: WeeklySpecial): string {
+  return addDaysToDate(special.weekStart, special.weekday - 1);
+}
+
+/** Returns null for an item without a daily stock, and when today's schedule is unknown. */
+export function getRemainingStock(menuItemId: string, schedule: Schedule | null): number | null {
+  return schedule?.remainingStock[menuItemId] ?? null;
+}
+
+function getSpecialRestriction(
+  item: MenuItem,
+  specials: WeeklySpecial[],
+  schedule: Schedule,
+): ItemRestriction | null {
+  if (!item.specialOnly) return null;
+  const servedDates = specials
+    .filter(
+      ({ menuItemId, weekStart }) => menuItemId === item.id && weekStart === schedule.weekStart,
+    )
+    .map(getSpecialDate);
+  if (servedDates.includes(schedule.serviceDate)) return null;
+
+  const weekdays = servedDates.map((date) => formatDate(date, 'weekday'));
+  const label = weekdays.length > 0 ? `Served ${formatList(weekdays)}` : 'Not served this week';
+  return { kind: 'not_served_today', label };
+}
+
+function getPeriodRestriction(item: MenuItem, schedule: Schedule): ItemRestriction | null {
+  if (listOpenPeriods(schedule).some((period) => item.mealPeriods.includes(period))) return null;
+  const opensLater = listPeriodsInState(schedule, 'upcoming').some(({ period }) =>
+    item.mealPeriods.includes(period),
+  );
+  return { kind: 'closed', label: opensLater ? 'Not open yet' : 'Ordering closed' };
+}
+
+/** Returns null if `item` can be added. With no `schedule`, only the sold-out switch applies. */
+export function getItemRestriction(
+  item: MenuItem,
+  specials: WeeklySpecial[],
+  schedule: Schedule | null,
+): ItemRestriction | null {
+  if (item.soldOut || getRemainingStock(item.id, schedule) === 0) {
+    return { kind: 'sold_out', label: 'Sold out' };
+  }
+  if (schedule === null) return null;
+  return getSpecialRestriction(item, specials, schedule) ?? getPeriodRestriction(item, schedule);
+}

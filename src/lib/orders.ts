@@ -1,0 +1,32 @@
+import type { Order, OrderLine, OrderStatus } from '@/services/generated';
+
+import { formatTimeRange, getTimeOfDay } from './time';
+
+const UNFINISHED_STATUSES: OrderStatus[] = ['received', 'preparing', 'ready'];
+
+export function isOrderUnfinished(order: Order): boolean {
+  return UNFINISHED_STATUSES.includes(order.status);
+}
+
+export function isOrderOpen(order: Order, today: string | undefined): boolean {
+  return isOrderUnfinished(order) && order.serviceDate === today;
+}
+
+/** The names of an order without an account are erased after 30 days. */
+export function formatFullName(person: { firstName: string; lastName: string }): string {
+  return `${person.firstName} ${person.lastName}`.trim() || 'Name removed';
+}
+
+/** Formats "12:05–12:10". */
+export function formatPickupRange(pickup: Pick<Order, 'pickupStartsAt' | 'pickupEndsAt'>): string {
+  return formatTimeRange(getTimeOfDay(pickup.pickupStartsAt), getTimeOfDay(pickup.pickupEndsAt));
+}
+
+/** Formats "2 Pepperoni Slice, Apple Juice". */
+export function summarizeOrderLines(lines: OrderLine[]): string {
+  return lines
+    .map(({ quantity, nameSnapshot }) =>
+      quantity > 1 ? `${quantity} ${nameSnapshot}` : nameSnapshot,
+    )
+    .join(', ');
+}
