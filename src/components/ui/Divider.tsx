@@ -1,0 +1,7 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+export function Divider({ className }: { className?: string }): ReactNode {
+  return <View className={clsx('h-px bg-border', className)} />;
+}

@@ -1,0 +1,94 @@
+import { onlineManager, useQueryClient } from '@tanstack/react-query';
+import {
+  createContext,
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+
+import type { Credentials } from '@/platform/types';
+import { createApiClient, type ApiClient } from '@/services/apiClient';
+import type { Identity } from '@/services/identity';
+import { removePrivateQueries } from '@/services/queryCache';
+
+import { usePlatform } from './PlatformContext';
+import { useToast } from './ToastContext';
+import { useRequiredContext } from './useRequiredContext';
+
+type Session = Identity & {
+  /** Signs in, or signs out locally if `credentials` is null. Both drop every private query. */
+  replaceCredentials: (credentials: Credentials | null) => Promise<void>;
+  /** Signs out and says so, unless `token` has already been replaced. */
+  expireToken: (token: string | null) => void;
+};
+
+const SessionContext = createContext<Session | null>(null);
+
+export function SessionProvider({
+  identity,
+  children,
+}: PropsWithChildren<{ identity: Identity }>): ReactNode {
+  const { tokenStorage } = usePlatform();
+  const { showToast } = useToast();
+  const queryClient = useQueryClient();
+  const [credentials, setCredentials] = useState(identity.credentials);
+  const currentToken = useRef(identity.credentials?.token);
+
+  const replaceCredentials = useCallback(
+    (nextCredentials: Credentials | null) => {
+      currentToken.current = nextCredentials?.token;
+      setCredentials(nextCredentials);
+      removePrivateQueries(queryClient);
+      return nextCredentials
+        ? tokenStorage.saveCredentials(nextCredentials)
+        : tokenStorage.deleteCredentials();
+    },
+    [queryClient, tokenStorage],
+  );
+
+  const expireToken = useCallback(
+    (token: string | null) => {
+      if (token !== currentToken.current) return;
+      void replaceCredentials(null);
+      showToast({ kind: 'error', message: 'You were signed out. Log in again from Account.' });
+    },
+    [replaceCredentials, showToast],
+  );
+
+  const session = useMemo(
+    () => ({ deviceId: identity.deviceId, credentials, replaceCredentials, expireToken }),
+    [identity.deviceId, credentials, replaceCredentials, expireToken],
+  );
+
+  return <SessionContext value={session}>{children}</SessionContext>;
+}
+
+export function useSession(): Session {
+  return useRequiredContext(SessionContext, 'SessionProvider');
+}
+
+/** Returns a client that calls the API as the current user or guest. */
+export function useApiClient(): ApiClient {
+  const { httpClient, connectivity } = usePlatform();
+  const { deviceId, credentials, expireToken } = useSession();
+  const token = credentials?.token ?? null;
+
+  return useMemo(
+    () =>
+      createApiClient({
+        httpClient,
+        deviceId,
+        token,
+        onResponse: () => onlineManager.setOnline(true),
+        onConnectionError: () => {
+          onlineManager.setOnline(false);
+          connectivity.refresh();
+        },
+        onUnauthorized: () => expireToken(token),
+      }),
+    [httpClient, connectivity, deviceId, token, expireToken],
+  );
+}

@@ -1,0 +1,42 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo, useSyncExternalStore } from 'react';
+
+import { useApiClient } from '@/context/SessionContext';
+import type { Schedule } from '@/lib/schedule';
+import { MILLISECONDS_PER_MINUTE } from '@/lib/time';
+import { fetchAvailability, type AvailabilitySnapshot } from '@/services/availability';
+
+export const AVAILABILITY_QUERY_KEY = ['availability'];
+
+const CLOCK_TICK_MS = 1000;
+
+export function useAvailability(refetchInterval?: number): UseQueryResult<AvailabilitySnapshot> {
+  const api = useApiClient();
+  return useQuery({
+    queryKey: AVAILABILITY_QUERY_KEY,
+    queryFn: () => fetchAvailability(api),
+    refetchInterval,
+  });
+}
+
+function subscribeToClock(onTick: () => void): () => void {
+  const intervalId = setInterval(onTick, CLOCK_TICK_MS);
+  return () => clearInterval(intervalId);
+}
+
+/**
+ * Returns today's schedule, and re-renders at each minute of the server's clock. Returns null
+ * while only an earlier day's availability, or none, is cached.
+ */
+export function useSchedule(): Schedule | null {
+  const { availability, clockOffsetMs = 0 } = useAvailability().data ?? {};
+  const nowMs = useSyncExternalStore(subscribeToClock, () => {
+    const serverTimeMs = Date.now() + clockOffsetMs;
+    return serverTimeMs - (serverTimeMs % MILLISECONDS_PER_MINUTE);
+  });
+
+  return useMemo(() => {
+    const isCurrent = availability && nowMs < Date.parse(availability.serviceDateEndsAt);
+    return isCurrent ? { ...availability, nowMs } : null;
+  }, [availability, nowMs]);
+}

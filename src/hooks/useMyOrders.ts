@@ -1,0 +1,59 @@
+import {
+  useInfiniteQuery,
+  useQueryClient,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+import { useApiClient, useSession } from '@/context/SessionContext';
+import type { Order, OrderPage } from '@/services/generated';
+import { fetchMyOrders } from '@/services/orders';
+
+export const MY_ORDERS_QUERY_KEY = ['orders'];
+
+type OrderPages = InfiniteData<OrderPage, string | null>;
+
+const EMPTY_PAGES: OrderPages = { pages: [{ orders: [], nextCursor: null }], pageParams: [null] };
+
+function useMyOrdersQueryKey(): string[] {
+  return [...MY_ORDERS_QUERY_KEY, useSession().credentials?.userId ?? 'guest'];
+}
+
+function flattenPages({ pages }: OrderPages): Order[] {
+  return pages.flatMap((page) => page.orders);
+}
+
+/** The loaded orders of the user or guest device, newest first. */
+export function useMyOrders(): UseInfiniteQueryResult<Order[]> {
+  const api = useApiClient();
+  return useInfiniteQuery({
+    queryKey: useMyOrdersQueryKey(),
+    queryFn: ({ pageParam }) => fetchMyOrders(api, pageParam),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages,
+  });
+}
+
+function upsertOrder(data: OrderPages, order: Order): OrderPages {
+  const isNew = !flattenPages(data).some(({ id }) => id === order.id);
+  const pages = data.pages.map((page, pageIndex) => {
+    const orders = page.orders.map((cached) => (cached.id === order.id ? order : cached));
+    return { ...page, orders: isNew && pageIndex === 0 ? [order, ...orders] : orders };
+  });
+  return { ...data, pages };
+}
+
+/** Returns a function that puts an order from a response into the cache, so it opens offline. */
+export function useCacheOrder(): (order: Order) => Promise<void> {
+  const queryClient = useQueryClient();
+  const queryKey = useMyOrdersQueryKey();
+  return async (order) => {
+    // A fetch that started earlier would overwrite the order.
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData<OrderPages>(queryKey, (data = EMPTY_PAGES) =>
+      upsertOrder(data, order),
+    );
+    void queryClient.invalidateQueries({ queryKey });
+  };
+}
