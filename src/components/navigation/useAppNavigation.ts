@@ -1,0 +1,22 @@
+import {
+  useNavigation,
+  type NavigationProp,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import type { RootStackParams, StudentTabParams } from './routes';
+
+/** Works in any screen or sheet. */
+export function useAppNavigation(): NavigationProp<RootStackParams> {
+  return useNavigation<NavigationProp<RootStackParams>>();
+}
+
+/** Returns a function that opens a student tab and closes every screen above the tabs. */
+export function useOpenStudentTab(): (tab: NavigatorScreenParams<StudentTabParams>) => void {
+  const navigation = useAppNavigation();
+  return useCallback(
+    (tab) => navigation.navigate('Student', { screen: 'StudentTabs', params: tab }, { pop: true }),
+    [navigation],
+  );
+}

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '@/components/layout/Screen';
+import { BackHeader } from '@/components/navigation/BackHeader';
+
+export function LogInScreen(): ReactNode {
+  return <Screen header={<BackHeader title="LogIn" />} />;
+}

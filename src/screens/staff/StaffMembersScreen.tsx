@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '@/components/layout/Screen';
+import { BackHeader } from '@/components/navigation/BackHeader';
+
+export function StaffMembersScreen(): ReactNode {
+  return <Screen header={<BackHeader title="StaffMembers" />} />;
+}
