@@ -1,0 +1,3 @@
+import type { CrashReporter } from '@/platform/types';
+
+export const noopCrashReporter: CrashReporter = { recordError: () => undefined };
