@@ -1,6 +1,5 @@
 """The body of every error response. Clients switch on `code`."""
 
-from datetime import time
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -10,7 +9,7 @@ from pydantic.json_schema import JsonSchemaValue
 from lunchbell.orders.models import OrderStatus
 from lunchbell.orders.schemas import Order
 from lunchbell.schedule.models import MealPeriod
-from lunchbell.schemas import ApiModel
+from lunchbell.schemas import ApiModel, TimeOfDay
 
 InvalidCodeReason = Literal["incorrect", "expired", "too_many_attempts"]
 
@@ -84,7 +83,7 @@ class InsufficientStockBody(ErrorBody):
 
 class SlotFullBody(ErrorBody):
     code: Literal["slot_full"] = "slot_full"
-    next_slot_start: time | None
+    next_slot_start: TimeOfDay | None
 
 
 class SignInRequiredBody(ErrorBody):

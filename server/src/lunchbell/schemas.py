@@ -1,15 +1,16 @@
 """The base class and the field types that every package's schemas share."""
 
 import unicodedata
-from datetime import date
+from datetime import date, time
 from typing import Annotated
 
-from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, Field
+from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, Field, WithJsonSchema
 from pydantic.alias_generators import to_camel
 
 MAX_PRICE_CENTS = 99_999
 MIN_DATE = date(2000, 1, 1)
 MAX_DATE = date(2099, 12, 31)
+TIME_OF_DAY_PATTERN = r"^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$"
 PERSON_NAME_PUNCTUATION = " -'’"
 
 
@@ -45,6 +46,12 @@ def validate_person_name(name: str) -> str:
     return name
 
 
+def validate_time_of_day(time_of_day: time) -> time:
+    if time_of_day.tzinfo is not None:
+        raise ValueError(f"time ({time_of_day}) must have no UTC offset")
+    return time_of_day.replace(microsecond=0)
+
+
 def validate_date_range(day: date) -> date:
     if not MIN_DATE <= day <= MAX_DATE:
         raise ValueError(f"date ({day}) must be between {MIN_DATE} and {MAX_DATE}")
@@ -61,3 +68,9 @@ PersonName = Annotated[
 PriceCents = Annotated[int, Field(ge=0, le=MAX_PRICE_CENTS, strict=True)]
 # Bounded so that date arithmetic cannot overflow.
 BoundedDate = Annotated[date, AfterValidator(validate_date_range)]
+# Declared by a pattern, because JSON Schema's "time" format requires a UTC offset.
+TimeOfDay = Annotated[
+    time,
+    AfterValidator(validate_time_of_day),
+    WithJsonSchema({"type": "string", "pattern": TIME_OF_DAY_PATTERN}),
+]

@@ -32,7 +32,7 @@ class Settings(DatabaseSettings):
 
     smtp_host: str
     smtp_port: Annotated[int, Field(ge=1, le=65535)]
-    smtp_from: str
+    smtp_from: Annotated[str, Field(pattern=r"^[^\r\n]+@[^\r\n]+$")]
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"

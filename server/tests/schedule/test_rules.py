@@ -16,6 +16,7 @@ from lunchbell.schedule.rules import (
 
 ZONE_NAMES = ["America/Los_Angeles", "Pacific/Honolulu", "Asia/Kolkata", "Australia/Lord_Howe"]
 
+times_of_day = st.times().map(lambda time_of_day: time_of_day.replace(microsecond=0))
 dates = st.dates(date(2027, 1, 1), date(2027, 2, 28))
 school_times = st.builds(
     SchoolTime,
@@ -32,7 +33,7 @@ def build_range_strategy(values):
 
 @st.composite
 def generate_windows(draw):
-    pickup_start, pickup_end = draw(build_range_strategy(st.times()))
+    pickup_start, pickup_end = draw(build_range_strategy(times_of_day))
     return MealWindow(
         pickup_start=pickup_start,
         pickup_end=pickup_end,
@@ -73,7 +74,7 @@ def test_slots_cover_pickup_window_without_gap_or_overlap(window):
     assert all(slot.end == next_slot.start for slot, next_slot in pairwise(slots))
 
 
-@given(generate_windows(), st.dictionaries(st.times(), st.integers(1, 100), max_size=10))
+@given(generate_windows(), st.dictionaries(times_of_day, st.integers(1, 100), max_size=10))
 def test_each_order_in_pickup_window_counts_against_one_slot(window, order_counts):
     expected_count = sum(
         count

@@ -1,4 +1,4 @@
-from datetime import date, datetime, time
+from datetime import date, datetime
 from enum import StrEnum
 from typing import Annotated, Self
 from uuid import UUID
@@ -14,8 +14,14 @@ from pydantic import (
 
 from lunchbell.orders.models import OrderStatus, PaymentMethod
 from lunchbell.schedule.models import MealPeriod
-from lunchbell.schedule.schemas import TimeOfDay
-from lunchbell.schemas import MAX_PRICE_CENTS, ApiModel, NormalizedText, PersonName, PriceCents
+from lunchbell.schemas import (
+    MAX_PRICE_CENTS,
+    ApiModel,
+    NormalizedText,
+    PersonName,
+    PriceCents,
+    TimeOfDay,
+)
 
 MAX_LINE_QUANTITY = 10
 MAX_ORDER_QUANTITY = 20
@@ -91,7 +97,7 @@ class Order(ApiModel):
     total_cents: int
     lines: list[OrderLine]
     user_id: UUID | None
-    pickup_slot_start: time | None
+    pickup_slot_start: TimeOfDay | None
     pickup_starts_at: SchoolInstant
     pickup_ends_at: SchoolInstant
     cancelled_by_staff: bool

@@ -1,29 +1,20 @@
-from datetime import date, datetime, time
+from datetime import date, datetime
 from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, StrictBool
+from pydantic import Field, StrictBool
 
 from lunchbell.schedule.models import MealPeriod
-from lunchbell.schemas import ApiModel, BoundedDate, NormalizedText
-
-
-def validate_time_of_day(time_of_day: time) -> time:
-    if time_of_day.tzinfo is not None:
-        raise ValueError(f"time ({time_of_day}) must have no UTC offset")
-    return time_of_day.replace(microsecond=0)
-
-
-TimeOfDay = Annotated[time, AfterValidator(validate_time_of_day)]
+from lunchbell.schemas import ApiModel, BoundedDate, NormalizedText, TimeOfDay
 
 
 class MealWindow(ApiModel):
     period: MealPeriod
-    order_open: time
-    order_cutoff: time
-    pickup_start: time
-    pickup_end: time
+    order_open: TimeOfDay
+    order_cutoff: TimeOfDay
+    pickup_start: TimeOfDay
+    pickup_end: TimeOfDay
     slot_minutes: int | None
     slot_capacity: int | None
 
@@ -82,8 +73,8 @@ class NextOpening(ApiModel):
 
 
 class PickupSlot(ApiModel):
-    start: time
-    end: time
+    start: TimeOfDay
+    end: TimeOfDay
     remaining_capacity: int
 
 
