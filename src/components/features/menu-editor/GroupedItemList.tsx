@@ -1,0 +1,66 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SearchField } from '@/components/ui/SearchField';
+import { ILLUSTRATIONS } from '@/constants/illustrations';
+import { PAGE_MARGIN } from '@/constants/theme';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { buildEditorRows, type EditorItemRow, type EditorRow } from '@/lib/menuEditorRows';
+import type { Category, StaffMenu } from '@/services/generated';
+
+type GroupedItemListProps = {
+  menu: StaffMenu;
+  renderCategory: (category: Category) => ReactElement;
+  renderItem: (row: EditorItemRow) => ReactElement;
+};
+
+/** A search field above the menu's items, grouped by category. */
+export function GroupedItemList({
+  menu,
+  renderCategory,
+  renderItem,
+}: GroupedItemListProps): ReactNode {
+  const [query, setQuery] = useState('');
+  const rows = useMemo(() => buildEditorRows(menu, query), [menu, query]);
+  const listRef = useRef<FlashListRef<EditorRow>>(null);
+  const refreshControl = useRefreshControl();
+
+  function changeQuery(nextQuery: string): void {
+    setQuery(nextQuery);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  return (
+    <View className="flex-1 gap-1">
+      <SearchField
+        placeholder="Search items"
+        value={query}
+        onChangeText={changeQuery}
+        className="mx-4"
+      />
+      <FlashList
+        ref={listRef}
+        data={rows}
+        keyExtractor={(row) => (row.kind === 'item' ? row.item.id : row.category.id)}
+        getItemType={(row) => row.kind}
+        renderItem={({ item: row }) =>
+          row.kind === 'item' ? renderItem(row) : renderCategory(row.category)
+        }
+        ListEmptyComponent={
+          <EmptyState
+            isCompact
+            illustration={ILLUSTRATIONS.magnifier}
+            title="No items match"
+            message="Check the spelling, or try a shorter word."
+          />
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: PAGE_MARGIN }}
+      />
+    </View>
+  );
+}
