@@ -1,6 +1,8 @@
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 
-import { LIGHT_COLORS } from './src/constants/theme.ts';
+import { LIGHT_COLORS } from './src/constants/theme';
 
 const APP_ID = process.env.APP_ID ?? 'app.lunchbell';
 const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
@@ -46,6 +48,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    './plugins/withCrashReportsOnly',
     ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
     [
       'expo-camera',
