@@ -4,6 +4,7 @@ import {
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useApiClient, useSession } from '@/context/SessionContext';
 import type { Order, OrderPage } from '@/services/generated';
@@ -24,7 +25,7 @@ function flattenPages({ pages }: OrderPages): Order[] {
 }
 
 /** The loaded orders of the user or guest device, newest first. */
-export function useMyOrders(): UseInfiniteQueryResult<Order[]> {
+export function useMyOrders(refetchInterval?: number): UseInfiniteQueryResult<Order[]> {
   const api = useApiClient();
   return useInfiniteQuery({
     queryKey: useMyOrdersQueryKey(),
@@ -32,7 +33,23 @@ export function useMyOrders(): UseInfiniteQueryResult<Order[]> {
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
+    refetchInterval,
   });
+}
+
+/** Drops all but the first page on unmount, because each refetch requests every loaded page. */
+export function useOrderPageCleanup(): void {
+  const queryClient = useQueryClient();
+  useEffect(
+    () => () => {
+      queryClient.setQueriesData<OrderPages>(
+        { queryKey: MY_ORDERS_QUERY_KEY },
+        (data) =>
+          data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
+      );
+    },
+    [queryClient],
+  );
 }
 
 function upsertOrder(data: OrderPages, order: Order): OrderPages {

@@ -8,6 +8,8 @@ export type CartLine = {
   quantity: number;
 };
 
+export type LineQuantity = Pick<CartLine, 'menuItemId' | 'quantity'>;
+
 export function countUnits(lines: CartLine[]): number {
   return lines.reduce((unitCount, line) => unitCount + line.quantity, 0);
 }
@@ -18,8 +20,16 @@ export function calculateTotalCents(
   return lines.reduce((totalCents, line) => totalCents + line.unitPriceCents * line.quantity, 0);
 }
 
-export function getLineQuantity(lines: CartLine[], menuItemId: string): number {
+export function getLineQuantity(lines: LineQuantity[], menuItemId: string): number {
   return lines.find((line) => line.menuItemId === menuItemId)?.quantity ?? 0;
+}
+
+/** Compares items and quantities, and ignores prices and the order of the lines. */
+export function hasSameQuantities(lines: LineQuantity[], otherLines: LineQuantity[]): boolean {
+  return (
+    lines.length === otherLines.length &&
+    lines.every(({ menuItemId, quantity }) => quantity === getLineQuantity(otherLines, menuItemId))
+  );
 }
 
 /** Returns the highest quantity of `menuItemId` that the line and cart limits allow. */

@@ -12,6 +12,19 @@ export function isOrderOpen(order: Order, today: string | undefined): boolean {
   return isOrderUnfinished(order) && order.serviceDate === today;
 }
 
+/** True for an order that the kitchen left unfinished on an earlier day. */
+export function isOrderExpired(order: Order, today: string | undefined): boolean {
+  return isOrderUnfinished(order) && today !== undefined && order.serviceDate < today;
+}
+
+/** Returns the newest collected order, else the newest that is not open. */
+export function findOrderToRepeat(orders: Order[], today: string | undefined): Order | undefined {
+  return (
+    orders.find(({ status }) => status === 'collected') ??
+    orders.find((order) => !isOrderUnfinished(order) || isOrderExpired(order, today))
+  );
+}
+
 /** The names of an order without an account are erased after 30 days. */
 export function formatFullName(person: { firstName: string; lastName: string }): string {
   return `${person.firstName} ${person.lastName}`.trim() || 'Name removed';

@@ -2,7 +2,14 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
 import { MEAL_PERIODS } from '@/constants/labels';
-import { getMaxLineQuantity, MAX_LINE_QUANTITY, type CartLine } from '@/lib/cart';
+import {
+  getLineQuantity,
+  getMaxLineQuantity,
+  MAX_LINE_QUANTITY,
+  type CartLine,
+  type LineQuantity,
+} from '@/lib/cart';
+import type { OmittedLine, Reorder } from '@/lib/reorder';
 import type { MealPeriod } from '@/services/generated';
 
 import { createStateStorage } from './persistence';
@@ -20,9 +27,21 @@ const cartSchema = z.object({
   preferredMealPeriod: z.enum(MEAL_PERIODS).nullable(),
 });
 
-export type CartState = { lines: CartLine[]; preferredMealPeriod: MealPeriod | null };
+export type CartState = {
+  lines: CartLine[];
+  preferredMealPeriod: MealPeriod | null;
+  /** What "Order again" left out. The reasons are short-lived, so `cartSchema` drops them. */
+  omittedLines?: OmittedLine[];
+};
 
 const initialState: CartState = { lines: [], preferredMealPeriod: null };
+
+function removeEmptyLines(cart: CartState): void {
+  cart.lines = cart.lines.filter(({ quantity }) => quantity > 0);
+  if (cart.lines.length > 0) return;
+  cart.preferredMealPeriod = null;
+  delete cart.omittedLines;
+}
 
 const cartSlice = createSlice({
   name: 'cart',
@@ -39,23 +58,42 @@ const cartSlice = createSlice({
       }
     },
     /** A quantity of 0 removes the line. */
-    setCartLineQuantity(
-      cart,
-      { payload }: PayloadAction<Pick<CartLine, 'menuItemId' | 'quantity'>>,
-    ) {
+    setCartLineQuantity(cart, { payload }: PayloadAction<LineQuantity>) {
       const line = cart.lines.find(({ menuItemId }) => menuItemId === payload.menuItemId);
       if (!line) return;
       line.quantity = Math.min(payload.quantity, getMaxLineQuantity(cart.lines, line.menuItemId));
-      cart.lines = cart.lines.filter(({ quantity }) => quantity > 0);
-      if (cart.lines.length === 0) cart.preferredMealPeriod = null;
+      removeEmptyLines(cart);
     },
-    replaceCart: (_cart, { payload }: PayloadAction<CartState>) => payload,
-    clearCart: () => initialState,
+    /** Empties the cart, except for what was added while the order's request was in flight. */
+    removeOrderedLines(cart, { payload: orderedLines }: PayloadAction<LineQuantity[]>) {
+      for (const line of cart.lines)
+        line.quantity -= getLineQuantity(orderedLines, line.menuItemId);
+      removeEmptyLines(cart);
+    },
+    /** Replaces the cart with the lines of a past order. */
+    addOrderLinesToCart: (
+      _cart,
+      { payload }: PayloadAction<Reorder & { preferredMealPeriod: MealPeriod }>,
+    ) => payload,
+    dismissOmittedLines(cart) {
+      delete cart.omittedLines;
+    },
   },
-  selectors: { selectCartLines: (cart) => cart.lines },
+  selectors: {
+    selectCartLines: (cart) => cart.lines,
+    selectPreferredMealPeriod: (cart) => cart.preferredMealPeriod,
+    selectOmittedLines: (cart) => cart.omittedLines,
+  },
 });
 
-export const { addCartLine, setCartLineQuantity, replaceCart, clearCart } = cartSlice.actions;
-export const { selectCartLines } = cartSlice.selectors;
+export const {
+  addCartLine,
+  setCartLineQuantity,
+  removeOrderedLines,
+  addOrderLinesToCart,
+  dismissOmittedLines,
+} = cartSlice.actions;
+export const { selectCartLines, selectPreferredMealPeriod, selectOmittedLines } =
+  cartSlice.selectors;
 export const cartReducer = cartSlice.reducer;
 export const cartStorage = createStateStorage({ key: 'cart', schema: cartSchema, migrations: [] });

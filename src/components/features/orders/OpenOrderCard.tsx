@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { PressableCard } from '@/components/ui/Card';
+import { GradientView } from '@/components/ui/GradientView';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { MEAL_PERIOD_LABELS } from '@/constants/labels';
+import { ORDER_APPEARANCES } from '@/constants/orderAppearances';
+import { formatPickupRange } from '@/lib/orders';
+import { describeOrderStatus } from '@/lib/ticket';
+import type { Order } from '@/services/generated';
+
+import { OrderProgress } from './OrderProgress';
+import { useOpenOrderDetail } from './useOpenOrderDetail';
+
+export function OpenOrderCard({ order }: { order: Order }): ReactNode {
+  const openOrderDetail = useOpenOrderDetail();
+  const { title } = describeOrderStatus(order);
+  const pickup = `${MEAL_PERIOD_LABELS[order.mealPeriod]} · Pickup ${formatPickupRange(order)}`;
+
+  return (
+    <PressableCard
+      aria-label={`Order ${order.orderNumber}, ${title}, ${pickup}`}
+      onPress={() => openOrderDetail(order.id)}
+      className="gap-3 p-3"
+    >
+      <View className="flex-row items-center gap-3">
+        <GradientView
+          gradient={ORDER_APPEARANCES[order.status].gradient}
+          className="min-h-12 min-w-12 items-center justify-center rounded-control px-2"
+        >
+          <Text variant="title" weight="extrabold" color="onPrimary">
+            {`#${order.orderNumber}`}
+          </Text>
+        </GradientView>
+        <View className="flex-1">
+          <Text weight="semibold">{title}</Text>
+          <Text variant="small" color="textTertiary">
+            {pickup}
+          </Text>
+        </View>
+        <Icon name="chevron-forward" size={18} color="textTertiary" />
+      </View>
+      <OrderProgress status={order.status} />
+    </PressableCard>
+  );
+}

@@ -1,0 +1,68 @@
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useDispatch } from 'react-redux';
+
+import { useOpenStudentTab } from '@/components/navigation/useAppNavigation';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { usePlatform } from '@/context/PlatformContext';
+import { useSchedule } from '@/hooks/useAvailability';
+import { useMenu } from '@/hooks/useMenu';
+import { countUnits } from '@/lib/cart';
+import { buildReorder } from '@/lib/reorder';
+import { formatCount } from '@/lib/text';
+import type { Order } from '@/services/generated';
+import { addOrderLinesToCart, selectCartLines } from '@/store/cartSlice';
+import { useAppSelector } from '@/store/store';
+
+import { ReorderUnavailableSheet } from './ReorderUnavailableSheet';
+
+type OrderAgainButtonProps = Omit<ComponentProps<typeof Button>, 'onPress'> & { order: Order };
+
+export function OrderAgainButton({ order, ...buttonProps }: OrderAgainButtonProps): ReactNode {
+  const dispatch = useDispatch();
+  const openStudentTab = useOpenStudentTab();
+  const { haptics } = usePlatform();
+  const menu = useMenu().data;
+  const schedule = useSchedule();
+  const unitCount = useAppSelector((state) => countUnits(selectCartLines(state)));
+  const [openSheet, setOpenSheet] = useState<'replace' | 'unavailable' | null>(null);
+  if (!menu) return null;
+
+  const reorder = buildReorder(order, menu, schedule);
+
+  function fillCart(): void {
+    setOpenSheet(null);
+    dispatch(addOrderLinesToCart({ ...reorder, preferredMealPeriod: order.mealPeriod }));
+    haptics.playImpact();
+    openStudentTab({ screen: 'Order' });
+  }
+
+  function handlePress(): void {
+    if (reorder.lines.length === 0) setOpenSheet('unavailable');
+    else if (unitCount > 0) setOpenSheet('replace');
+    else fillCart();
+  }
+
+  return (
+    <>
+      <Button {...buttonProps} onPress={handlePress} />
+      {openSheet !== null && reorder.lines.length === 0 && (
+        <ReorderUnavailableSheet
+          omittedLines={reorder.omittedLines}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'replace' && reorder.lines.length > 0 && (
+        <ConfirmSheet
+          title="Replace your cart?"
+          message={`Ordering this again removes the ${formatCount(unitCount, 'item')} now in your cart.`}
+          confirmLabel="Replace cart"
+          confirmVariant="primary"
+          cancelLabel="Keep my cart"
+          onConfirm={fillCart}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </>
+  );
+}

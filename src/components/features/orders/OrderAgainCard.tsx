@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { LineRow } from '@/components/features/cart/LineRow';
+import { Card } from '@/components/ui/Card';
+import { useMyOrders } from '@/hooks/useMyOrders';
+import { useToday } from '@/hooks/useToday';
+import { findOrderToRepeat, summarizeOrderLines } from '@/lib/orders';
+
+import { OrderAgainButton } from './OrderAgainButton';
+
+/** Renders nothing until the student has a past order. */
+export function OrderAgainCard(): ReactNode {
+  const order = findOrderToRepeat(useMyOrders().data ?? [], useToday());
+  if (!order) return null;
+
+  const summary = summarizeOrderLines(order.lines);
+  return (
+    <Card className="p-3">
+      <LineRow
+        menuItemId={order.lines[0]?.menuItemId}
+        title="Order again"
+        subtitle={summary}
+        subtitleLineCount={1}
+      >
+        <OrderAgainButton
+          order={order}
+          label="Add"
+          accessibilityLabel={`Order again: add ${summary}`}
+          variant="tonal"
+          size="small"
+        />
+      </LineRow>
+    </Card>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { LineRow } from '@/components/features/cart/LineRow';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { MEAL_PERIOD_LABELS } from '@/constants/labels';
+import { formatRelativeDate } from '@/lib/dates';
+import { formatCents } from '@/lib/money';
+import { isOrderExpired, summarizeOrderLines } from '@/lib/orders';
+import type { Order } from '@/services/generated';
+
+import { OrderStatusPill } from './OrderStatusPill';
+
+export type OrderSummaryProps = { order: Order; today: string | undefined };
+
+export function OrderSummary({ order, today }: OrderSummaryProps): ReactNode {
+  return (
+    <LineRow
+      menuItemId={order.lines[0]?.menuItemId}
+      title={`${formatRelativeDate(order.serviceDate, today)} · ${MEAL_PERIOD_LABELS[order.mealPeriod]}`}
+      subtitle={`#${order.orderNumber} · ${summarizeOrderLines(order.lines)}`}
+      subtitleLineCount={1}
+    >
+      <View className="max-w-[40%] items-end gap-0.5">
+        <Text weight="semibold" isTabular>
+          {formatCents(order.totalCents)}
+        </Text>
+        {isOrderExpired(order, today) ? (
+          <Pill label="Expired" />
+        ) : (
+          <OrderStatusPill status={order.status} />
+        )}
+      </View>
+    </LineRow>
+  );
+}
