@@ -57,9 +57,15 @@ def test_price_split_by_an_unquoted_comma_is_skipped(content):
     assert "don't line up with the headings" in parse_skip_reasons(content)[2]
 
 
-def test_whole_dollar_price_before_a_small_count_is_read():
-    content = b"Name,Category,Price,Daily stock\nSlice,Pizza,3,50"
-
+@pytest.mark.parametrize(
+    "content",
+    [
+        b"Name,Category,Price,Daily stock\nSlice,Pizza,3,50",
+        b"Name,Category,Price,Description\nSlice,Pizza,3,12 inch",
+        b"Name;Category;Price;Description\nSlice;Pizza;3,00;",
+    ],
+)
+def test_price_that_only_resembles_a_split_one_is_read(content):
     assert parse_items(content) == [("Slice", "Pizza", 300)]
 
 

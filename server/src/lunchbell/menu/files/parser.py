@@ -31,7 +31,8 @@ from lunchbell.menu.files.xlsx_reader import ZIP_SIGNATURE, read_xlsx_tables
 from lunchbell.menu.names import collapse_whitespace
 from lunchbell.menu.schemas import MAX_NAME_LENGTH
 
-SPLIT_PRICE_PATTERN = re.compile(r"\W*\d+,\d{1,2}\W*")
+DOLLARS_PATTERN = re.compile(r"[$€£]?\d+")
+CENTS_PATTERN = re.compile(r"\d{1,2}\s?[$€£]?")
 
 
 @dataclass(frozen=True)
@@ -100,15 +101,19 @@ def validate_alignment(row: Row, header: Row, indexes: dict[Column, int]) -> Non
     """Reject a row in which an unquoted comma has pushed cells under the wrong headings."""
     extra_cells = row.cells[len(header.cells) :]
     price_index = indexes[PRICE]
-    # An unquoted 3,50 becomes the two cells 3 and 50, and must not be imported as $3.00.
-    is_price_split = SPLIT_PRICE_PATTERN.fullmatch(",".join(row.cells[price_index:][:2])) and (
-        extra_cells or indexes.get(DESCRIPTION) == price_index + 1
-    )
-    if is_price_split or "".join(extra_cells).strip():
+    # Elsewhere, a small number after a whole-dollar price can be a value of its own.
+    is_number_unexpected = bool(extra_cells) or indexes.get(DESCRIPTION) == price_index + 1
+    if "".join(extra_cells).strip() or (is_number_unexpected and is_split_price(row, price_index)):
         raise UnreadableRowError(
             "The cells in this row don't line up with the headings. "
             "Put quotation marks around a value that contains a comma."
         )
+
+
+def is_split_price(row: Row, price_index: int) -> bool:
+    """Detect an unquoted 3,50, which becomes two cells and must not be imported as $3.00."""
+    dollars, cents, *_ = [*row.cells[price_index:], "", ""]
+    return bool(DOLLARS_PATTERN.fullmatch(dollars) and CENTS_PATTERN.fullmatch(cents))
 
 
 def parse_row(row_number: int, texts: dict[Column, str]) -> ItemRow:
