@@ -5,6 +5,8 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
 
+import { createDemoServer } from './in-memory-server/demoServer';
+import { createInMemoryNetworkServices } from './in-memory-server/networkServices';
 import type { DevHost } from './types';
 import { noopCrashReporter } from '../test/noopCrashReporter';
 
@@ -21,8 +23,13 @@ const apiUrl =
   process.env.EXPO_PUBLIC_API_URL ??
   `http://${host.bundlerHostname}:${DEV_SERVER_PORT}`;
 
+const networkServices =
+  process.env.EXPO_PUBLIC_IN_MEMORY_SERVER === 'true'
+    ? createInMemoryNetworkServices(createDemoServer())
+    : createNetworkServices(apiUrl);
+
 const services: PlatformServices = {
-  ...createNetworkServices(apiUrl),
+  ...networkServices,
   ...host.services,
   crashReporter: noopCrashReporter,
 };
