@@ -20,3 +20,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
+
+// The preset reports React Native 1000.0, which the drawer takes for a version before 0.82.
+jest.mock(
+  '../node_modules/react-native-drawer-layout/lib/module/views/InteractionManager',
+  () => ({}),
+);

@@ -1,6 +1,5 @@
-import { create as createAxios, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
-
 import type { NetworkServices } from '@/platform/types';
+import { create as createAxios, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
 import type { InMemoryServer } from './InMemoryServer';
 import type { ApiRequest, ApiResponse } from './types';
