@@ -1,0 +1,56 @@
+import type {
+  Order,
+  OrderAdvanceRequest,
+  OrderStatus,
+  PaymentMethod,
+  SkippedOrder,
+} from '@/services/generated';
+
+import { groupBy } from './collections';
+import { formatCount, formatList } from './text';
+
+const ADVANCE_LABELS: Partial<Record<OrderStatus, string>> = {
+  received: 'Start preparing',
+  preparing: 'Mark ready',
+  ready: 'Paid and collected',
+};
+
+/** Each completes "Order 12 was …". */
+const CONFLICT_CAUSES: Record<OrderStatus, string> = {
+  received: 'not started yet',
+  preparing: 'already started',
+  ready: 'already marked ready',
+  collected: 'already collected',
+  cancelled: 'cancelled',
+  no_show: 'marked as a no-show',
+};
+
+/** Returns undefined for an order that has no next status. */
+export function getAdvanceLabel({ status, paid }: Order): string | undefined {
+  return status === 'ready' && paid ? 'Mark collected' : ADVANCE_LABELS[status];
+}
+
+/** Collecting an unpaid order also records its payment, by default with the student's method. */
+export function buildAdvanceRequest(
+  { status, paid }: Order,
+  paymentMethod?: PaymentMethod,
+): OrderAdvanceRequest {
+  return status === 'ready' && !paid
+    ? { expectedStatus: status, markPaid: true, paymentMethod }
+    : { expectedStatus: status };
+}
+
+export function describeStatusConflict(orderNumber: number, currentStatus: OrderStatus): string {
+  return `Order ${orderNumber} was ${CONFLICT_CAUSES[currentStatus]}, so nothing was changed.`;
+}
+
+/** Returns one sentence for each current status among `skippedOrders`. */
+export function describeSkippedOrders(skippedOrders: SkippedOrder[]): string[] {
+  return groupBy(skippedOrders, ({ status }) => status).map((group) => {
+    const [{ status }] = group;
+    if (status === null) return `${formatCount(group.length, 'order')} could not be found.`;
+    const numbers = formatList(group.map(({ orderNumber }) => String(orderNumber)));
+    const subject = group.length === 1 ? `Order ${numbers} was` : `Orders ${numbers} were`;
+    return `${subject} ${CONFLICT_CAUSES[status]}.`;
+  });
+}
