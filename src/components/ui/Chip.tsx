@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View, type ViewProps } from 'react-native';
 
+import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -11,6 +12,7 @@ type ChipProps = Pick<ViewProps, 'onLayout' | 'accessibilityLabel'> & {
   /** `radio` for one of a group, `checkbox` for any of a group, `button` for an action. */
   role?: 'radio' | 'checkbox' | 'button';
   icon?: IconName;
+  badgeCount?: number;
   isSelected?: boolean;
   isDisabled?: boolean;
 };
@@ -21,6 +23,7 @@ export function Chip({
   onPress,
   role = 'radio',
   icon,
+  badgeCount,
   isSelected = false,
   isDisabled = false,
   accessibilityLabel,
@@ -54,6 +57,7 @@ export function Chip({
         >
           {label}
         </Text>
+        {badgeCount !== undefined && <CountBadge count={badgeCount} />}
       </View>
     </Pressable>
   );

@@ -1,8 +1,100 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
-import { Screen } from '@/components/layout/Screen';
-import { BackHeader } from '@/components/navigation/BackHeader';
+import { OrderActionsProvider } from '@/components/features/kitchen/actions/OrderActionsProvider';
+import { PrintButton } from '@/components/features/kitchen/actions/PrintButton';
+import { NewOrderNotice } from '@/components/features/kitchen/board/NewOrderNotice';
+import { OrderBoard } from '@/components/features/kitchen/board/OrderBoard';
+import { OrderSearchResults } from '@/components/features/kitchen/board/OrderSearchResults';
+import { UnfinishedOrdersNotice } from '@/components/features/kitchen/board/UnfinishedOrdersNotice';
+import { KitchenFilterChips } from '@/components/features/kitchen/KitchenFilterChips';
+import { KitchenScreen } from '@/components/features/kitchen/KitchenScreen';
+import { QueryContent } from '@/components/layout/QueryContent';
+import { IconButton } from '@/components/ui/IconButton';
+import { SearchField } from '@/components/ui/SearchField';
+import { useKitchenFilter } from '@/hooks/useKitchenFilter';
+import type { OrderStage } from '@/lib/staffOrders';
+import type { Order } from '@/services/generated';
+
+const MIN_COLUMN_LAYOUT_WIDTH = 960;
 
 export function StaffOrdersScreen(): ReactNode {
-  return <Screen header={<BackHeader title="StaffOrders" />} />;
+  const hasColumns = useWindowDimensions().width >= MIN_COLUMN_LAYOUT_WIDTH;
+  const filter = useKitchenFilter();
+  const [stage, setStage] = useState<OrderStage>('received');
+  // Null while a phone's search field is closed.
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const isSearchOpen = searchText !== null;
+  const searchFieldProps = {
+    placeholder: 'Number or name',
+    value: searchText ?? '',
+    onChangeText: setSearchText,
+  };
+
+  function showReceivedOrder({ mealPeriod, serviceDate }: Order): void {
+    filter.selectPeriod(mealPeriod, serviceDate);
+    setStage('received');
+    setSearchText(null);
+  }
+
+  const headerControls = (
+    <>
+      {hasColumns ? (
+        <>
+          <View className="flex-1 px-4">
+            <KitchenFilterChips filter={filter} />
+          </View>
+          <SearchField {...searchFieldProps} className="w-64" />
+        </>
+      ) : (
+        <IconButton
+          icon={isSearchOpen ? 'close' : 'search'}
+          label={isSearchOpen ? 'Close search' : 'Search orders'}
+          onPress={() => setSearchText(isSearchOpen ? null : '')}
+        />
+      )}
+      {filter.query.data && <PrintButton periodOrders={filter.periodOrders} />}
+    </>
+  );
+
+  return (
+    <OrderActionsProvider>
+      <KitchenScreen
+        title="Orders"
+        query={filter.query}
+        headerControls={headerControls}
+        isFullWidth={hasColumns}
+      >
+        {!hasColumns && (
+          <View className="pb-2">
+            {isSearchOpen ? (
+              <SearchField {...searchFieldProps} autoFocus />
+            ) : (
+              <KitchenFilterChips filter={filter} />
+            )}
+          </View>
+        )}
+        <View className="flex-1">
+          <QueryContent query={filter.query} subject="the orders">
+            {(allOrders) =>
+              searchText?.trim() ? (
+                <OrderSearchResults allOrders={allOrders} searchText={searchText} />
+              ) : (
+                <OrderBoard
+                  key={`${filter.serviceDate} ${filter.period}`}
+                  periodOrders={filter.periodOrders}
+                  allOrders={allOrders}
+                  hasColumns={hasColumns}
+                  stage={stage}
+                  onStageChange={setStage}
+                />
+              )
+            }
+          </QueryContent>
+        </View>
+        <NewOrderNotice onView={showReceivedOrder} />
+        <UnfinishedOrdersNotice />
+      </KitchenScreen>
+    </OrderActionsProvider>
+  );
 }

@@ -1,8 +1,43 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/layout/Screen';
-import { BackHeader } from '@/components/navigation/BackHeader';
+import { OrderActionsProvider } from '@/components/features/kitchen/actions/OrderActionsProvider';
+import { OrderList } from '@/components/features/kitchen/board/OrderList';
+import { KitchenScreen } from '@/components/features/kitchen/KitchenScreen';
+import { QueryContent } from '@/components/layout/QueryContent';
+import type { RootScreenProps } from '@/components/navigation/routes';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ILLUSTRATIONS } from '@/constants/illustrations';
+import { useUnfinishedOrders } from '@/hooks/useStaffOrders';
+import { buildUnfinishedGroups } from '@/lib/orderListRows';
 
-export function UnfinishedOrdersScreen(): ReactNode {
-  return <Screen header={<BackHeader title="UnfinishedOrders" />} />;
+export function UnfinishedOrdersScreen({
+  navigation,
+}: RootScreenProps<'UnfinishedOrders'>): ReactNode {
+  const query = useUnfinishedOrders();
+  return (
+    <OrderActionsProvider>
+      <KitchenScreen title="Unfinished orders" query={query}>
+        <QueryContent query={query} subject="the orders">
+          {(orders) => (
+            <OrderList
+              orders={orders}
+              allOrders={orders}
+              buildGroups={buildUnfinishedGroups}
+              hasGroupActions
+              emptyState={
+                <EmptyState
+                  illustration={ILLUSTRATIONS.checkMark}
+                  title="All caught up"
+                  message="Every order from earlier days is finished."
+                >
+                  <Button label="Back to orders" onPress={navigation.goBack} />
+                </EmptyState>
+              }
+            />
+          )}
+        </QueryContent>
+      </KitchenScreen>
+    </OrderActionsProvider>
+  );
 }

@@ -1,0 +1,53 @@
+import { useFocusEffect } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Screen } from '@/components/layout/Screen';
+import { BackHeader } from '@/components/navigation/BackHeader';
+import { usePlatform } from '@/context/PlatformContext';
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+import { LivePill } from './LivePill';
+import { StaleListNotice } from './StaleListNotice';
+
+type KitchenScreenProps = PropsWithChildren<{
+  title: string;
+  /** The query whose freshness the screen reports. */
+  query: UseQueryResult;
+  headerControls?: ReactNode;
+  isFullWidth?: boolean;
+}>;
+
+/** A screen that stays awake and says how current its orders are. */
+export function KitchenScreen({
+  title,
+  query,
+  headerControls,
+  isFullWidth,
+  children,
+}: KitchenScreenProps): ReactNode {
+  const isStale = !useIsOnline() || query.isError;
+  useFocusEffect(usePlatform().keepScreenAwake);
+
+  return (
+    <Screen
+      isFullWidth={isFullWidth}
+      offlineMessage={null}
+      header={
+        <BackHeader title={title}>
+          {headerControls}
+          <LivePill isStale={isStale} />
+        </BackHeader>
+      }
+    >
+      <View className="flex-1 px-4">
+        {children}
+        {/* Below the content, so that its appearance moves no row. */}
+        {isStale && query.data !== undefined && (
+          <StaleListNotice updatedAtMs={query.dataUpdatedAt} />
+        )}
+      </View>
+    </Screen>
+  );
+}

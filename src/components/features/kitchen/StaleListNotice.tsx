@@ -1,0 +1,26 @@
+import { formatDistance } from 'date-fns/formatDistance';
+import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Notice } from '@/components/ui/Notice';
+
+const AGE_UPDATE_INTERVAL_MS = 5000;
+
+/** `updatedAtMs` is on the phone's clock. */
+export function StaleListNotice({ updatedAtMs }: { updatedAtMs: number }): ReactNode {
+  const [nowMs, setNowMs] = useState(Date.now);
+  useEffect(() => {
+    const intervalId = setInterval(() => setNowMs(Date.now()), AGE_UPDATE_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, []);
+
+  return (
+    <View aria-live="polite" className="py-2">
+      <Notice
+        tone="warning"
+        icon="cloud-offline-outline"
+        message={`No connection. Last updated ${formatDistance(updatedAtMs, nowMs)} ago.`}
+      />
+    </View>
+  );
+}

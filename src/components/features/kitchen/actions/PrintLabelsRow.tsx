@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { usePrintDocument } from '@/hooks/usePrintDocument';
+import { renderBagLabels } from '@/lib/printDocuments';
+import { formatCount } from '@/lib/text';
+import type { Order } from '@/services/generated';
+
+import { useOrderActions } from './OrderActionsContext';
+
+export function PrintLabelsRow({ orders }: { orders: Order[] }): ReactNode {
+  const { closeSheet } = useOrderActions();
+  const printDocument = usePrintDocument();
+  return (
+    <ListRow
+      icon="pricetag-outline"
+      iconTone="info"
+      title={`Print ${formatCount(orders.length, 'bag label')}`}
+      subtitle="Number, name, pickup time and items"
+      onPress={() => {
+        printDocument(renderBagLabels(orders));
+        closeSheet();
+      }}
+    />
+  );
+}

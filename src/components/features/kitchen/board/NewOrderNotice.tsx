@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Notice } from '@/components/ui/Notice';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useUnseenOrders } from '@/hooks/useUnseenOrders';
+import { describeNewOrders } from '@/lib/staffOrders';
+import type { Order } from '@/services/generated';
+
+/** Stays until the orders that arrived are viewed or started. A toast would cover buttons. */
+export function NewOrderNotice({ onView }: { onView: (order: Order) => void }): ReactNode {
+  const { unseenOrders, markPeriodSeen } = useUnseenOrders();
+  const [oldestOrder] = unseenOrders;
+  const message = describeNewOrders(unseenOrders);
+  useAnnouncement(message);
+
+  function viewOrder(order: Order): void {
+    markPeriodSeen(order.mealPeriod);
+    onView(order);
+  }
+
+  if (oldestOrder === undefined) return null;
+  return (
+    <View className="py-2">
+      <Notice
+        tone="accent"
+        icon="notifications"
+        message={message}
+        action={{ label: 'View', onPress: () => viewOrder(oldestOrder) }}
+      />
+    </View>
+  );
+}

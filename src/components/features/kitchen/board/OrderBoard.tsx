@@ -1,0 +1,62 @@
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { ORDER_STATUS_LABELS } from '@/constants/labels';
+import { partitionByStage, UNFINISHED_STAGES, type OrderStage } from '@/lib/staffOrders';
+import type { Order } from '@/services/generated';
+
+import { StageColumn } from './StageColumn';
+import { StageList } from './StageList';
+
+type OrderBoardProps = {
+  periodOrders: Order[];
+  allOrders: Order[];
+  hasColumns: boolean;
+  stage: OrderStage;
+  onStageChange: (stage: OrderStage) => void;
+};
+
+/** One period's orders by stage, as tabs or as three columns. */
+export function OrderBoard({
+  periodOrders,
+  allOrders,
+  hasColumns,
+  stage,
+  onStageChange,
+}: OrderBoardProps): ReactNode {
+  const ordersByStage = useMemo(() => partitionByStage(periodOrders), [periodOrders]);
+
+  if (hasColumns) {
+    const columnStages = ['received', 'preparing', stage === 'done' ? 'done' : 'ready'] as const;
+    return (
+      <View className="flex-1 flex-row gap-3 pb-2">
+        {columnStages.map((columnStage) => (
+          <StageColumn
+            key={columnStage}
+            stage={columnStage}
+            orders={ordersByStage[columnStage]}
+            allOrders={allOrders}
+            onStageChange={onStageChange}
+          />
+        ))}
+      </View>
+    );
+  }
+
+  const unfinishedSegments = UNFINISHED_STAGES.map((value) => ({
+    value,
+    label: `${ORDER_STATUS_LABELS[value]} ${ordersByStage[value].length}`,
+  }));
+  return (
+    <>
+      <SegmentedControl
+        label="Order status"
+        segments={[...unfinishedSegments, { value: 'done', label: 'Done' }]}
+        value={stage}
+        onChange={onStageChange}
+      />
+      <StageList stage={stage} orders={ordersByStage[stage]} allOrders={allOrders} />
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Heading } from '@/components/ui/Heading';
+import { IconButton } from '@/components/ui/IconButton';
+import { TextButton } from '@/components/ui/TextButton';
+import { getNextGroupAction, GROUP_ACTIONS } from '@/lib/groupActions';
+import type { OrderGroup } from '@/lib/orderListRows';
+import type { Schedule } from '@/lib/schedule';
+import { formatCount } from '@/lib/text';
+import type { Order } from '@/services/generated';
+
+import { useOrderActions } from '../actions/OrderActionsContext';
+
+type OrderGroupHeaderProps = {
+  group: OrderGroup;
+  listOrders: Order[];
+  schedule: Schedule | null;
+  hasActions: boolean;
+};
+
+export function OrderGroupHeader({
+  group,
+  listOrders,
+  schedule,
+  hasActions,
+}: OrderGroupHeaderProps): ReactNode {
+  const { openSheet } = useOrderActions();
+  const { title, orders } = group;
+  const actionName = getNextGroupAction(orders[0], schedule);
+
+  return (
+    <View className="min-h-11 flex-row items-center gap-1">
+      <Heading variant="small" weight="semibold" color="textSecondary" className="flex-1">
+        {`${title} · ${formatCount(orders.length, 'order')}`}
+      </Heading>
+      {hasActions && actionName !== null && (
+        <TextButton
+          label={GROUP_ACTIONS[actionName].label}
+          accessibilityLabel={`${GROUP_ACTIONS[actionName].label}, ${title}`}
+          onPress={() => openSheet({ name: 'groupAction', actionName, orders, listOrders })}
+        />
+      )}
+      {hasActions && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          color="textSecondary"
+          label={`More for ${title}`}
+          onPress={() => openSheet({ name: 'groupMenu', group, listOrders })}
+        />
+      )}
+    </View>
+  );
+}
