@@ -9,8 +9,8 @@ from http import HTTPStatus
 from uuid import UUID
 
 from fastapi import Response
-from sqlalchemy.ext.asyncio import AsyncSession
 
+from lunchbell.database import Database
 from lunchbell.menu.queries import load_menu
 from lunchbell.menu.schemas import Menu
 from lunchbell.menu.version import get_menu_version
@@ -41,18 +41,32 @@ class EncodedMenu:
 
 
 class MenuCache:
-    """Holds one worker's latest menu. Every read checks the database's version first."""
+    """Holds one worker's latest menu.
 
-    def __init__(self, settings: Settings) -> None:
+    A request waits for a check of the database's version that starts after it arrived, so it
+    never gets a stale menu. Requests that arrive before that check starts all share it.
+    """
+
+    def __init__(self, settings: Settings, database: Database) -> None:
         self._settings = settings
+        self._database = database
         self._menus_by_key: dict[tuple[UUID, date], EncodedMenu] = {}
-        # Every client refetches after a change; the lock lets only the first one rebuild.
+        self._pending_checks_by_week: dict[date, asyncio.Task[EncodedMenu]] = {}
         self._lock = asyncio.Lock()
 
-    async def get_menu(self, session: AsyncSession, *, week_start: date) -> EncodedMenu:
-        key = (await get_menu_version(session), week_start)
+    async def get_menu(self, *, week_start: date) -> EncodedMenu:
+        if week_start not in self._pending_checks_by_week:
+            check = asyncio.create_task(self._check_menu(week_start))
+            self._pending_checks_by_week[week_start] = check
+        # Shielded, so that a cancelled request does not cancel the check for the others.
+        return await asyncio.shield(self._pending_checks_by_week[week_start])
+
+    async def _check_menu(self, week_start: date) -> EncodedMenu:
         async with self._lock:
-            if key not in self._menus_by_key:
-                menu = await load_menu(session, settings=self._settings, week_start=week_start)
-                self._menus_by_key = {key: EncodedMenu(menu)}
-            return self._menus_by_key[key]
+            del self._pending_checks_by_week[week_start]
+            async with self._database.begin_transaction() as session:
+                key = (await get_menu_version(session), week_start)
+                if key not in self._menus_by_key:
+                    menu = await load_menu(session, settings=self._settings, week_start=week_start)
+                    self._menus_by_key = {key: EncodedMenu(menu)}
+                return self._menus_by_key[key]

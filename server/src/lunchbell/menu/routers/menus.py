@@ -13,7 +13,7 @@ from lunchbell.menu.schemas import Menu, StaffMenu
 
 @asynccontextmanager
 async def create_menu_cache(app: FastAPI) -> AsyncIterator[None]:
-    app.state.menu_cache = MenuCache(app.state.settings)
+    app.state.menu_cache = MenuCache(app.state.settings, app.state.database)
     yield
 
 
@@ -23,11 +23,9 @@ router = APIRouter(lifespan=create_menu_cache)
 @router.get(
     "/menu", response_model=Menu, responses={304: {"description": "If-None-Match is current"}}
 )
-async def get_menu(
-    request: Request, session: DatabaseSession, school_time: CurrentSchoolTime
-) -> Response:
+async def get_menu(request: Request, school_time: CurrentSchoolTime) -> Response:
     cache: MenuCache = request.app.state.menu_cache
-    menu = await cache.get_menu(session, week_start=school_time.week_start)
+    menu = await cache.get_menu(week_start=school_time.week_start)
     return menu.build_response(request.headers)
 
 
