@@ -12,8 +12,9 @@ from lunchbell.accounts.models import User
 from lunchbell.clock import SchoolTime
 from lunchbell.menu.models import MenuItem
 from lunchbell.orders.models import Order, OrderCounter, OrderLine, OrderStatus
-from lunchbell.schedule.models import MealWindow
 from lunchbell.schedule.rules import build_pickup_slots
+from lunchbell.schedule.schemas import MealWindow
+from lunchbell.schedule.service import get_daily_schedule
 
 # Students prefer the earliest pickup slots.
 POPULAR_SLOT_COUNT = 3
@@ -26,7 +27,7 @@ async def seed_orders(
     school_time: SchoolTime,
 ) -> None:
     items = await load_items_by_name(session)
-    windows = {window.period: window for window in await session.scalars(select(MealWindow))}
+    windows = (await get_daily_schedule(session, service_date=school_time.service_date)).windows
     user_ids = {user.email: user.id for user in await session.scalars(select(User))}
     for service_date, demo_orders in orders_by_date.items():
         session.add(OrderCounter(service_date=service_date, last_order_number=len(demo_orders)))

@@ -3,15 +3,19 @@
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from typing import TypeVarTuple
 
 import asyncpg
-from sqlalchemy import exc
+from sqlalchemy import CursorResult, exc
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
+from sqlalchemy.sql.selectable import TypedReturnsRows
 
 from lunchbell.errors import DatabaseUnavailableError
 from lunchbell.settings import DatabaseSettings
 
 logger = logging.getLogger(__name__)
+
+Columns = TypeVarTuple("Columns")
 
 
 async def open_connection(settings: DatabaseSettings) -> "asyncpg.Connection[asyncpg.Record]":
@@ -55,3 +59,14 @@ class Database:
 
     async def close_connections(self) -> None:
         await self.engine.dispose()
+
+
+async def execute_core_statement(
+    session: AsyncSession, statement: TypedReturnsRows[*Columns], **parameters: object
+) -> CursorResult[*Columns]:
+    """Run `statement` in the transaction of `session`, without the ORM's loading or autoflush.
+
+    For the statements of every order, where the ORM would add half to their CPU time.
+    """
+    connection = await session.connection()
+    return await connection.execute(statement, parameters)

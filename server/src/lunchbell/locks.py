@@ -1,6 +1,8 @@
 from sqlalchemy import ARRAY, Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from lunchbell.database import execute_core_statement
+
 LOCK_NAME = func.unnest(bindparam("lock_names", type_=ARRAY(Text)))
 LOCK_STATEMENT = select(func.pg_advisory_xact_lock(func.hashtextextended(LOCK_NAME, 0)))
 
@@ -12,4 +14,4 @@ async def acquire_locks(session: AsyncSession, *lock_names: str) -> None:
     """
     if lock_names:
         # Sorted so that concurrent transactions cannot deadlock.
-        await session.execute(LOCK_STATEMENT, {"lock_names": sorted(lock_names)})
+        await execute_core_statement(session, LOCK_STATEMENT, lock_names=sorted(lock_names))

@@ -56,7 +56,7 @@ async def test_requests_during_outage_get_503(client, pizza, simulate_outage):
 
     async with simulate_outage():
         # The first request finds its pooled connection closed; the second cannot open one.
-        responses = [await post_order(client, pizza), await client.get("/health")]
+        responses = [await post_order(client, pizza), await client.get("/menu")]
 
     assert [response.status_code for response in responses] == [503, 503]
     assert {response.json()["code"] for response in responses} == {"database_unavailable"}

@@ -10,7 +10,7 @@ from lunchbell.clock import SchoolTime
 from lunchbell.orders import transitions
 from lunchbell.orders.errors import OrderError
 from lunchbell.orders.models import Order
-from lunchbell.schedule.models import MealWindow
+from lunchbell.schedule.schemas import MealWindow
 from tests.factories import SCHOOL_TIME_ZONE
 
 NOW = datetime.fromisoformat("2027-01-13T21:00:00Z")
@@ -28,7 +28,7 @@ ACTIONS = {
     "cancel": partial(transitions.mark_cancelled, by_staff=True, reason=None, now=NOW),
     "no_show": partial(
         transitions.mark_no_show,
-        window=MealWindow(pickup_end=time(12, 35)),
+        window=MealWindow.model_construct(pickup_end=time(12, 35)),
         school_time=SCHOOL_TIME,
     ),
 }

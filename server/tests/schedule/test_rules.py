@@ -6,13 +6,14 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from lunchbell.clock import SchoolTime
-from lunchbell.schedule.models import ClosedDay, MealPeriod, MealWindow
+from lunchbell.schedule.models import ClosedDay, MealPeriod
 from lunchbell.schedule.rules import (
     DailySchedule,
     build_pickup_slots,
     find_next_service_date,
     is_period_open,
 )
+from lunchbell.schedule.schemas import MealWindow
 
 ZONE_NAMES = ["America/Los_Angeles", "Pacific/Honolulu", "Asia/Kolkata", "Australia/Lord_Howe"]
 
@@ -34,7 +35,7 @@ def build_range_strategy(values):
 @st.composite
 def generate_windows(draw):
     pickup_start, pickup_end = draw(build_range_strategy(times_of_day))
-    return MealWindow(
+    return MealWindow.model_construct(
         pickup_start=pickup_start,
         pickup_end=pickup_end,
         slot_minutes=draw(st.integers(1, 60)),
@@ -45,7 +46,7 @@ def generate_windows(draw):
 @given(school_times, build_range_strategy(st.times(min_value=time(4, 0))))
 def test_period_is_open_by_school_wall_clock(school_time, ordering_times):
     order_open, order_cutoff = ordering_times
-    window = MealWindow(order_open=order_open, order_cutoff=order_cutoff)
+    window = MealWindow.model_construct(order_open=order_open, order_cutoff=order_cutoff)
     schedule = DailySchedule({MealPeriod.LUNCH: window}, closure=None, guest_orders_allowed=True)
     wall_time = school_time.now.astimezone(school_time.time_zone).time()
 

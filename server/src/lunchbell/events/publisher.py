@@ -1,5 +1,6 @@
 """Publishes events to every worker through PostgreSQL's NOTIFY."""
 
+from collections.abc import Iterable
 from uuid import UUID
 
 from pydantic import BaseModel
@@ -22,7 +23,10 @@ class Event(BaseModel, frozen=True):
     device_id: UUID | None = None
 
 
+def serialize_events(events: Iterable[Event]) -> list[str]:
+    return [event.model_dump_json(exclude_none=True) for event in events]
+
+
 async def publish_events(session: AsyncSession, *events: Event) -> None:
     """Queue `events` in one statement. PostgreSQL delivers them only if `session` commits."""
-    payloads = [event.model_dump_json(exclude_none=True) for event in events]
-    await session.execute(NOTIFY_STATEMENT, {"payloads": payloads})
+    await session.execute(NOTIFY_STATEMENT, {"payloads": serialize_events(events)})

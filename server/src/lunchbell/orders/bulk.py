@@ -10,7 +10,7 @@ from lunchbell.orders.models import Order, OrderStatus
 from lunchbell.orders.queries import lock_orders
 from lunchbell.orders.reservations import release_capacity
 from lunchbell.orders.schemas import BulkAction, BulkOrderRequest, SkippedOrder
-from lunchbell.schedule.models import MealWindow
+from lunchbell.schedule.schemas import MealWindow
 from lunchbell.schedule.service import get_daily_schedule
 
 

@@ -8,12 +8,12 @@ from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lunchbell.clock import SchoolTime
+from lunchbell.database import execute_core_statement
 from lunchbell.locks import acquire_locks
 from lunchbell.menu.models import MenuItem
 from lunchbell.orders.models import Order, OrderLine, OrderStatus
-from lunchbell.schedule.models import MealWindow
 from lunchbell.schedule.rules import build_pickup_slots
-from lunchbell.schedule.schemas import PickupSlot
+from lunchbell.schedule.schemas import MealWindow, PickupSlot
 
 CANCELLED_ORDER_IDS = select(Order.id).where(
     Order.service_date == bindparam("service_date"), Order.status == OrderStatus.CANCELLED
@@ -56,10 +56,10 @@ async def get_remaining_stock(
 ) -> dict[UUID, int]:
     """Return the count for each item that has a daily stock, optionally only for `item_ids`."""
     if item_ids is None:
-        rows = await session.execute(ALL_STOCK_QUERY, {"service_date": service_date})
+        rows = await execute_core_statement(session, ALL_STOCK_QUERY, service_date=service_date)
     elif item_ids:
-        rows = await session.execute(
-            ITEM_STOCK_QUERY, {"service_date": service_date, "item_ids": list(item_ids)}
+        rows = await execute_core_statement(
+            session, ITEM_STOCK_QUERY, service_date=service_date, item_ids=list(item_ids)
         )
     else:
         return {}
@@ -72,9 +72,11 @@ async def list_pickup_slots(
     """Return today's slots of `window` that have not ended."""
     if window.slot_minutes is None:
         return []
-    rows = await session.execute(
+    rows = await execute_core_statement(
+        session,
         SLOT_ORDER_COUNTS_QUERY,
-        {"service_date": school_time.service_date, "meal_period": window.period},
+        service_date=school_time.service_date,
+        meal_period=window.period,
     )
     order_counts = {start: count for start, count in rows if start is not None}
     return [

@@ -5,14 +5,19 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from lunchbell.events.publisher import Event, publish_events
 from lunchbell.events.schemas import EventType
 from lunchbell.orders.models import Order
+from lunchbell.orders.owner import OrderOwner
+
+
+def build_order_events(owners: Sequence[Order | OrderOwner]) -> list[Event]:
+    """Address the kitchen, and the user or else the device of each of `owners`."""
+    events = [Event(type=EventType.STAFF_ORDERS)]
+    for owner in owners:
+        if owner.user_id is not None:
+            events.append(Event(type=EventType.MY_ORDERS, user_id=owner.user_id))
+        elif owner.device_id is not None:
+            events.append(Event(type=EventType.MY_ORDERS, device_id=owner.device_id))
+    return events
 
 
 async def publish_order_events(session: AsyncSession, orders: Sequence[Order]) -> None:
-    """Tell the kitchen, and each owner, that `orders` changed."""
-    events = [Event(type=EventType.STAFF_ORDERS)]
-    for order in orders:
-        if order.user_id is not None:
-            events.append(Event(type=EventType.MY_ORDERS, user_id=order.user_id))
-        elif order.device_id is not None:
-            events.append(Event(type=EventType.MY_ORDERS, device_id=order.device_id))
-    await publish_events(session, *events)
+    await publish_events(session, *build_order_events(orders))

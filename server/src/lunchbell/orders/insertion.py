@@ -1,7 +1,7 @@
-"""Numbers and inserts an order, with its lines, in one statement.
+"""Numbers an order, inserts it with its lines and queues its events, in one statement.
 
 Every order waits for the day's counter row, which stays locked until commit. Inserting through
-the session would hold that lock across two more round trips.
+the session would hold that lock across three more round trips.
 """
 
 from asyncpg import ForeignKeyViolationError
@@ -10,11 +10,17 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from lunchbell.database import execute_core_statement
 from lunchbell.errors import UnauthorizedError
+from lunchbell.events.publisher import NOTIFY_STATEMENT, Event, serialize_events
 from lunchbell.orders.models import Order, OrderCounter, OrderLine
 
+ColumnValues = dict[str, object]
+
 ORDER_COLUMNS = [column for column in Order.__table__.columns if column.name != "order_number"]
-LINE_COLUMNS = list(OrderLine.__table__.columns)
+LINE_COLUMNS = OrderLine.__table__.columns[
+    "position", "menu_item_id", "name_snapshot", "unit_price_cents", "quantity"
+]
 
 INCREMENT_COUNTER = (
     insert(OrderCounter)
@@ -26,35 +32,51 @@ INCREMENT_COUNTER = (
     .returning(OrderCounter.last_order_number)
     .cte("counter")
 )
-# Each parameter is an array with one element a line, and unnest turns the arrays into rows.
-LINE_ROWS = select(
-    *(
-        func.unnest(bindparam(f"line_{column.name}", type_=ARRAY(column.type)))
-        for column in LINE_COLUMNS
-    )
-)
-INSERT_LINES = insert(OrderLine).from_select(LINE_COLUMNS, LINE_ROWS).cte("lines")
 INSERT_ORDER = (
     insert(Order)
     .values({column.name: bindparam(f"order_{column.name}") for column in ORDER_COLUMNS})
     .values(order_number=select(INCREMENT_COUNTER).scalar_subquery())
-    .add_cte(INSERT_LINES)
-    .returning(Order.order_number)
+    .returning(Order.id, Order.service_date, Order.order_number)
+    .cte("new_order")
 )
+LINE_ROWS = select(
+    func.gen_random_uuid(),
+    INSERT_ORDER.c.id,
+    INSERT_ORDER.c.service_date,
+    # Each parameter is an array with one element a line, and unnest turns the arrays into rows.
+    *(
+        func.unnest(bindparam(f"line_{column.name}", type_=ARRAY(column.type)))
+        for column in LINE_COLUMNS
+    ),
+)
+INSERT_LINES = (
+    insert(OrderLine)
+    .from_select(["id", "order_id", "service_date", *LINE_COLUMNS], LINE_ROWS)
+    .cte("new_lines")
+)
+CREATE_ORDER_STATEMENT = select(
+    INSERT_ORDER.c.order_number, *NOTIFY_STATEMENT.selected_columns
+).add_cte(INSERT_LINES)
 
 
-async def insert_order(session: AsyncSession, order: Order) -> None:
-    """Store `order` and set its `order_number`. Column defaults are not applied."""
-    parameters: dict[str, object] = {"counter_service_date": order.service_date}
+async def insert_order(
+    session: AsyncSession, values: ColumnValues, lines: list[ColumnValues], *, events: list[Event]
+) -> int:
+    """Return the order's number. `values` covers ORDER_COLUMNS, and each line LINE_COLUMNS."""
+    parameters = {
+        "counter_service_date": values["service_date"],
+        "payloads": serialize_events(events),
+    }
     for column in ORDER_COLUMNS:
-        parameters[f"order_{column.name}"] = getattr(order, column.name)
+        parameters[f"order_{column.name}"] = values[column.name]
     for column in LINE_COLUMNS:
-        parameters[f"line_{column.name}"] = [getattr(line, column.name) for line in order.lines]
+        parameters[f"line_{column.name}"] = [line[column.name] for line in lines]
 
-    connection = await session.connection()
     try:
-        order.order_number = (await connection.execute(INSERT_ORDER, parameters)).scalar_one()
+        result = await execute_core_statement(session, CREATE_ORDER_STATEMENT, **parameters)
     except IntegrityError as error:
         if isinstance(error.driver_exception, ForeignKeyViolationError):
             raise UnauthorizedError("The account was deleted during the request") from error
         raise
+    order_number: int = result.scalars().all()[0]
+    return order_number

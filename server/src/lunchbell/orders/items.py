@@ -7,6 +7,7 @@ from sqlalchemy import ARRAY, Uuid, any_, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lunchbell.clock import SchoolTime
+from lunchbell.database import execute_core_statement
 from lunchbell.menu.models import Category, MenuItem, WeeklySpecial
 from lunchbell.orders.rules import OrderableItem
 
@@ -34,12 +35,11 @@ async def get_orderable_items(
     session: AsyncSession, *, item_ids: Iterable[UUID], school_time: SchoolTime
 ) -> dict[UUID, OrderableItem]:
     """Return those of `item_ids` that are on sale, whatever their remaining stock."""
-    rows = await session.execute(
+    rows = await execute_core_statement(
+        session,
         ORDERABLE_ITEMS_QUERY,
-        {
-            "item_ids": list(item_ids),
-            "week_start": school_time.week_start,
-            "weekday": school_time.service_date.isoweekday(),
-        },
+        item_ids=list(item_ids),
+        week_start=school_time.week_start,
+        weekday=school_time.service_date.isoweekday(),
     )
     return {row.id: OrderableItem(*row) for row in rows}

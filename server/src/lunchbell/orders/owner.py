@@ -3,12 +3,14 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, bindparam, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from lunchbell.orders.models import UNFINISHED_STATUSES, Order
+from lunchbell.database import execute_core_statement
+from lunchbell.orders.models import Order, OrderStatus
 from lunchbell.orders.pagination import PAGE_SIZE, OrderCursor
 from lunchbell.orders.queries import ORDERS_QUERY
 from lunchbell.schedule.models import MealPeriod
@@ -18,18 +20,25 @@ def build_guest_condition(device_id: UUID | ColumnElement[UUID]) -> ColumnElemen
     return Order.user_id.is_(None) & (Order.device_id == device_id)
 
 
-IS_GUEST_ORDER = build_guest_condition(bindparam("device_id"))
-IS_USER_ORDER = Order.user_id == bindparam("user_id")
+PRIOR_ORDERS_QUERY = select(
+    Order.id, Order.user_id, Order.meal_period, Order.status, Order.idempotency_key
+).where(
+    (Order.service_date == bindparam("service_date"))
+    | (Order.idempotency_key == bindparam("idempotency_key"))
+)
+GUEST_PRIOR_ORDERS_QUERY = PRIOR_ORDERS_QUERY.where(build_guest_condition(bindparam("device_id")))
+# Includes the device's guest orders, for a student who signs in between two attempts.
+USER_PRIOR_ORDERS_QUERY = GUEST_PRIOR_ORDERS_QUERY.union_all(
+    PRIOR_ORDERS_QUERY.where(Order.user_id == bindparam("user_id"))
+)
 
-# Also matches the device's guest orders, for a student who signs in between two attempts.
-IDEMPOTENT_ORDER_QUERY = select(Order.id).where(
-    IS_USER_ORDER | IS_GUEST_ORDER, Order.idempotency_key == bindparam("idempotency_key")
-)
-OPEN_PERIODS_QUERY = select(Order.meal_period).where(
-    Order.service_date == bindparam("service_date"), Order.status.in_(UNFINISHED_STATUSES)
-)
-USER_OPEN_PERIODS_QUERY = OPEN_PERIODS_QUERY.where(IS_USER_ORDER)
-GUEST_OPEN_PERIODS_QUERY = OPEN_PERIODS_QUERY.where(IS_GUEST_ORDER)
+
+class PriorOrder(NamedTuple):
+    id: UUID
+    user_id: UUID | None
+    meal_period: MealPeriod
+    status: OrderStatus
+    idempotency_key: UUID | None
 
 
 @dataclass(frozen=True)
@@ -43,10 +52,6 @@ class OrderOwner:
     def is_guest(self) -> bool:
         return self.user_id is None
 
-    @property
-    def query_parameters(self) -> dict[str, object]:
-        return {"user_id": self.user_id, "device_id": self.device_id}
-
 
 def build_visibility_condition(owner: OrderOwner, service_date: date) -> ColumnElement[bool]:
     """Match all of the user's orders, and the device's guest orders of `service_date`."""
@@ -54,20 +59,19 @@ def build_visibility_condition(owner: OrderOwner, service_date: date) -> ColumnE
     return condition if owner.is_guest else condition | (Order.user_id == owner.user_id)
 
 
-async def find_idempotent_order_id(
-    session: AsyncSession, *, owner: OrderOwner, idempotency_key: UUID
-) -> UUID | None:
-    return await session.scalar(
-        IDEMPOTENT_ORDER_QUERY, owner.query_parameters | {"idempotency_key": idempotency_key}
+async def list_prior_orders(
+    session: AsyncSession, *, owner: OrderOwner, idempotency_key: UUID | None, service_date: date
+) -> list[PriorOrder]:
+    """Return the orders that can prevent a new one: today's, and the one with the key."""
+    rows = await execute_core_statement(
+        session,
+        GUEST_PRIOR_ORDERS_QUERY if owner.is_guest else USER_PRIOR_ORDERS_QUERY,
+        user_id=owner.user_id,
+        device_id=owner.device_id,
+        idempotency_key=idempotency_key,
+        service_date=service_date,
     )
-
-
-async def list_open_order_periods(
-    session: AsyncSession, *, owner: OrderOwner, service_date: date
-) -> Sequence[MealPeriod]:
-    query = GUEST_OPEN_PERIODS_QUERY if owner.is_guest else USER_OPEN_PERIODS_QUERY
-    periods = await session.scalars(query, owner.query_parameters | {"service_date": service_date})
-    return periods.all()
+    return [PriorOrder(*row) for row in rows]
 
 
 async def list_visible_orders(

@@ -15,8 +15,7 @@ from lunchbell.orders.capacity import get_remaining_stock, list_pickup_slots, lo
 from lunchbell.orders.models import Order
 from lunchbell.orders.rules import OrderableItem, get_quantities, select_pickup_slot, validate_stock
 from lunchbell.orders.schemas import OrderCreate
-from lunchbell.schedule.models import MealWindow
-from lunchbell.schedule.schemas import PickupSlot
+from lunchbell.schedule.schemas import MealWindow, PickupSlot
 from lunchbell.schedule.service import AVAILABILITY_EVENT, get_daily_schedule
 
 
@@ -52,18 +51,20 @@ async def release_capacity(
 ) -> None:
     """Flush the pending cancellation of `cancelled_orders`, comparing capacity around it."""
     item_ids = {line.menu_item_id for order in cancelled_orders for line in order.lines}
-    with session.no_autoflush:
-        schedule = await get_daily_schedule(session, service_date=school_time.service_date)
-        windows = {schedule.windows[order.meal_period] for order in cancelled_orders}
-        await lock_capacity(session, item_ids=item_ids, windows=windows)
-        previous_count = await count_exhausted_limits(session, item_ids, windows, school_time)
+    schedule = await get_daily_schedule(session, service_date=school_time.service_date)
+    periods = {order.meal_period for order in cancelled_orders}
+    windows = [schedule.windows[period] for period in periods]
+    await lock_capacity(session, item_ids=item_ids, windows=windows)
+
+    # These are Core statements, which do not see the cancellation until it is flushed.
+    previous_count = await count_exhausted_limits(session, item_ids, windows, school_time)
     await session.flush()
     if await count_exhausted_limits(session, item_ids, windows, school_time) < previous_count:
         await publish_events(session, AVAILABILITY_EVENT)
 
 
 async def count_exhausted_limits(
-    session: AsyncSession, item_ids: set[UUID], windows: set[MealWindow], school_time: SchoolTime
+    session: AsyncSession, item_ids: set[UUID], windows: list[MealWindow], school_time: SchoolTime
 ) -> int:
     """Count the items with no stock left and the slots with no room."""
     remaining_stock = await get_remaining_stock(

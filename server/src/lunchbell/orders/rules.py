@@ -13,8 +13,8 @@ from lunchbell.orders.errors import (
     SlotFullError,
     SoldOutError,
 )
-from lunchbell.orders.models import Order
-from lunchbell.orders.owner import OrderOwner
+from lunchbell.orders.models import UNFINISHED_STATUSES, Order
+from lunchbell.orders.owner import OrderOwner, PriorOrder
 from lunchbell.orders.schemas import OrderCreate
 from lunchbell.schedule.models import MealPeriod
 from lunchbell.schedule.schemas import PickupSlot
@@ -49,8 +49,13 @@ def is_same_request(order: Order, request: OrderCreate, service_date: date) -> b
 
 
 def validate_order_limit(
-    owner: OrderOwner, meal_period: MealPeriod, open_order_periods: Sequence[MealPeriod]
+    owner: OrderOwner, meal_period: MealPeriod, daily_orders: Sequence[PriorOrder]
 ) -> None:
+    open_order_periods = [
+        order.meal_period
+        for order in daily_orders
+        if order.user_id == owner.user_id and order.status in UNFINISHED_STATUSES
+    ]
     if owner.is_guest and len(open_order_periods) >= MAX_OPEN_GUEST_ORDERS:
         raise OrderLimitError(f"A guest may have at most {MAX_OPEN_GUEST_ORDERS} open orders")
     if not owner.is_guest and meal_period in open_order_periods:

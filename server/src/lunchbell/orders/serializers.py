@@ -1,9 +1,12 @@
+from collections.abc import Mapping
 from zoneinfo import ZoneInfo
 
 from lunchbell.orders import models, schemas
 
 
-def serialize_order(order: models.Order, time_zone: ZoneInfo) -> schemas.Order:
+def serialize_order(
+    order: models.Order | Mapping[str, object], time_zone: ZoneInfo
+) -> schemas.Order:
     return schemas.Order.model_validate(
         order, context={"time_zone": time_zone}, by_alias=False, by_name=True
     )

@@ -33,7 +33,7 @@ async def create_order(
     elif owner.is_guest:
         # Only new orders count. Past the limit this raises, and the order is rolled back.
         request.app.state.guest_order_limiter.count_request(request)
-    return serialize_order(order, school_time.time_zone)
+    return order
 
 
 @router.get("/mine")

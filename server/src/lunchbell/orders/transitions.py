@@ -5,7 +5,7 @@ from datetime import datetime
 from lunchbell.clock import SchoolTime
 from lunchbell.orders.errors import PickupNotEndedError, StatusConflictError
 from lunchbell.orders.models import Order, OrderStatus, PaymentMethod
-from lunchbell.schedule.models import MealWindow
+from lunchbell.schedule.schemas import MealWindow
 
 NEXT_STATUS = {
     OrderStatus.RECEIVED: OrderStatus.PREPARING,

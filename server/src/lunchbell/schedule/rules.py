@@ -6,10 +6,11 @@ from datetime import date, datetime, time, timedelta
 
 from lunchbell.clock import SchoolTime
 from lunchbell.errors import InvalidRequestError
-from lunchbell.schedule.models import ClosedDay, MealPeriod, MealWindow
+from lunchbell.schedule.models import ClosedDay, MealPeriod
 from lunchbell.schedule.schemas import (
     Closure,
     ClosureKind,
+    MealWindow,
     MealWindowUpdate,
     NextOpening,
     PickupSlot,

@@ -5,9 +5,11 @@ from uuid import UUID
 from sqlalchemy import bindparam, delete, select, true, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from lunchbell.database import execute_core_statement
 from lunchbell.errors import InvalidRequestError, NotFoundError
 from lunchbell.events.publisher import Event, publish_events
 from lunchbell.events.schemas import EventType
+from lunchbell.schedule import schemas
 from lunchbell.schedule.models import ClosedDay, MealPeriod, MealWindow, OrderingSettings
 from lunchbell.schedule.rules import DailySchedule, get_closure, validate_window
 from lunchbell.schedule.schemas import ClosedDayCreate, MealWindowUpdate, OrderingSettingsUpdate
@@ -23,22 +25,24 @@ CLOSED_DAY_REASON = (
     .scalar_subquery()
 )
 DAILY_SCHEDULE_QUERY = select(
-    MealWindow,
+    MealWindow.__table__,
     OrderingSettings.paused_date,
     OrderingSettings.guest_orders_allowed,
-    CLOSED_DAY_REASON,
+    CLOSED_DAY_REASON.label("closed_day_reason"),
 ).join_from(MealWindow, OrderingSettings, true())
 
 
 async def get_daily_schedule(session: AsyncSession, *, service_date: date) -> DailySchedule:
-    rows = (await session.execute(DAILY_SCHEDULE_QUERY, {"service_date": service_date})).all()
-    _, paused_date, guest_orders_allowed, closed_day_reason = rows[0]
+    result = await execute_core_statement(session, DAILY_SCHEDULE_QUERY, service_date=service_date)
+    rows = result.all()
+    # Each row is one window, followed by the values that the whole day shares.
+    day = rows[0]
     return DailySchedule(
-        windows={window.period: window for window, *_ in rows},
+        windows={row.period: schemas.MealWindow(**row._asdict()) for row in rows},
         closure=get_closure(
-            service_date, closed_day_reason=closed_day_reason, paused_date=paused_date
+            service_date, closed_day_reason=day.closed_day_reason, paused_date=day.paused_date
         ),
-        guest_orders_allowed=guest_orders_allowed,
+        guest_orders_allowed=day.guest_orders_allowed,
     )
 
 
