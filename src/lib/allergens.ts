@@ -8,6 +8,11 @@ export function listAvoidedAllergens(item: MenuItem, avoidedAllergens: Allergen[
   return avoidedAllergens.filter((allergen) => item.allergens?.includes(allergen));
 }
 
+/** An item whose allergens are not listed may contain any of `avoidedAllergens`. */
+export function mayContainAvoidedAllergen(item: MenuItem, avoidedAllergens: Allergen[]): boolean {
+  return avoidedAllergens.some((allergen) => item.allergens?.includes(allergen) ?? true);
+}
+
 /** Formats "Contains soy and sesame". */
 export function describeAllergens(allergens: Allergen[]): string {
   return `Contains ${formatList(allergens.map((allergen) => ALLERGEN_LABELS[allergen].toLowerCase()))}`;

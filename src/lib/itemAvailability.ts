@@ -4,6 +4,8 @@ import { addDaysToDate, formatDate } from './dates';
 import { listOpenPeriods, listPeriodsInState, type Schedule } from './schedule';
 import { formatList } from './text';
 
+const LOW_STOCK_THRESHOLD = 5;
+
 /** Why an item cannot be ordered now. `label` is shown to the student. */
 export type ItemRestriction = { kind: 'sold_out' | 'not_served_today' | 'closed'; label: string };
 
@@ -16,6 +18,12 @@ export function getRemainingStock(menuItemId: string, schedule: Schedule | null)
   return schedule?.remainingStock[menuItemId] ?? null;
 }
 
+/** Formats "4 left". Returns null unless `remainingStock` is low. */
+export function describeLowStock(remainingStock: number | null): string | null {
+  const isLow = remainingStock !== null && remainingStock <= LOW_STOCK_THRESHOLD;
+  return isLow ? `${remainingStock} left` : null;
+}
+
 function getSpecialRestriction(
   item: MenuItem,
   specials: WeeklySpecial[],
@@ -26,7 +34,8 @@ function getSpecialRestriction(
     .filter(
       ({ menuItemId, weekStart }) => menuItemId === item.id && weekStart === schedule.weekStart,
     )
-    .map(getSpecialDate);
+    .map(getSpecialDate)
+    .sort();
   if (servedDates.includes(schedule.serviceDate)) return null;
 
   const weekdays = servedDates.map((date) => formatDate(date, 'weekday'));

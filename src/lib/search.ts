@@ -1,12 +1,14 @@
 /** Characters that Unicode decomposition leaves unchanged. */
 const PLAIN_CHARACTERS: Record<string, string> = { đ: 'd', ł: 'l', ø: 'o', ı: 'i', '’': "'" };
 
+const NON_ASCII_CHARACTER = /[^ -~]/gu;
+
+function removeAccents(character: string): string {
+  return PLAIN_CHARACTERS[character] ?? character.normalize('NFD').replace(/\p{M}/gu, '');
+}
+
 function normalizeForSearch(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/\p{M}/gu, '')
-    .replace(/[^ -~]/g, (character) => PLAIN_CHARACTERS[character] ?? character);
+  return text.toLowerCase().replace(NON_ASCII_CHARACTER, removeAccents);
 }
 
 /** Keeps the entries whose text contains every word of `query`, ignoring case and accents. */

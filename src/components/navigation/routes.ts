@@ -1,10 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { MenuTarget } from '@/lib/menuSections';
 import type { RegistrationRequest } from '@/services/generated';
-
-/** With neither id, Menu scrolls to the top. */
-export type MenuTarget = { categoryId?: string; menuItemId?: string };
 
 export type StudentTabParams = {
   Home: undefined;
