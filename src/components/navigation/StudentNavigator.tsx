@@ -3,6 +3,7 @@ import { createDrawerNavigator } from '@react-navigation/drawer';
 import type { ReactNode } from 'react';
 
 import { RADII } from '@/constants/theme';
+import { ActiveCategoryProvider } from '@/context/ActiveCategoryContext';
 import { useTheme } from '@/context/ThemeContext';
 import { AccountScreen } from '@/screens/AccountScreen';
 import { HomeScreen } from '@/screens/HomeScreen';
@@ -35,21 +36,23 @@ function StudentTabs(): ReactNode {
 export function StudentNavigator(): ReactNode {
   const { colors } = useTheme();
   return (
-    <Drawer.Navigator
-      drawerContent={(props) => <CategoryDrawer {...props} />}
-      screenOptions={{
-        headerShown: false,
-        drawerType: 'front',
-        overlayColor: colors.backdrop,
-        overlayAccessibilityLabel: 'Close side menu',
-        drawerStyle: {
-          width: DRAWER_WIDTH,
-          borderTopRightRadius: RADII.sheet,
-          borderBottomRightRadius: RADII.sheet,
-        },
-      }}
-    >
-      <Drawer.Screen name="StudentTabs" component={StudentTabs} />
-    </Drawer.Navigator>
+    <ActiveCategoryProvider>
+      <Drawer.Navigator
+        drawerContent={(props) => <CategoryDrawer {...props} />}
+        screenOptions={{
+          headerShown: false,
+          drawerType: 'front',
+          overlayColor: colors.backdrop,
+          overlayAccessibilityLabel: 'Close side menu',
+          drawerStyle: {
+            width: DRAWER_WIDTH,
+            borderTopRightRadius: RADII.sheet,
+            borderBottomRightRadius: RADII.sheet,
+          },
+        }}
+      >
+        <Drawer.Screen name="StudentTabs" component={StudentTabs} />
+      </Drawer.Navigator>
+    </ActiveCategoryProvider>
   );
 }

@@ -15,7 +15,7 @@ const MAX_LIST_PHOTO_SIZE = 100;
 
 type ItemImageProps = {
   /** Undefined for an item that is no longer on the menu, which gets the plate. */
-  item: Pick<MenuItem, 'categoryId' | 'illustration' | 'photoId'> | undefined;
+  item: (Pick<MenuItem, 'illustration' | 'photoId'> & { categoryId?: string }) | undefined;
   size: number;
   /** `tile` is a tinted square, `banner` fills the width, and `plain` has no tint. */
   variant?: 'tile' | 'banner' | 'plain';

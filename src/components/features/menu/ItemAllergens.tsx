@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Field } from '@/components/ui/Field';
+import { Notice } from '@/components/ui/Notice';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { ALLERGEN_LABELS } from '@/constants/labels';
+import { describeAllergens, listAvoidedAllergens } from '@/lib/allergens';
+import type { MenuItem } from '@/services/generated';
+import { selectAvoidedAllergens } from '@/store/preferencesSlice';
+import { useAppSelector } from '@/store/store';
+
+export function ItemAllergens({ item }: { item: MenuItem }): ReactNode {
+  const matchedAllergens = listAvoidedAllergens(item, useAppSelector(selectAvoidedAllergens));
+
+  if (item.allergens === null) {
+    return (
+      <Notice
+        tone="warning"
+        icon="help-circle"
+        message="Allergens not listed. Ask the cafeteria staff."
+      />
+    );
+  }
+  if (item.allergens.length === 0) {
+    return (
+      <Field label="Allergens">
+        <Text variant="small" color="textTertiary">
+          The cafeteria lists none of the nine major allergens. If you have an allergy, check with
+          the staff.
+        </Text>
+      </Field>
+    );
+  }
+  return (
+    <>
+      <Field label="Contains">
+        <View className="flex-row flex-wrap gap-1.5">
+          {item.allergens.map((allergen) => (
+            <Pill
+              key={allergen}
+              label={ALLERGEN_LABELS[allergen]}
+              tone={matchedAllergens.includes(allergen) ? 'danger' : 'neutral'}
+            />
+          ))}
+        </View>
+      </Field>
+      {matchedAllergens.length > 0 && (
+        <Notice
+          tone="danger"
+          message={`${describeAllergens(matchedAllergens)}, which you avoid.`}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Heading } from '@/components/ui/Heading';
+import { Pill } from '@/components/ui/Pill';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { DIETARY_TAG_LABELS } from '@/constants/labels';
+import { useSchedule } from '@/hooks/useAvailability';
+import { getItemRestriction, getRemainingStock } from '@/lib/itemAvailability';
+import { formatCents } from '@/lib/money';
+import { formatCount } from '@/lib/text';
+import type { Menu, MenuItem } from '@/services/generated';
+
+import { AddToCartControls } from './AddToCartControls';
+import { AvailabilityPill } from './AvailabilityPill';
+import { ItemAllergens } from './ItemAllergens';
+import { ItemImage } from './ItemImage';
+import { MealPeriodPills } from './MealPeriodPills';
+import { useAddToCart } from './useAddToCart';
+
+/** On a shorter window, the full-size picture would push the allergens out of view. */
+const MIN_TALL_WINDOW_HEIGHT = 700;
+
+type ItemDetailSheetProps = { menu: Menu; item: MenuItem; onClose: () => void };
+
+export function ItemDetailSheet({ menu, item, onClose }: ItemDetailSheetProps): ReactNode {
+  const schedule = useSchedule();
+  const addToCart = useAddToCart(menu, schedule);
+  const isWindowTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const restriction = getItemRestriction(item, menu.specials, schedule);
+  const remainingStock = getRemainingStock(item.id, schedule);
+
+  function addItemAndClose(quantity: number): void {
+    addToCart(item, quantity);
+    onClose();
+  }
+
+  const footer = restriction ? (
+    <Button label={restriction.label} isDisabled onPress={onClose} />
+  ) : (
+    <AddToCartControls item={item} remainingStock={remainingStock} onAdd={addItemAndClose} />
+  );
+
+  return (
+    <Sheet title={item.name} isTitleHidden footer={footer} onClose={onClose}>
+      <ItemImage
+        item={item}
+        variant="banner"
+        size={isWindowTall ? 200 : 112}
+        isDimmed={restriction?.kind === 'sold_out'}
+      />
+      <View className="gap-2">
+        <View className="flex-row gap-3">
+          <Heading className="flex-1">{item.name}</Heading>
+          <Text variant="title" isTabular>
+            {formatCents(item.priceCents)}
+          </Text>
+        </View>
+        {item.description !== '' && <Text color="textSecondary">{item.description}</Text>}
+      </View>
+      <View className="flex-row flex-wrap gap-1.5">
+        <MealPeriodPills mealPeriods={item.mealPeriods} />
+        {item.calories !== null && <Pill label={formatCount(item.calories, 'cal', 'cal')} />}
+        {item.dietaryTags.map((tag) => (
+          <Pill key={tag} label={DIETARY_TAG_LABELS[tag]} tone="success" />
+        ))}
+        <AvailabilityPill restriction={restriction} remainingStock={remainingStock} />
+      </View>
+      <ItemAllergens item={item} />
+    </Sheet>
+  );
+}

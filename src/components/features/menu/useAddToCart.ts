@@ -1,0 +1,55 @@
+import { useCallback } from 'react';
+
+import { useOpenStudentTab } from '@/components/navigation/useAppNavigation';
+import { usePlatform } from '@/context/PlatformContext';
+import { useToast } from '@/context/ToastContext';
+import { getLineQuantity } from '@/lib/cart';
+import { describeExceededLimit, describePeriodConflict } from '@/lib/cartAddition';
+import { getRemainingStock } from '@/lib/itemAvailability';
+import type { Schedule } from '@/lib/schedule';
+import type { Menu, MenuItem } from '@/services/generated';
+import { addCartLine, selectCartLines } from '@/store/cartSlice';
+import { useAppStore } from '@/store/store';
+
+export type AddToCart = (item: MenuItem, quantity: number) => void;
+
+/** The returned function reads the cart when it is called, so an add re-renders no caller. */
+export function useAddToCart(menu: Menu, schedule: Schedule | null): AddToCart {
+  const store = useAppStore();
+  const { haptics } = usePlatform();
+  const { showToast } = useToast();
+  const openStudentTab = useOpenStudentTab();
+
+  return useCallback(
+    (item, quantity) => {
+      const lines = selectCartLines(store.getState());
+      const action = { label: 'View', onPress: (): void => openStudentTab({ screen: 'Order' }) };
+
+      const remainingStock = getRemainingStock(item.id, schedule);
+      const limitMessage = describeExceededLimit(lines, item.id, remainingStock, quantity);
+      if (limitMessage !== null) {
+        showToast({ kind: 'error', message: limitMessage, action });
+        return;
+      }
+
+      store.dispatch(
+        addCartLine({
+          menuItemId: item.id,
+          name: item.name,
+          unitPriceCents: item.priceCents,
+          quantity,
+        }),
+      );
+      haptics.playImpact();
+
+      const cartItems = menu.items.filter(({ id }) => getLineQuantity(lines, id) > 0);
+      const warning = describePeriodConflict(item, cartItems, schedule);
+      showToast({
+        kind: warning ? 'error' : 'success',
+        message: warning ?? 'Added to cart',
+        action,
+      });
+    },
+    [menu, schedule, store, haptics, showToast, openStudentTab],
+  );
+}
