@@ -23,6 +23,8 @@ type SheetProps = PropsWithChildren<{
   /** Fills the screen's height and leaves scrolling to the content, such as a FlashList. */
   isFullHeight?: boolean;
   isDismissible?: boolean;
+  /** Keeps the sheet open on a backdrop press, a drag or the back button, and runs instead. */
+  onDismissAttempt?: () => void;
   onClose: () => void;
 }>;
 
@@ -34,12 +36,16 @@ export function Sheet({
   footer,
   isFullHeight = false,
   isDismissible = true,
+  onDismissAttempt,
   onClose,
   children,
 }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { hideToast } = useToast();
-  const { panelStyle, backdropStyle, dragGesture, dismissSheet } = useSheetAnimation(onClose);
+  const { panelStyle, backdropStyle, dragGesture, dismissSheet } = useSheetAnimation(
+    onClose,
+    onDismissAttempt,
+  );
   useSheetRegistration();
 
   // The keyboard and a toast would both cover the sheet's buttons.

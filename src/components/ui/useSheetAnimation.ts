@@ -22,7 +22,10 @@ type SheetAnimation = {
 };
 
 /** Slides a sheet in on mount. `dismissSheet` and a long drag slide it out, then call `onClose`. */
-export function useSheetAnimation(onClose: () => void): SheetAnimation {
+export function useSheetAnimation(
+  onClose: () => void,
+  onDismissAttempt?: () => void,
+): SheetAnimation {
   const { height: windowHeight } = useWindowDimensions();
   const offset = useSharedValue(windowHeight);
   const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -31,6 +34,11 @@ export function useSheetAnimation(onClose: () => void): SheetAnimation {
   useEffect(() => offset.set(withTiming(0, SLIDE_TIMING)), [offset]);
 
   function dismissSheet(): void {
+    if (onDismissAttempt) {
+      offset.set(withTiming(0, SLIDE_TIMING));
+      onDismissAttempt();
+      return;
+    }
     offset.set(
       withTiming(windowHeight, SLIDE_TIMING, (isFinished) => {
         if (isFinished) scheduleOnRN(onClose);
