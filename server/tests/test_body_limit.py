@@ -65,3 +65,11 @@ async def test_upload_without_content_length_stops_at_its_limit(
 
     assert f"{megabytes} MB" in get_limit_message(response)
     assert body.sent_byte_count // MIB == megabytes
+
+
+async def test_closing_connection_is_read_up_to_32_mb_before_rejection(client):
+    body = EndlessBody()
+
+    response = await client.post("/orders", content=body, headers={"Connection": "close"})
+
+    assert (response.status_code, body.sent_byte_count) == (413, 32 * MIB)

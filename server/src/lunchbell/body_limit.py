@@ -11,16 +11,13 @@ from lunchbell.menu import uploads
 
 # Room for the boundaries and part headers around a file. Its route checks the exact file size.
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
+MAX_DISCARDED_BYTES = 32 * uploads.MEGABYTE
 
 
 @dataclass(frozen=True)
 class BodyLimit:
     max_bytes: int
     message: str
-
-    def validate_size(self, byte_count: int) -> None:
-        if byte_count > self.max_bytes:
-            raise PayloadTooLargeError(self.message)
 
 
 def build_upload_limit(max_megabytes: int) -> BodyLimit:
@@ -50,21 +47,36 @@ class BodyLimitMiddleware:
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] == "http":
-            receive = limit_received_bytes(scope, receive)
+            receive = LimitedBodyReader(scope, receive).receive_within_limit
         await self.app(scope, receive, send)
 
 
-def limit_received_bytes(scope: Scope, receive: Receive) -> Receive:
-    received_byte_count = 0
+class LimitedBodyReader:
+    def __init__(self, scope: Scope, receive: Receive) -> None:
+        self._scope = scope
+        self._receive = receive
+        self._received_byte_count = 0
+        self._has_more_body = True
 
-    async def receive_within_limit() -> Message:
-        nonlocal received_byte_count
-        limit = get_body_limit(scope["path"])
-        limit.validate_size(int(Headers(scope=scope).get("Content-Length", 0)))
-        # A chunked body has no Content-Length, so the bytes are counted too.
-        message = await receive()
-        received_byte_count += len(message.get("body", b""))
-        limit.validate_size(received_byte_count)
+    async def receive_within_limit(self) -> Message:
+        limit = get_body_limit(self._scope["path"])
+        headers = Headers(scope=self._scope)
+        if int(headers.get("Content-Length", 0)) <= limit.max_bytes:
+            # A chunked body has no Content-Length, so the bytes are counted too.
+            message = await self._receive_message()
+            if self._received_byte_count <= limit.max_bytes:
+                return message
+        if headers.get("Connection", "").lower() == "close":
+            await self._discard_body()
+        raise PayloadTooLargeError(limit.message)
+
+    async def _discard_body(self) -> None:
+        """Closing a connection with unread data resets it, and a proxy then answers 502."""
+        while self._has_more_body and self._received_byte_count < MAX_DISCARDED_BYTES:
+            await self._receive_message()
+
+    async def _receive_message(self) -> Message:
+        message = await self._receive()
+        self._received_byte_count += len(message.get("body", b""))
+        self._has_more_body = message.get("more_body", False)
         return message
-
-    return receive_within_limit
