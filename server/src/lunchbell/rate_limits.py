@@ -2,13 +2,15 @@
 
 import math
 import time
+from collections.abc import Iterator
+from contextlib import contextmanager
 
 import limits
 from fastapi import Request
 from limits.storage import MemoryStorage
 from limits.strategies import FixedWindowRateLimiter
 
-from lunchbell.errors import RateLimitedError
+from lunchbell.errors import ApiError, RateLimitedError
 
 
 class AddressRateLimiter:
@@ -21,7 +23,7 @@ class AddressRateLimiter:
 
     def count_request(self, request: Request) -> None:
         """Count `request` against its address, and raise `RateLimitedError` past the limit."""
-        address = request.client.host if request.client else ""
+        address = get_address(request)
         if self._limiter.hit(self._limit, address):
             return
         # `limits` measures its windows with the system time, not with our Clock.
@@ -31,5 +33,19 @@ class AddressRateLimiter:
             retry_after_seconds=max(1, math.ceil(reset_time - time.time())),
         )
 
+    @contextmanager
+    def count_unless_rejected(self, request: Request) -> Iterator[None]:
+        """Like `count_request`, but undo the count if the block raises an `ApiError`."""
+        self.count_request(request)
+        try:
+            yield
+        except ApiError:
+            self._storage.decr(self._limit.key_for(get_address(request)))
+            raise
+
     def reset_counts(self) -> None:
         self._storage.reset()
+
+
+def get_address(request: Request) -> str:
+    return request.client.host if request.client else ""

@@ -115,12 +115,23 @@ async def test_simultaneous_guesses_cannot_exceed_attempts_of_code(client):
     assert reasons == {"incorrect": 5, "too_many_attempts": 25}
 
 
-@pytest.mark.parametrize("send_request", [request_code, register_account])
-async def test_one_ip_address_gets_3000_emails(app, client, send_request):
+@pytest.fixture
+def count_2999_emails(app):
     earlier_request = Request({"type": "http", "client": ("127.0.0.1", 50_000)})
     for _ in range(2999):
         app.state.sign_in_email_limiter.count_request(earlier_request)
 
+
+@pytest.mark.usefixtures("count_2999_emails")
+@pytest.mark.parametrize("send_request", [request_code, register_account])
+async def test_one_ip_address_gets_3000_emails(client, send_request):
     responses = [await send_request(client, f"{name}@westview.example") for name in ("a", "b")]
 
     assert [response.status_code for response in responses] == [202, 429]
+
+
+@pytest.mark.usefixtures("count_2999_emails")
+async def test_rejected_request_does_not_count_against_ip_address(client):
+    await register_account(client, "maya@other.example")
+
+    assert (await request_code(client)).status_code == 202

@@ -28,8 +28,8 @@ async def register_account(
     body: schemas.RegistrationRequest, request: Request, context: AppSignInContext
 ) -> None:
     """Email a sign-in code. The account exists once that code is verified."""
-    request.app.state.sign_in_email_limiter.count_request(request)
-    await sign_in.request_registration(context, body)
+    with request.app.state.sign_in_email_limiter.count_unless_rejected(request):
+        await sign_in.request_registration(context, body)
 
 
 @router.post("/auth/code", status_code=202, response_class=Response, responses=declare_errors(429))
@@ -37,8 +37,8 @@ async def request_sign_in_code(
     body: schemas.SignInCodeRequest, request: Request, context: AppSignInContext
 ) -> None:
     """Email a sign-in code. The response is the same whether or not the account exists."""
-    request.app.state.sign_in_email_limiter.count_request(request)
-    await sign_in.request_code(context, email=body.email)
+    with request.app.state.sign_in_email_limiter.count_unless_rejected(request):
+        await sign_in.request_code(context, email=body.email)
 
 
 @router.post("/auth/verify", responses=declare_errors(401))
