@@ -6,8 +6,10 @@ from contextlib import contextmanager, suppress
 from typing import Annotated, TypeVar
 
 import typer
+from alembic.util import CommandError
 from pydantic import ValidationError
 from pydantic.alias_generators import to_snake
+from sqlalchemy.exc import DBAPIError
 
 from lunchbell.accounts import members, sign_in
 from lunchbell.accounts.challenges import generate_sign_in_code
@@ -116,7 +118,7 @@ async def validate_schema(database: Database) -> None:
 
 @contextmanager
 def exit_on_error() -> Iterator[None]:
-    """Exit with a message, not a traceback, on an invalid setting or argument or an `ApiError`."""
+    """Exit with a message, not a traceback, on an error that the operator can correct."""
     try:
         yield
     except ValidationError as error:
@@ -127,3 +129,7 @@ def exit_on_error() -> Iterator[None]:
         raise SystemExit("\n".join(lines)) from error
     except ApiError as error:
         raise SystemExit(error.body.message) from error
+    except DBAPIError as error:
+        raise SystemExit(f"DATABASE_URL: {error.orig}") from error
+    except CommandError as error:
+        raise SystemExit(f"DATABASE_URL was migrated by another release: {error}") from error

@@ -1,9 +1,6 @@
-import asyncio
-import socket
 from contextlib import AsyncExitStack
 
 import pytest
-import uvicorn
 from websockets.asyncio.client import connect
 
 from lunchbell.app import create_app
@@ -11,6 +8,7 @@ from lunchbell.events import stream
 from lunchbell.events.publisher import Event, publish_events
 from tests.events.helpers import build_credentials, receive_event
 from tests.fakes import create_sequential_code_generator
+from tests.loopback import serve_on_loopback
 
 
 @pytest.fixture(autouse=True)
@@ -28,12 +26,8 @@ async def socket_app(database, settings, clock, mailer):
 
 @pytest.fixture
 async def socket_url(socket_app):
-    server = uvicorn.Server(uvicorn.Config(socket_app, lifespan="off", log_config=None))
-    with socket.create_server(("127.0.0.1", 0)) as server_socket:
-        task = asyncio.create_task(server.serve([server_socket]))
-        yield f"ws://127.0.0.1:{server_socket.getsockname()[1]}/events"
-        server.should_exit = True
-        await task
+    async with serve_on_loopback(socket_app) as address:
+        yield f"ws://{address}/events"
 
 
 @pytest.fixture
