@@ -3,7 +3,7 @@ import { useMemo, useSyncExternalStore } from 'react';
 
 import { useApiClient } from '@/context/SessionContext';
 import type { Schedule } from '@/lib/schedule';
-import { MILLISECONDS_PER_MINUTE } from '@/lib/time';
+import { convertToSchoolTime, MILLISECONDS_PER_MINUTE, type SchoolTime } from '@/lib/time';
 import { fetchAvailability, type AvailabilitySnapshot } from '@/services/availability';
 
 export const AVAILABILITY_QUERY_KEY = ['availability'];
@@ -24,16 +24,27 @@ function subscribeToClock(onTick: () => void): () => void {
   return () => clearInterval(intervalId);
 }
 
+function useServerMinuteMs(clockOffsetMs: number): number {
+  return useSyncExternalStore(subscribeToClock, () => {
+    const serverTimeMs = Date.now() + clockOffsetMs;
+    return serverTimeMs - (serverTimeMs % MILLISECONDS_PER_MINUTE);
+  });
+}
+
+/** Returns null until the first availability has loaded. Stays correct offline on later days. */
+export function useSchoolTime(): SchoolTime | null {
+  const { availability, clockOffsetMs = 0 } = useAvailability().data ?? {};
+  const nowMs = useServerMinuteMs(clockOffsetMs);
+  return availability ? convertToSchoolTime(nowMs, availability.serverTime) : null;
+}
+
 /**
  * Returns today's schedule, and re-renders at each minute of the server's clock. Returns null
  * while only an earlier day's availability, or none, is cached.
  */
 export function useSchedule(): Schedule | null {
   const { availability, clockOffsetMs = 0 } = useAvailability().data ?? {};
-  const nowMs = useSyncExternalStore(subscribeToClock, () => {
-    const serverTimeMs = Date.now() + clockOffsetMs;
-    return serverTimeMs - (serverTimeMs % MILLISECONDS_PER_MINUTE);
-  });
+  const nowMs = useServerMinuteMs(clockOffsetMs);
 
   return useMemo(() => {
     const isCurrent = availability && nowMs < Date.parse(availability.serviceDateEndsAt);

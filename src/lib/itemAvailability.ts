@@ -24,6 +24,14 @@ export function describeLowStock(remainingStock: number | null): string | null {
   return isLow ? `${remainingStock} left` : null;
 }
 
+export function getStockRestriction(
+  item: MenuItem,
+  schedule: Schedule | null,
+): ItemRestriction | null {
+  const isSoldOut = item.soldOut || getRemainingStock(item.id, schedule) === 0;
+  return isSoldOut ? { kind: 'sold_out', label: 'Sold out' } : null;
+}
+
 function getSpecialRestriction(
   item: MenuItem,
   specials: WeeklySpecial[],
@@ -57,9 +65,7 @@ export function getItemRestriction(
   specials: WeeklySpecial[],
   schedule: Schedule | null,
 ): ItemRestriction | null {
-  if (item.soldOut || getRemainingStock(item.id, schedule) === 0) {
-    return { kind: 'sold_out', label: 'Sold out' };
-  }
-  if (schedule === null) return null;
+  const stockRestriction = getStockRestriction(item, schedule);
+  if (stockRestriction || schedule === null) return stockRestriction;
   return getSpecialRestriction(item, specials, schedule) ?? getPeriodRestriction(item, schedule);
 }

@@ -11,6 +11,19 @@ export function getTimeOfDay(instant: string): string {
   return instant.slice(startIndex, startIndex + 'HH:MM:SS'.length);
 }
 
+export type SchoolTime = { date: string; timeOfDay: string };
+
+/** Converts `epochMs` using the UTC offset of `schoolInstant`. */
+export function convertToSchoolTime(epochMs: number, schoolInstant: string): SchoolTime {
+  const utcOffsetMs =
+    Date.parse(schoolInstant.replace(/[+-]\d\d:\d\d$/, 'Z')) - Date.parse(schoolInstant);
+  const localInstant = new Date(epochMs + utcOffsetMs).toISOString();
+  return {
+    date: localInstant.slice(0, 'YYYY-MM-DD'.length),
+    timeOfDay: getTimeOfDay(localInstant),
+  };
+}
+
 export function parseTimeOfDay(timeOfDay: string): { hour: number; minute: number } {
   const [hour = 0, minute = 0] = timeOfDay.split(':').map(Number);
   return { hour, minute };

@@ -16,7 +16,7 @@ import { useMenu } from '@/hooks/useMenu';
 import { buildMenuSections, type MenuTarget } from '@/lib/menuSections';
 
 import { DrawerRow } from './DrawerRow';
-import { useAppNavigation, useOpenStudentTab } from './useAppNavigation';
+import { useAppNavigation, useOpenMenu } from './useAppNavigation';
 
 export function CategoryDrawer({
   state,
@@ -31,15 +31,15 @@ export function CategoryDrawer({
   const { isStaff } = usePermissions();
   const insets = useSafeAreaInsets();
   const navigation = useAppNavigation();
-  const openStudentTab = useOpenStudentTab();
+  const openMenu = useOpenMenu();
   const isOpen = useDrawerStatus() === 'open';
   const isMenuFocused = state.routes.some(
     (route) => getFocusedRouteNameFromRoute(route) === 'Menu',
   );
 
-  function openMenu(target: MenuTarget): void {
+  function selectTarget(target: MenuTarget): void {
     drawer.closeDrawer();
-    openStudentTab({ screen: 'Menu', params: { target } });
+    openMenu(target);
   }
 
   function openStaffArea(): void {
@@ -71,7 +71,7 @@ export function CategoryDrawer({
         <DrawerRow
           label="Menu"
           illustration={getFoodIllustration('plate').source}
-          onPress={() => openMenu({})}
+          onPress={() => selectTarget({})}
         />
         {sections.map(({ category }) => (
           <DrawerRow
@@ -79,7 +79,7 @@ export function CategoryDrawer({
             label={category.name}
             illustration={getFoodIllustration(category.illustration).source}
             isCurrent={isMenuFocused && category.id === activeCategoryId}
-            onPress={() => openMenu({ categoryId: category.id })}
+            onPress={() => selectTarget({ categoryId: category.id })}
           />
         ))}
       </ScrollView>

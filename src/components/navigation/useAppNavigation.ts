@@ -5,6 +5,8 @@ import {
 } from '@react-navigation/native';
 import { useCallback } from 'react';
 
+import type { MenuTarget } from '@/lib/menuSections';
+
 import type { RootStackParams, StudentTabParams } from './routes';
 
 /** Works in any screen or sheet. */
@@ -19,4 +21,10 @@ export function useOpenStudentTab(): (tab: NavigatorScreenParams<StudentTabParam
     (tab) => navigation.navigate('Student', { screen: 'StudentTabs', params: tab }, { pop: true }),
     [navigation],
   );
+}
+
+/** Returns a function that opens the Menu tab at `target`. */
+export function useOpenMenu(): (target: MenuTarget) => void {
+  const openStudentTab = useOpenStudentTab();
+  return (target) => openStudentTab({ screen: 'Menu', params: { target } });
 }

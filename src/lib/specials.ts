@@ -1,0 +1,32 @@
+import { SCHOOL_WEEKDAYS } from '@/constants/labels';
+import type { Menu, MenuItem, WeeklySpecial } from '@/services/generated';
+
+import { addDaysToDate, getWeekday } from './dates';
+import { getSpecialDate } from './itemAvailability';
+
+/** `item` is undefined on a day without a special. */
+export type SpecialDay = {
+  date: string;
+  isToday: boolean;
+  item: MenuItem | undefined;
+  note: string;
+};
+
+/**
+ * Lists Monday to Friday of the week of `today`, or of the menu's week while `today` is unknown.
+ * Returns no days if that week has no special, as when the menu was cached in an earlier week.
+ */
+export function listSpecialDays(menu: Menu, today: string | undefined): SpecialDay[] {
+  const weekStart = today
+    ? addDaysToDate(today, 1 - getWeekday(today))
+    : menu.specials[0]?.weekStart;
+  if (weekStart === undefined) return [];
+
+  const days = SCHOOL_WEEKDAYS.map((weekday) => {
+    const date = addDaysToDate(weekStart, weekday - 1);
+    const special = menu.specials.find((candidate) => getSpecialDate(candidate) === date);
+    const item = menu.items.find(({ id }) => id === special?.menuItemId);
+    return { date, isToday: date === today, item, note: special?.note ?? '' };
+  });
+  return days.some(({ item }) => item) ? days : [];
+}
