@@ -1,11 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApiClient } from '@/context/SessionContext';
-import type { UploadFile } from '@/platform/types';
-import type { MenuImportResult, StaffMenu } from '@/services/generated';
-import { fetchStaffMenu, importMenu, previewMenuImport } from '@/services/staffMenu';
+import type { StaffMenu } from '@/services/generated';
+import { fetchStaffMenu } from '@/services/staffMenu';
 
-import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { AVAILABILITY_QUERY_KEY } from './useAvailability';
 import { MENU_QUERY_KEY } from './useMenu';
 
@@ -18,12 +16,4 @@ export const MENU_EDIT_QUERY_KEYS = [STAFF_MENU_QUERY_KEY, MENU_QUERY_KEY, AVAIL
 export function useStaffMenu(): UseQueryResult<StaffMenu> {
   const api = useApiClient();
   return useQuery({ queryKey: STAFF_MENU_QUERY_KEY, queryFn: () => fetchStaffMenu(api) });
-}
-
-export function usePreviewMenuImport(): ApiMutation<UploadFile, MenuImportResult> {
-  return useApiMutation(previewMenuImport, []);
-}
-
-export function useImportMenu(): ApiMutation<UploadFile, MenuImportResult> {
-  return useApiMutation(importMenu, MENU_EDIT_QUERY_KEYS);
 }

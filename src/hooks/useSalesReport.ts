@@ -1,0 +1,26 @@
+import { useIsFocused } from '@react-navigation/native';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useApiClient } from '@/context/SessionContext';
+import { getDateRange, type DateRange } from '@/lib/dateRanges';
+import type { SalesReport } from '@/services/generated';
+import { POLL_INTERVAL_MS } from '@/services/queryCache';
+import { fetchSalesReport } from '@/services/reports';
+
+import { useAvailability } from './useAvailability';
+
+/** Polls while its screen is focused. The query is disabled while `range` is null. */
+export function useSalesReport(range: DateRange | null): UseQueryResult<SalesReport> {
+  const api = useApiClient();
+  return useQuery({
+    queryKey: ['staff', 'reports', 'sales', range],
+    queryFn: range ? () => fetchSalesReport(api, range) : skipToken,
+    refetchInterval: POLL_INTERVAL_MS,
+    subscribed: useIsFocused(),
+  });
+}
+
+export function useTodaySalesReport(): UseQueryResult<SalesReport> {
+  const today = useAvailability().data?.availability.serviceDate;
+  return useSalesReport(today === undefined ? null : getDateRange('day', today));
+}

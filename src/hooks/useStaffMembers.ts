@@ -1,0 +1,36 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useApiClient } from '@/context/SessionContext';
+import type { StaffMemberCreate, StaffMemberList, User } from '@/services/generated';
+import {
+  addStaffMember,
+  changeStaffMemberRole,
+  fetchStaffMembers,
+  removeStaffMember,
+  type RoleChange,
+} from '@/services/staffMembers';
+
+import { ACCOUNT_QUERY_KEY } from './useAccount';
+import { useApiMutation, type ApiMutation } from './useApiMutation';
+
+const STAFF_MEMBERS_QUERY_KEY = ['staff', 'members'];
+
+// The member that a manager edits may be that manager.
+const MEMBER_EDIT_QUERY_KEYS = [STAFF_MEMBERS_QUERY_KEY, ACCOUNT_QUERY_KEY];
+
+export function useStaffMembers(): UseQueryResult<StaffMemberList> {
+  const api = useApiClient();
+  return useQuery({ queryKey: STAFF_MEMBERS_QUERY_KEY, queryFn: () => fetchStaffMembers(api) });
+}
+
+export function useAddStaffMember(): ApiMutation<StaffMemberCreate, User> {
+  return useApiMutation(addStaffMember, MEMBER_EDIT_QUERY_KEYS);
+}
+
+export function useChangeStaffMemberRole(): ApiMutation<RoleChange, User> {
+  return useApiMutation(changeStaffMemberRole, MEMBER_EDIT_QUERY_KEYS);
+}
+
+export function useRemoveStaffMember(): ApiMutation<string> {
+  return useApiMutation(removeStaffMember, MEMBER_EDIT_QUERY_KEYS);
+}
