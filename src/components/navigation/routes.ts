@@ -33,7 +33,7 @@ export type RootStackParams = {
   SignInCode: { email: string; registration?: RegistrationRequest };
   Staff: NavigatorScreenParams<StaffTabParams> | undefined;
   UnfinishedOrders: undefined;
-  ItemForm: { menuItemId?: string; categoryId?: string } | undefined;
+  ItemForm: { menuItemId: string } | undefined;
   ClosedDays: undefined;
   StaffMembers: undefined;
   MenuImport: undefined;
