@@ -1,0 +1,85 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { FormField } from '@/components/ui/FormField';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { useAddStaffMember } from '@/hooks/useStaffMembers';
+import { useSuccessToast } from '@/hooks/useSuccessToast';
+import { buildStaffMemberSchema } from '@/schemas/staffMember';
+import { describeError } from '@/services/errorMessages';
+import type { StaffMemberCreate, User } from '@/services/generated';
+
+import { RolePicker } from './RolePicker';
+
+// Autofill would offer the manager's own details.
+const NAME_INPUT_PROPS = {
+  autoCapitalize: 'words',
+  autoComplete: 'off',
+  autoCorrect: false,
+  returnKeyType: 'next',
+  submitBehavior: 'submit',
+  className: 'flex-1',
+} as const;
+
+export function AddStaffMemberSheet({
+  members,
+  onClose,
+}: {
+  members: User[];
+  onClose: () => void;
+}): ReactNode {
+  const addMutation = useAddStaffMember();
+  const onSuccess = useSuccessToast('Added. They can log in now.', onClose);
+  const { control, formState, handleSubmit, setFocus } = useForm<StaffMemberCreate>({
+    resolver: zodResolver(buildStaffMemberSchema(members)),
+    defaultValues: { firstName: '', lastName: '', email: '', role: 'staff' },
+  });
+
+  return (
+    <FormSheet
+      title="Add a person"
+      submitLabel="Add to the team"
+      errorMessage={addMutation.error && describeError(addMutation.error)}
+      hasUnsavedChanges={formState.isDirty}
+      isSubmitting={addMutation.isPending}
+      onSubmit={handleSubmit((fields) => addMutation.mutate(fields, { onSuccess }))}
+      onClose={onClose}
+    >
+      <View className="flex-row gap-3">
+        <FormTextField
+          {...NAME_INPUT_PROPS}
+          control={control}
+          name="firstName"
+          label="First name"
+          onSubmitEditing={() => setFocus('lastName')}
+        />
+        <FormTextField
+          {...NAME_INPUT_PROPS}
+          control={control}
+          name="lastName"
+          label="Last name"
+          onSubmitEditing={() => setFocus('email')}
+        />
+      </View>
+      <FormTextField
+        control={control}
+        name="email"
+        label="Email"
+        hint="Any address works. They use it to log in from the Account tab."
+        keyboardType="email-address"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <FormField
+        control={control}
+        name="role"
+        renderControl={(value, onChange) => <RolePicker value={value} onChange={onChange} />}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Icon } from '@/components/ui/Icon';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { ROLE_LABELS } from '@/constants/labels';
+import { useAccount } from '@/hooks/useAccount';
+import { formatFullName } from '@/lib/orders';
+import type { User } from '@/services/generated';
+
+export function StaffMemberRow({
+  member,
+  onPress,
+}: {
+  member: User;
+  onPress: () => void;
+}): ReactNode {
+  const isCurrentUser = useAccount().data?.id === member.id;
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className="flex-row items-center gap-3 py-3 active:opacity-60"
+    >
+      <Avatar firstName={member.firstName} lastName={member.lastName} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text weight="semibold" className="shrink">
+            {formatFullName(member)}
+            {isCurrentUser && ' (you)'}
+          </Text>
+          <Pill
+            label={ROLE_LABELS[member.role]}
+            tone={member.role === 'manager' ? 'info' : 'neutral'}
+          />
+        </View>
+        <Text variant="small" color="textTertiary" numberOfLines={1}>
+          {member.email}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" size={18} color="textTertiary" />
+    </Pressable>
+  );
+}
