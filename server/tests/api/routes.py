@@ -98,6 +98,7 @@ ROUTES = [
     Route("POST", "/staff/items", MANAGER, ITEM),
     Route("PATCH", "/staff/items/$item", MANAGER, ITEM),
     Route("DELETE", "/staff/items/$item", MANAGER),
+    Route("GET", "/staff/items/$item/specials", MANAGER),
     Route("PUT", "/staff/items/$item/photo", MANAGER, files={"file": build_image()}),
     Route("DELETE", "/staff/items/$item/photo", MANAGER),
     Route("POST", "/staff/categories", MANAGER, {"name": "Desserts"}),

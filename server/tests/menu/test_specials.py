@@ -66,3 +66,19 @@ async def test_special_of_an_unknown_item_is_not_found(manager_client):
     response = await manager_client.put(f"{WEEK_PATH}/1", json={"menuItemId": str(uuid4())})
 
     assert response.status_code == 404
+
+
+async def test_item_lists_its_specials_from_the_current_week_on(
+    manager_client, factory, pizza, create_special
+):
+    await create_special(pizza, week_start=date(2027, 1, 18), note="Next week")
+    await create_special(pizza, week_start=date(2027, 1, 11), note="This week")
+    await create_special(pizza, week_start=date(2027, 1, 4), note="Last week")
+    await create_special(await factory.create_menu_item(), weekday=5, note="Another item")
+
+    response = await manager_client.get(f"/staff/items/{pizza.id}/specials")
+
+    assert [special["note"] for special in response.json()["specials"]] == [
+        "This week",
+        "Next week",
+    ]

@@ -27,6 +27,17 @@ async def list_specials(session: AsyncSession, *, week_start: date) -> WeeklySpe
     return WeeklySpecialList(specials=(await session.scalars(query)).all())
 
 
+async def list_item_specials(
+    session: AsyncSession, *, item: MenuItem, first_week_start: date
+) -> WeeklySpecialList:
+    query = (
+        select(WeeklySpecial)
+        .where(WeeklySpecial.menu_item_id == item.id, WeeklySpecial.week_start >= first_week_start)
+        .order_by(WeeklySpecial.week_start, WeeklySpecial.weekday)
+    )
+    return WeeklySpecialList(specials=(await session.scalars(query)).all())
+
+
 async def load_staff_menu(session: AsyncSession) -> StaffMenu:
     await lock_menu_for_reading(session)
     windows = {window.period: window for window in await session.scalars(select(MealWindow))}

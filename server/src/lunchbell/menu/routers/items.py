@@ -9,7 +9,14 @@ from lunchbell.dependencies import CurrentSchoolTime, DatabaseSession
 from lunchbell.errors import declare_errors
 from lunchbell.menu import items
 from lunchbell.menu.photos import build_photo
-from lunchbell.menu.schemas import MenuItem, MenuItemCreate, MenuItemUpdate, SoldOutUpdate
+from lunchbell.menu.queries import list_item_specials
+from lunchbell.menu.schemas import (
+    MenuItem,
+    MenuItemCreate,
+    MenuItemUpdate,
+    SoldOutUpdate,
+    WeeklySpecialList,
+)
 from lunchbell.menu.uploads import MAX_PHOTO_MEGABYTES, read_upload
 
 router = APIRouter(prefix="/staff/items", responses=declare_errors(401, 403, 404))
@@ -38,6 +45,15 @@ async def update_menu_item(
 @router.delete("/{id}", status_code=204, dependencies=[Depends(require_manager)])
 async def delete_menu_item(item_id: ItemId, session: DatabaseSession) -> None:
     await items.delete_item(session, item_id=item_id)
+
+
+@router.get("/{id}/specials", dependencies=[Depends(require_manager)])
+async def list_menu_item_specials(
+    item_id: ItemId, session: DatabaseSession, school_time: CurrentSchoolTime
+) -> WeeklySpecialList:
+    """List the item's specials in the current and later weeks, by date."""
+    item = await items.get_item(session, item_id=item_id)
+    return await list_item_specials(session, item=item, first_week_start=school_time.week_start)
 
 
 @router.put("/{id}/sold-out", dependencies=[Depends(require_staff)])
