@@ -10,6 +10,12 @@ export async function captureScreen(page: Page): Promise<void> {
   await page.waitForFunction(() =>
     [...document.images].every((image) => image.complete || image.loading === 'lazy'),
   );
+  // A toast fades in with JavaScript, which `animations: 'disabled'` does not finish.
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('[aria-live]')].every(
+      (region) => getComputedStyle(region).opacity === '1',
+    ),
+  );
   await page.screenshot({
     path: `screenshots/${project.name}/${fileName}.png`,
     animations: 'disabled',

@@ -1,5 +1,5 @@
 import { SCHOOL_WEEKDAYS } from '@/constants/labels';
-import type { Menu, MenuItem, WeeklySpecial } from '@/services/generated';
+import type { Menu, MenuItem } from '@/services/generated';
 
 import { addDaysToDate, getWeekday } from './dates';
 import { getSpecialDate } from './itemAvailability';

@@ -2,6 +2,8 @@ import { clsx } from 'clsx';
 import { useState, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 
+import { useTheme } from '@/context/ThemeContext';
+
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -15,6 +17,7 @@ type SearchFieldProps = {
 };
 
 export function SearchField({ className, ...inputProps }: SearchFieldProps): ReactNode {
+  const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View
@@ -32,9 +35,11 @@ export function SearchField({ className, ...inputProps }: SearchFieldProps): Rea
         autoCorrect={false}
         returnKeyType="search"
         maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.textTertiary}
+        style={{ color: colors.text }}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        className="min-h-11 min-w-0 flex-1 font-regular text-[16px] text-text outline-none placeholder:text-textTertiary"
+        className="min-h-11 min-w-0 flex-1 font-regular text-[16px] outline-none"
         {...inputProps}
       />
       {inputProps.value !== '' && (

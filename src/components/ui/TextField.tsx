@@ -2,6 +2,8 @@ import { clsx } from 'clsx';
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
+import { useTheme } from '@/context/ThemeContext';
+
 import { Field, type FieldProps } from './Field';
 
 export type TextFieldProps = Omit<TextInputProps, 'onFocus'> & FieldProps & { label: string };
@@ -15,6 +17,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps & { ref?: Ref<TextInput> }): ReactNode {
+  const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderClass = isFocused ? 'border-primary' : 'border-border';
 
@@ -29,6 +32,8 @@ export function TextField({
       <TextInput
         aria-label={label}
         maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.textTertiary}
+        style={{ color: colors.text }}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         onFocus={() => setIsFocused(true)}
         onBlur={(event) => {
@@ -36,7 +41,7 @@ export function TextField({
           onBlur?.(event);
         }}
         className={clsx(
-          'rounded-control border-[1.5px] bg-surface px-3.5 py-3 font-regular text-[16px] text-text outline-none placeholder:text-textTertiary',
+          'rounded-control border-[1.5px] bg-surface px-3.5 py-3 font-regular text-[16px] outline-none',
           inputProps.multiline ? 'min-h-24' : 'min-h-12',
           errorMessage === undefined ? validBorderClass : 'border-dangerText',
         )}
