@@ -17,11 +17,23 @@ export function isOrderExpired(order: Order, today: string | undefined): boolean
   return isOrderUnfinished(order) && today !== undefined && order.serviceDate < today;
 }
 
-/** Returns the newest collected order, else the newest that is not open. */
+export function isOrderPast(order: Order, today: string | undefined): boolean {
+  return !isOrderUnfinished(order) || isOrderExpired(order, today);
+}
+
+/** Lists the `orders` that had another status in `previousOrders`. A new order is not a change. */
+export function listStatusChanges(previousOrders: Order[], orders: Order[]): Order[] {
+  const previousStatuses = new Map(previousOrders.map(({ id, status }) => [id, status]));
+  return orders.filter(
+    ({ id, status }) => previousStatuses.has(id) && previousStatuses.get(id) !== status,
+  );
+}
+
+/** Returns the newest collected order, else the newest past order. */
 export function findOrderToRepeat(orders: Order[], today: string | undefined): Order | undefined {
   return (
     orders.find(({ status }) => status === 'collected') ??
-    orders.find((order) => !isOrderUnfinished(order) || isOrderExpired(order, today))
+    orders.find((order) => isOrderPast(order, today))
   );
 }
 

@@ -1,8 +1,32 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/layout/Screen';
-import { BackHeader } from '@/components/navigation/BackHeader';
+import { OrderAgainButton } from '@/components/features/orders/OrderAgainButton';
+import { OrderLoader } from '@/components/features/orders/OrderLoader';
+import { Ticket } from '@/components/features/orders/Ticket';
+import type { RootScreenProps } from '@/components/navigation/routes';
+import { Button } from '@/components/ui/Button';
+import { useToday } from '@/hooks/useToday';
+import { isOrderPast } from '@/lib/orders';
 
-export function OrderDetailScreen(): ReactNode {
-  return <Screen header={<BackHeader title="OrderDetail" />} />;
+export function OrderDetailScreen({
+  route,
+  navigation,
+}: RootScreenProps<'OrderDetail'>): ReactNode {
+  const today = useToday();
+  return (
+    <OrderLoader orderId={route.params.orderId}>
+      {(order) => (
+        <Ticket
+          order={order}
+          footer={
+            isOrderPast(order, today) ? (
+              <OrderAgainButton order={order} label="Order again" icon="repeat" />
+            ) : (
+              <Button label="Done" variant="tonal" onPress={navigation.goBack} />
+            )
+          }
+        />
+      )}
+    </OrderLoader>
+  );
 }

@@ -1,8 +1,30 @@
 import type { ReactNode } from 'react';
 
+import { EmptyCart } from '@/components/features/cart/EmptyCart';
+import { Checkout } from '@/components/features/checkout/Checkout';
+import { useOrderForm } from '@/components/features/checkout/useOrderForm';
 import { Screen } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { StudentHeader } from '@/components/navigation/StudentHeader';
+import { selectCartLines, selectLastOrderId } from '@/store/cartSlice';
+import { useAppSelector } from '@/store/store';
+
+/** Holds the form, so that what was typed survives removing the last line. */
+function OrderDraft(): ReactNode {
+  const lines = useAppSelector(selectCartLines);
+  const form = useOrderForm();
+  const header = <StudentHeader title="Your order" />;
+
+  if (lines.length > 0) return <Checkout header={header} lines={lines} form={form} />;
+  return (
+    <Screen header={header}>
+      <ScreenScrollView isRefreshable>
+        <EmptyCart />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
 
 export function OrderScreen(): ReactNode {
-  return <Screen header={<StudentHeader title="Your order" />} />;
+  return <OrderDraft key={useAppSelector(selectLastOrderId)} />;
 }

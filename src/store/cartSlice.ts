@@ -10,7 +10,7 @@ import {
   type LineQuantity,
 } from '@/lib/cart';
 import type { OmittedLine, Reorder } from '@/lib/reorder';
-import type { MealPeriod } from '@/services/generated';
+import type { MealPeriod, Order } from '@/services/generated';
 
 import { createStateStorage } from './persistence';
 
@@ -32,6 +32,8 @@ export type CartState = {
   preferredMealPeriod: MealPeriod | null;
   /** What "Order again" left out. The reasons are short-lived, so `cartSchema` drops them. */
   omittedLines?: OmittedLine[];
+  /** The last order made from the cart since launch. A change resets the order form. */
+  lastOrderId?: string;
 };
 
 const initialState: CartState = { lines: [], preferredMealPeriod: null };
@@ -65,16 +67,18 @@ const cartSlice = createSlice({
       removeEmptyLines(cart);
     },
     /** Empties the cart, except for what was added while the order's request was in flight. */
-    removeOrderedLines(cart, { payload: orderedLines }: PayloadAction<LineQuantity[]>) {
-      for (const line of cart.lines)
-        line.quantity -= getLineQuantity(orderedLines, line.menuItemId);
+    removeOrderedLines(cart, { payload: order }: PayloadAction<Order>) {
+      for (const line of cart.lines) {
+        line.quantity -= getLineQuantity(order.lines, line.menuItemId);
+      }
       removeEmptyLines(cart);
+      cart.lastOrderId = order.id;
     },
-    /** Replaces the cart with the lines of a past order. */
+    /** Replaces the cart's lines with those of a past order. */
     addOrderLinesToCart: (
-      _cart,
+      cart,
       { payload }: PayloadAction<Reorder & { preferredMealPeriod: MealPeriod }>,
-    ) => payload,
+    ) => ({ ...cart, ...payload }),
     dismissOmittedLines(cart) {
       delete cart.omittedLines;
     },
@@ -82,6 +86,7 @@ const cartSlice = createSlice({
   selectors: {
     selectCartLines: (cart) => cart.lines,
     selectPreferredMealPeriod: (cart) => cart.preferredMealPeriod,
+    selectLastOrderId: (cart) => cart.lastOrderId,
     selectOmittedLines: (cart) => cart.omittedLines,
   },
 });
@@ -93,7 +98,7 @@ export const {
   addOrderLinesToCart,
   dismissOmittedLines,
 } = cartSlice.actions;
-export const { selectCartLines, selectPreferredMealPeriod, selectOmittedLines } =
+export const { selectCartLines, selectPreferredMealPeriod, selectOmittedLines, selectLastOrderId } =
   cartSlice.selectors;
 export const cartReducer = cartSlice.reducer;
 export const cartStorage = createStateStorage({ key: 'cart', schema: cartSchema, migrations: [] });

@@ -11,7 +11,7 @@ type StateStorageOptions<State> = {
 };
 
 export type StateStorage<State> = {
-  /** Resolves to undefined if nothing is stored, or if the stored value is damaged. */
+  /** Resolves to undefined if nothing is stored, or if the stored value is unreadable or damaged. */
   loadState: () => Promise<State | undefined>;
   saveState: (state: State) => Promise<void>;
 };
@@ -29,8 +29,8 @@ export function createStateStorage<State>({
   }
 
   async function loadState(): Promise<State | undefined> {
-    const json = await AsyncStorage.getItem(key);
     try {
+      const json = await AsyncStorage.getItem(key);
       return json === null ? undefined : parseState(json);
     } catch {
       return undefined;

@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
 import { ALLERGENS, MEAL_PERIODS, PAYMENT_METHODS } from '@/constants/labels';
+import type { Order } from '@/services/generated';
 
 import { createStateStorage } from './persistence';
 
@@ -29,6 +30,14 @@ const preferencesSlice = createSlice({
       ...preferences,
       ...payload,
     }),
+    /** A user's choices are read from their order history, so that none remains after sign-out. */
+    saveGuestChoices(preferences, { payload: order }: PayloadAction<Order>) {
+      preferences.hasConfirmedStudent = true;
+      preferences.lastPaymentMethod = order.paymentMethod;
+      if (order.pickupSlotStart !== null) {
+        preferences.lastPickupSlotStarts[order.mealPeriod] = order.pickupSlotStart;
+      }
+    },
   },
   selectors: {
     selectPreferences: (preferences) => preferences,
@@ -36,7 +45,7 @@ const preferencesSlice = createSlice({
   },
 });
 
-export const { updatePreferences } = preferencesSlice.actions;
+export const { updatePreferences, saveGuestChoices } = preferencesSlice.actions;
 export const { selectPreferences, selectAvoidedAllergens } = preferencesSlice.selectors;
 export const preferencesReducer = preferencesSlice.reducer;
 export const preferencesStorage = createStateStorage({

@@ -2,10 +2,15 @@ import { combineReducers, configureStore, type Store } from '@reduxjs/toolkit';
 import { useSelector, useStore } from 'react-redux';
 
 import { cartReducer, cartStorage } from './cartSlice';
+import { pendingOrderReducer, pendingOrderStorage } from './pendingOrderSlice';
 import type { StateStorage } from './persistence';
 import { preferencesReducer, preferencesStorage } from './preferencesSlice';
 
-const rootReducer = combineReducers({ cart: cartReducer, preferences: preferencesReducer });
+const rootReducer = combineReducers({
+  cart: cartReducer,
+  pendingOrder: pendingOrderReducer,
+  preferences: preferencesReducer,
+});
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppStore = Store<RootState>;
@@ -15,23 +20,31 @@ function saveSliceOnChange<Name extends keyof RootState>(
   name: Name,
   storage: StateStorage<RootState[Name]>,
 ): void {
-  let savedState = store.getState()[name];
+  let savedState: RootState[Name] | undefined = store.getState()[name];
   store.subscribe(() => {
     const state = store.getState()[name];
     if (state === savedState) return;
     savedState = state;
-    void storage.saveState(state);
+    // A failed write is retried after the next action.
+    storage.saveState(state).catch(() => {
+      savedState = undefined;
+    });
   });
 }
 
 /** Creates the store from the stored slices, and saves each slice whenever it changes. */
 export async function loadStore(): Promise<AppStore> {
-  const [cart, preferences] = await Promise.all([
+  const [cart, pendingOrder, preferences] = await Promise.all([
     cartStorage.loadState(),
+    pendingOrderStorage.loadState(),
     preferencesStorage.loadState(),
   ]);
-  const store = configureStore({ reducer: rootReducer, preloadedState: { cart, preferences } });
+  const store = configureStore({
+    reducer: rootReducer,
+    preloadedState: { cart, pendingOrder, preferences },
+  });
   saveSliceOnChange(store, 'cart', cartStorage);
+  saveSliceOnChange(store, 'pendingOrder', pendingOrderStorage);
   saveSliceOnChange(store, 'preferences', preferencesStorage);
   return store;
 }

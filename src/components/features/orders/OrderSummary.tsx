@@ -2,15 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { LineRow } from '@/components/features/cart/LineRow';
-import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { MEAL_PERIOD_LABELS } from '@/constants/labels';
 import { formatRelativeDate } from '@/lib/dates';
 import { formatCents } from '@/lib/money';
-import { isOrderExpired, summarizeOrderLines } from '@/lib/orders';
+import { summarizeOrderLines } from '@/lib/orders';
 import type { Order } from '@/services/generated';
 
-import { OrderStatusPill } from './OrderStatusPill';
+import { StudentStatusPill } from './StudentStatusPill';
 
 export type OrderSummaryProps = { order: Order; today: string | undefined };
 
@@ -26,11 +25,7 @@ export function OrderSummary({ order, today }: OrderSummaryProps): ReactNode {
         <Text weight="semibold" isTabular>
           {formatCents(order.totalCents)}
         </Text>
-        {isOrderExpired(order, today) ? (
-          <Pill label="Expired" />
-        ) : (
-          <OrderStatusPill status={order.status} />
-        )}
+        <StudentStatusPill order={order} today={today} />
       </View>
     </LineRow>
   );

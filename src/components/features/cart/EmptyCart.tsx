@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ILLUSTRATIONS } from '@/constants/illustrations';
+import { useSchedule } from '@/hooks/useAvailability';
+import { describeOrderingHours } from '@/lib/mealPeriods';
+
+import { BrowseMenuButton } from './BrowseMenuButton';
+
+type EmptyCartProps = { isCompact?: boolean; onBrowseMenu?: () => void };
+
+export function EmptyCart({ isCompact, onBrowseMenu }: EmptyCartProps): ReactNode {
+  const schedule = useSchedule();
+  const message = schedule && describeOrderingHours(schedule);
+  return (
+    <EmptyState
+      illustration={ILLUSTRATIONS.shoppingBags}
+      title="Your cart is empty"
+      message={message ?? undefined}
+      isCompact={isCompact}
+    >
+      <BrowseMenuButton onPress={onBrowseMenu} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+
+import { useAppNavigation, useOpenStudentTab } from '@/components/navigation/useAppNavigation';
+import { Notice } from '@/components/ui/Notice';
+import { useSession } from '@/context/SessionContext';
+import { useSchedule } from '@/hooks/useAvailability';
+import { useMyOrders } from '@/hooks/useMyOrders';
+import { useUnansweredAttempt } from '@/hooks/usePendingOrder';
+import {
+  describeRejection,
+  describeUnansweredAttempt,
+  SIGN_IN_REQUIRED_NOTICE,
+  type OrderNotice,
+} from '@/lib/orderRejections';
+
+import type { FailedAttempt } from './useOrderSubmission';
+
+type CheckoutNoticeProps = { failedAttempt: FailedAttempt | null; isSignInRequired: boolean };
+
+/** Explains the last attempt's outcome. Must be unmounted while an attempt is in flight. */
+export function CheckoutNotice({
+  failedAttempt,
+  isSignInRequired,
+}: CheckoutNoticeProps): ReactNode {
+  const navigation = useAppNavigation();
+  const openStudentTab = useOpenStudentTab();
+  const schedule = useSchedule();
+  const isSignedIn = useSession().credentials !== null;
+  const unansweredAttempt = useUnansweredAttempt();
+  const { isSuccess, isFetchedAfterMount } = useMyOrders();
+
+  function getNotice(): OrderNotice | null {
+    if (unansweredAttempt) {
+      return describeUnansweredAttempt({
+        isSignedOutSinceAttempt: unansweredAttempt.isSignedIn && !isSignedIn,
+        isLookupComplete: isSuccess && isFetchedAfterMount,
+      });
+    }
+    if (isSignInRequired) return SIGN_IN_REQUIRED_NOTICE;
+    if (!failedAttempt) return null;
+    const { mealPeriod } = failedAttempt.request;
+    return describeRejection(failedAttempt.error, { mealPeriod, schedule, isSignedIn });
+  }
+
+  const notice = getNotice();
+  if (!notice) return null;
+
+  const actions = {
+    sign_in: { label: 'Log in', onPress: () => navigation.navigate('LogIn') },
+    view_orders: { label: 'View', onPress: () => openStudentTab({ screen: 'Home' }) },
+  };
+  return <Notice {...notice} action={notice.action && actions[notice.action]} />;
+}

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { PaymentMethodPicker } from '@/components/features/orders/PaymentMethodPicker';
+import { Card } from '@/components/ui/Card';
+import { CheckboxRow } from '@/components/ui/CheckboxRow';
+import { FormField } from '@/components/ui/FormField';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { useMenu } from '@/hooks/useMenu';
+import { countCodePoints } from '@/lib/text';
+import { MAX_SPECIAL_REQUEST_LENGTH } from '@/schemas/order';
+
+import { useIsKnownStudent, type OrderForm } from './useOrderForm';
+
+export function OrderFields({ form: { control, setFocus } }: { form: OrderForm }): ReactNode {
+  const schoolName = useMenu().data?.schoolName ?? 'this school';
+  const isKnownStudent = useIsKnownStudent();
+  const specialRequest = useWatch({ control, name: 'specialRequest' });
+  const requestLength = countCodePoints(specialRequest.normalize('NFC'));
+
+  return (
+    <>
+      <View className="flex-row gap-3">
+        <FormTextField
+          control={control}
+          name="firstName"
+          label="First name"
+          autoComplete="given-name"
+          autoCapitalize="words"
+          autoCorrect={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('lastName')}
+          className="flex-1"
+        />
+        <FormTextField
+          control={control}
+          name="lastName"
+          label="Last name"
+          autoComplete="family-name"
+          autoCapitalize="words"
+          autoCorrect={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('specialRequest')}
+          className="flex-1"
+        />
+      </View>
+      <FormTextField
+        control={control}
+        name="specialRequest"
+        label="Special request (optional)"
+        labelDetail={`${requestLength}/${MAX_SPECIAL_REQUEST_LENGTH}`}
+        placeholder="No onions, please"
+        autoComplete="off"
+        returnKeyType="done"
+      />
+      <FormField
+        control={control}
+        name="paymentMethod"
+        label="Pay at pickup with"
+        renderControl={(value, onChange) => (
+          <PaymentMethodPicker value={value} onChange={onChange} />
+        )}
+      />
+      {!isKnownStudent && (
+        <FormField
+          control={control}
+          name="isStudent"
+          renderControl={(value, onChange) => (
+            <Card className="px-3">
+              <CheckboxRow
+                label={`I'm a student at ${schoolName}`}
+                value={value}
+                onChange={onChange}
+              />
+            </Card>
+          )}
+        />
+      )}
+    </>
+  );
+}

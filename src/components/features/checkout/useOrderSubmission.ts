@@ -1,0 +1,62 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useAppNavigation, useOpenStudentTab } from '@/components/navigation/useAppNavigation';
+import { usePlatform } from '@/context/PlatformContext';
+import { useToast } from '@/context/ToastContext';
+import { useCreateOrder, type OrderAttempt } from '@/hooks/useCreateOrder';
+import { hasSameQuantities, type CartLine } from '@/lib/cart';
+import { ApiError } from '@/services/errors';
+import type { ApiErrorBody, MealPeriod } from '@/services/generated';
+
+/** `rejection` is null if the server did not answer. */
+export type FailedAttempt = OrderAttempt & { error: unknown; rejection: ApiErrorBody | null };
+
+type OrderSubmission = {
+  /** Lasts until the cart or the meal period changes, or the student leaves the screen. */
+  failedAttempt: FailedAttempt | null;
+  submitAttempt: (attempt: OrderAttempt) => Promise<void>;
+  clearFailedAttempt: () => void;
+};
+
+export function useOrderSubmission(
+  lines: CartLine[],
+  mealPeriod: MealPeriod | null,
+): OrderSubmission {
+  const navigation = useAppNavigation();
+  const openStudentTab = useOpenStudentTab();
+  const { haptics } = usePlatform();
+  const { showToast, hideToast } = useToast();
+  const { mutateAsync: createOrder } = useCreateOrder();
+  const [failedAttempt, setFailedAttempt] = useState<FailedAttempt | null>(null);
+  const clearFailedAttempt = useCallback(() => setFailedAttempt(null), []);
+
+  const request = failedAttempt?.request;
+  if (request && (request.mealPeriod !== mealPeriod || !hasSameQuantities(request.lines, lines))) {
+    clearFailedAttempt();
+  }
+  useFocusEffect(useCallback(() => clearFailedAttempt, [clearFailedAttempt]));
+
+  async function submitAttempt(attempt: OrderAttempt): Promise<void> {
+    Keyboard.dismiss();
+    hideToast();
+    clearFailedAttempt();
+    try {
+      const order = await createOrder(attempt);
+      haptics.playSuccess();
+      navigation.navigate('OrderConfirmation', { orderId: order.id });
+    } catch (error) {
+      const rejection = error instanceof ApiError ? error.body : null;
+      setFailedAttempt({ ...attempt, error, rejection });
+      if (navigation.isFocused()) return;
+      showToast({
+        kind: 'error',
+        message: "Your order isn't confirmed",
+        action: { label: 'View', onPress: () => openStudentTab({ screen: 'Order' }) },
+      });
+    }
+  }
+
+  return { failedAttempt, submitAttempt, clearFailedAttempt };
+}

@@ -1,0 +1,57 @@
+import { useMenu } from '@/hooks/useMenu';
+import { useMyOrders } from '@/hooks/useMyOrders';
+import { getLineQuantity, type CartLine } from '@/lib/cart';
+import { findPeriod, getDefaultMealPeriod } from '@/lib/mealPeriods';
+import {
+  findLastSlotStart,
+  getDefaultSlotStart,
+  listAvailableSlotStarts,
+} from '@/lib/orderDefaults';
+import { listOpenPeriods, type Schedule } from '@/lib/schedule';
+import type { MealPeriod, PickupSlot } from '@/services/generated';
+import { selectPreferredMealPeriod } from '@/store/cartSlice';
+import { selectPreferences } from '@/store/preferencesSlice';
+import { useAppSelector } from '@/store/store';
+
+import { useStableSelection } from './useStableSelection';
+
+export type PickupSelection = {
+  openPeriods: MealPeriod[];
+  /** Null while today's schedule is unknown. May be a period that is not open. */
+  mealPeriod: MealPeriod | null;
+  /** Empty if `mealPeriod` has no slots or is not open. */
+  slots: PickupSlot[];
+  slotStart: string | null;
+  selectMealPeriod: (mealPeriod: MealPeriod) => void;
+  selectSlotStart: (slotStart: string) => void;
+};
+
+function useLastSlotStart(mealPeriod: MealPeriod | null): string | undefined {
+  const orders = useMyOrders().data ?? [];
+  const { lastPickupSlotStarts } = useAppSelector(selectPreferences);
+  if (mealPeriod === null) return undefined;
+  return findLastSlotStart(orders, mealPeriod) ?? lastPickupSlotStarts[mealPeriod];
+}
+
+export function usePickupSelection(lines: CartLine[], schedule: Schedule | null): PickupSelection {
+  const preferredPeriod = useAppSelector(selectPreferredMealPeriod);
+  const items = useMenu().data?.items.filter(({ id }) => getLineQuantity(lines, id) > 0);
+  const openPeriods = schedule ? listOpenPeriods(schedule) : [];
+
+  const [mealPeriod, selectMealPeriod] = useStableSelection({
+    resetKey: `${schedule?.serviceDate}/${preferredPeriod}`,
+    availableValues: openPeriods,
+    defaultValue: schedule && getDefaultMealPeriod(items ?? [], schedule, preferredPeriod),
+  });
+
+  const period = findPeriod(schedule, mealPeriod);
+  const slots = period && openPeriods.includes(period.period) ? period.slots : [];
+  const [selectedSlotStart, selectSlotStart] = useStableSelection({
+    resetKey: `${schedule?.serviceDate}/${mealPeriod}`,
+    availableValues: listAvailableSlotStarts(slots),
+    defaultValue: getDefaultSlotStart(slots, useLastSlotStart(mealPeriod)),
+  });
+  const slotStart = slots.length > 0 ? selectedSlotStart : null;
+
+  return { openPeriods, mealPeriod, slots, slotStart, selectMealPeriod, selectSlotStart };
+}

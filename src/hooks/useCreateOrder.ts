@@ -1,0 +1,78 @@
+import {
+  useIsMutating,
+  useMutation,
+  useQueryClient,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+
+import { useApiClient, useSession } from '@/context/SessionContext';
+import { ApiError, ConnectionError, hasErrorCode } from '@/services/errors';
+import type { Order, OrderCreate } from '@/services/generated';
+import { createOrder } from '@/services/orders';
+import {
+  pendingOrderStorage,
+  selectPendingOrder,
+  setPendingOrder,
+} from '@/store/pendingOrderSlice';
+import { useAppStore } from '@/store/store';
+
+import { AVAILABILITY_QUERY_KEY } from './useAvailability';
+import { MENU_QUERY_KEY } from './useMenu';
+import { MY_ORDERS_QUERY_KEY, useCacheOrder } from './useMyOrders';
+import { useResolvePendingOrder } from './usePendingOrder';
+
+const CREATE_ORDER_MUTATION_KEY = ['createOrder'];
+
+export type OrderAttempt = { request: OrderCreate; serviceDate: string };
+
+export function useIsCreatingOrder(): boolean {
+  return useIsMutating({ mutationKey: CREATE_ORDER_MUTATION_KEY }) > 0;
+}
+
+/** Sends an order once, with an idempotency key that is on disk before the request leaves. */
+export function useCreateOrder(): UseMutationResult<Order, Error, OrderAttempt> {
+  const api = useApiClient();
+  const isSignedIn = useSession().credentials !== null;
+  const store = useAppStore();
+  const queryClient = useQueryClient();
+  const cacheOrder = useCacheOrder();
+  const resolvePendingOrder = useResolvePendingOrder();
+
+  async function sendAttempt({ request, serviceDate }: OrderAttempt): Promise<Order> {
+    const previous = selectPendingOrder(store.getState());
+    const idempotencyKey = previous.idempotencyKey ?? randomUUID();
+    const pendingOrder = { idempotencyKey, unansweredAttempt: { serviceDate, isSignedIn } };
+    store.dispatch(setPendingOrder(pendingOrder));
+    try {
+      await pendingOrderStorage.saveState(pendingOrder);
+      return await createOrder(api, request, idempotencyKey);
+    } catch (error) {
+      if (error instanceof ConnectionError) throw error;
+      // The server answers 401 before it looks up the key, so an earlier attempt stays unknown.
+      const isKeyUnchecked = hasErrorCode(error, 'unauthorized');
+      const unansweredAttempt = isKeyUnchecked ? previous.unansweredAttempt : null;
+      store.dispatch(setPendingOrder({ idempotencyKey, unansweredAttempt }));
+      throw error;
+    }
+  }
+
+  return useMutation({
+    mutationKey: CREATE_ORDER_MUTATION_KEY,
+    mutationFn: sendAttempt,
+    onSuccess: async (order) => {
+      await cacheOrder(order);
+      resolvePendingOrder(order, { shouldClearCart: true });
+    },
+    onError: async (error) => {
+      if (error instanceof ApiError && error.body.code === 'idempotency_conflict') {
+        await cacheOrder(error.body.order);
+        resolvePendingOrder(error.body.order, { shouldClearCart: false });
+        return;
+      }
+      for (const queryKey of [MENU_QUERY_KEY, AVAILABILITY_QUERY_KEY, MY_ORDERS_QUERY_KEY]) {
+        void queryClient.invalidateQueries({ queryKey });
+      }
+    },
+  });
+}
