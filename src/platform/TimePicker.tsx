@@ -2,7 +2,6 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { Platform } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
@@ -21,7 +20,7 @@ function convertToTimeOfDay(date: Date): string {
 }
 
 /** Uses the imperative API, because the component resets its dialog on every re-render. */
-function AndroidTimePicker({ value, onConfirm, onCancel }: TimePickerProps): null {
+export function AndroidTimePicker({ value, onConfirm, onCancel }: TimePickerProps): null {
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode: 'time',
@@ -34,7 +33,7 @@ function AndroidTimePicker({ value, onConfirm, onCancel }: TimePickerProps): nul
   return null;
 }
 
-function IosTimePicker({ label, value, onConfirm, onCancel }: TimePickerProps): ReactNode {
+export function IosTimePicker({ label, value, onConfirm, onCancel }: TimePickerProps): ReactNode {
   const [date, setDate] = useState(() => convertToDate(value));
   return (
     <Sheet
@@ -52,5 +51,3 @@ function IosTimePicker({ label, value, onConfirm, onCancel }: TimePickerProps): 
     </Sheet>
   );
 }
-
-export const NativeTimePicker = Platform.OS === 'android' ? AndroidTimePicker : IosTimePicker;

@@ -1,11 +1,11 @@
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { deviceFiles } from './files';
 import { deviceHaptics } from './haptics';
 import { keepScreenAwake } from './keepAwake';
 import { printHtml } from './printing';
 import { cameraScanner } from './scanner';
-import { NativeTimePicker } from './TimePicker';
+import { AndroidTimePicker, IosTimePicker } from './TimePicker';
 import { secureTokenStorage } from './tokenStorage';
 import type { DeviceServices } from './types';
 
@@ -17,5 +17,5 @@ export const deviceServices: DeviceServices = {
   printHtml,
   keepScreenAwake,
   openSystemSettings: () => void Linking.openSettings(),
-  TimePicker: NativeTimePicker,
+  TimePicker: Platform.OS === 'android' ? AndroidTimePicker : IosTimePicker,
 };
