@@ -8,7 +8,7 @@ import type { CartLine } from '@/lib/cart';
 import type { PlatformServices } from '@/platform/types';
 import type { Role } from '@/services/generated';
 import { DEVICE_ID_STORAGE_KEY } from '@/services/identity';
-import { loadQueryClient, saveQueriesOnChange } from '@/services/queryCache';
+import { saveQueryData } from '@/services/queryStorage';
 import { addCartLine } from '@/store/cartSlice';
 import { updatePreferences, type Preferences } from '@/store/preferencesSlice';
 import { loadStore } from '@/store/store';
@@ -39,14 +39,10 @@ async function storeSession(server: ControllableServer, services: PlatformServic
   await services.tokenStorage.saveCredentials(credentials);
 
   // Staff routes exist at launch only if the account is cached.
-  const queryClient = await loadQueryClient();
-  const stopSaving = saveQueriesOnChange(queryClient);
-  queryClient.setQueryData(
+  await saveQueryData(
     [...ACCOUNT_QUERY_KEY, credentials.userId],
     server.usersByToken.get(credentials.token),
   );
-  await jest.runOnlyPendingTimersAsync();
-  stopSaving();
 }
 
 async function storeState(cartLines: CartLine[], preferences: Partial<Preferences>) {

@@ -3,14 +3,20 @@ import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'rea
 import { useErrorBoundary } from 'react-error-boundary';
 import { Provider as StoreProvider } from 'react-redux';
 
+import type { TokenStorage } from '@/platform/types';
 import { loadIdentity, type Identity } from '@/services/identity';
-import { loadQueryClient, saveQueriesOnChange } from '@/services/queryCache';
+import { loadQueryClient } from '@/services/queryStorage';
 import { loadStore, type AppStore } from '@/store/store';
 
 import { usePlatform } from './PlatformContext';
 import { SessionProvider } from './SessionContext';
 
 type DeviceData = { identity: Identity; store: AppStore; queryClient: QueryClient };
+
+async function loadDeviceData(tokenStorage: TokenStorage): Promise<DeviceData> {
+  const [identity, store] = await Promise.all([loadIdentity(tokenStorage), loadStore()]);
+  return { identity, store, queryClient: await loadQueryClient(identity.credentials?.userId) };
+}
 
 /** Loads everything that is stored on the phone, then renders `children`. Uses no network. */
 export function DataProvider({ children }: PropsWithChildren): ReactNode {
@@ -19,12 +25,8 @@ export function DataProvider({ children }: PropsWithChildren): ReactNode {
   const [deviceData, setDeviceData] = useState<DeviceData>();
 
   useEffect(() => {
-    Promise.all([loadIdentity(tokenStorage), loadStore(), loadQueryClient()])
-      .then(([identity, store, queryClient]) => setDeviceData({ identity, store, queryClient }))
-      .catch(showBoundary);
+    loadDeviceData(tokenStorage).then(setDeviceData, showBoundary);
   }, [tokenStorage, showBoundary]);
-
-  useEffect(() => deviceData && saveQueriesOnChange(deviceData.queryClient), [deviceData]);
 
   if (!deviceData) return null;
   return (

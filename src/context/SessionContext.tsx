@@ -2,17 +2,21 @@ import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import {
   createContext,
   useCallback,
+  useEffect,
   useMemo,
   useRef,
   useState,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
+import { useDispatch } from 'react-redux';
 
 import type { Credentials } from '@/platform/types';
 import { createApiClient, type ApiClient } from '@/services/apiClient';
 import type { Identity } from '@/services/identity';
 import { removePrivateQueries } from '@/services/queryCache';
+import { deleteOtherUsersQueries, saveQueriesOnChange } from '@/services/queryStorage';
+import { updatePreferences } from '@/store/preferencesSlice';
 
 import { usePlatform } from './PlatformContext';
 import { useToast } from './ToastContext';
@@ -31,22 +35,34 @@ export function SessionProvider({
   identity,
   children,
 }: PropsWithChildren<{ identity: Identity }>): ReactNode {
-  const { tokenStorage } = usePlatform();
+  const { tokenStorage, crashReporter } = usePlatform();
   const { showToast } = useToast();
   const queryClient = useQueryClient();
+  const dispatch = useDispatch();
   const [credentials, setCredentials] = useState(identity.credentials);
   const currentToken = useRef(identity.credentials?.token);
+  const userId = credentials?.userId;
+
+  useEffect(
+    () => saveQueriesOnChange(queryClient, userId, crashReporter.recordError),
+    [queryClient, userId, crashReporter],
+  );
 
   const replaceCredentials = useCallback(
-    (nextCredentials: Credentials | null) => {
+    async (nextCredentials: Credentials | null) => {
       currentToken.current = nextCredentials?.token;
+      // Storage changes before the screen does, so that a relaunch never undoes what the user saw.
+      if (nextCredentials) {
+        await tokenStorage.saveCredentials(nextCredentials).catch(crashReporter.recordError);
+      } else {
+        dispatch(updatePreferences({ lastPaymentMethod: null, lastPickupSlotStarts: {} }));
+        await tokenStorage.deleteCredentials().catch(crashReporter.recordError);
+      }
       setCredentials(nextCredentials);
       removePrivateQueries(queryClient);
-      return nextCredentials
-        ? tokenStorage.saveCredentials(nextCredentials)
-        : tokenStorage.deleteCredentials();
+      await deleteOtherUsersQueries(nextCredentials?.userId).catch(crashReporter.recordError);
     },
-    [queryClient, tokenStorage],
+    [queryClient, tokenStorage, crashReporter, dispatch],
   );
 
   const expireToken = useCallback(

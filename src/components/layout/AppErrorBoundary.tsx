@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ILLUSTRATIONS } from '@/constants/illustrations';
 import { usePlatform } from '@/context/PlatformContext';
-import { deleteStoredQueries } from '@/services/queryCache';
+import { deleteStoredQueries } from '@/services/queryStorage';
 
 function ErrorFallback({ resetErrorBoundary }: FallbackProps): ReactNode {
   return (
