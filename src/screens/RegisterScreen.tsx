@@ -1,8 +1,84 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
 
+import { CodeRequestActions } from '@/components/features/account/CodeRequestActions';
+import { EMAIL_INPUT_PROPS } from '@/components/features/account/emailInputProps';
+import { SignInHeading } from '@/components/features/account/SignInHeading';
+import { useCodeRequestSubmission } from '@/components/features/account/useCodeRequestSubmission';
 import { Screen } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { BackHeader } from '@/components/navigation/BackHeader';
+import type { RootScreenProps } from '@/components/navigation/routes';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { TextButton } from '@/components/ui/TextButton';
+import { ILLUSTRATIONS } from '@/constants/illustrations';
+import { useMenu } from '@/hooks/useMenu';
+import { buildRegistrationSchema, describeSchoolEmailRule } from '@/schemas/account';
 
-export function RegisterScreen(): ReactNode {
-  return <Screen header={<BackHeader title="Register" />} />;
+export function RegisterScreen({ navigation }: RootScreenProps<'Register'>): ReactNode {
+  const schoolEmailDomain = useMenu().data?.schoolEmailDomain;
+  const emailRule = describeSchoolEmailRule(schoolEmailDomain);
+  const { control, handleSubmit, setError, setFocus } = useForm({
+    resolver: zodResolver(buildRegistrationSchema(schoolEmailDomain)),
+    defaultValues: { firstName: '', lastName: '', email: '' },
+  });
+  const submission = useCodeRequestSubmission(() =>
+    setError('email', { message: emailRule }, { shouldFocus: true }),
+  );
+  const submitForm = handleSubmit(submission.submitRequest);
+
+  return (
+    <Screen
+      header={<BackHeader />}
+      offlineMessage={null}
+      footer={<CodeRequestActions submission={submission} onSubmit={submitForm} />}
+    >
+      <ScreenScrollView>
+        <SignInHeading illustration={ILLUSTRATIONS.backpack} title="Create your account">
+          Your name goes on your orders, so the kitchen can find yours.
+        </SignInHeading>
+        <View className="flex-row gap-3">
+          <FormTextField
+            control={control}
+            name="firstName"
+            label="First name"
+            autoComplete="given-name"
+            autoCapitalize="words"
+            autoCorrect={false}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus('lastName')}
+            className="flex-1"
+          />
+          <FormTextField
+            control={control}
+            name="lastName"
+            label="Last name"
+            autoComplete="family-name"
+            autoCapitalize="words"
+            autoCorrect={false}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus('email')}
+            className="flex-1"
+          />
+        </View>
+        <FormTextField
+          control={control}
+          name="email"
+          {...EMAIL_INPUT_PROPS}
+          placeholder={schoolEmailDomain && `you@${schoolEmailDomain}`}
+          hint={emailRule}
+          onSubmitEditing={() => submitForm()}
+        />
+        <TextButton
+          label="Already registered? Log in"
+          onPress={() => navigation.replace('LogIn')}
+          className="self-start"
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
 }

@@ -1,6 +1,7 @@
 import { formatCount } from '@/lib/text';
 
 import { ApiError, ConnectionError, type ErrorCode } from './errors';
+import type { InvalidCodeBody } from './generated';
 
 const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';
 
@@ -17,6 +18,12 @@ const MESSAGES: Partial<Record<ErrorCode, string>> = {
   pickup_not_ended: "Pickup hasn't ended yet.",
 };
 
+const INVALID_CODE_MESSAGES: Record<InvalidCodeBody['reason'], string> = {
+  incorrect: "That code isn't right. Check the email and try again.",
+  expired: 'That code has expired. Send a new one.',
+  too_many_attempts: 'Too many wrong tries. Send a new code.',
+};
+
 function formatRetryDelay(seconds: number): string {
   if (seconds < 60) return formatCount(seconds, 'second');
   if (seconds <= 3600) return formatCount(Math.ceil(seconds / 60), 'minute');
@@ -29,6 +36,8 @@ export function describeError(error: unknown): string {
   if (!(error instanceof ApiError)) return DEFAULT_MESSAGE;
 
   switch (error.body.code) {
+    case 'invalid_code':
+      return INVALID_CODE_MESSAGES[error.body.reason];
     case 'rate_limited':
       return `Too many tries. Try again in ${formatRetryDelay(error.body.retryAfterSeconds)}.`;
     case 'invalid_image':

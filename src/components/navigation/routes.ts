@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { MenuTarget } from '@/lib/menuSections';
-import type { RegistrationRequest } from '@/services/generated';
+import type { CodeRequest } from '@/services/account';
 
 export type StudentTabParams = {
   Home: undefined;
@@ -30,7 +30,7 @@ export type RootStackParams = {
   OrderHistory: undefined;
   LogIn: undefined;
   Register: undefined;
-  SignInCode: { email: string; registration?: RegistrationRequest };
+  SignInCode: { request: CodeRequest; wasEmailSent: boolean };
   Staff: NavigatorScreenParams<StaffTabParams> | undefined;
   UnfinishedOrders: undefined;
   ItemForm: { menuItemId: string } | undefined;

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { useSignOut } from '@/hooks/useAuthentication';
+
+import { OpenOrdersNotice } from './OpenOrdersNotice';
+
+export function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const signOut = useSignOut();
+  return (
+    <ConfirmSheet
+      title="Sign out?"
+      message="Your name and orders will be removed from this phone until you log in again."
+      confirmLabel="Sign out"
+      confirmVariant="primary"
+      cancelLabel="Stay signed in"
+      isLoading={signOut.isPending}
+      onConfirm={signOut.mutate}
+      onClose={onClose}
+    >
+      <OpenOrdersNotice />
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,62 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { useApiClient, useSession } from '@/context/SessionContext';
+import { useToast } from '@/context/ToastContext';
+import {
+  deleteAccount,
+  requestSignInCode,
+  revokeSession,
+  verifySignInCode,
+  type CodeRequest,
+} from '@/services/account';
+import type { SignInResult, VerificationRequest } from '@/services/generated';
+
+import { ACCOUNT_QUERY_KEY } from './useAccount';
+import type { ApiMutation } from './useApiMutation';
+
+export function useRequestSignInCode(): ApiMutation<CodeRequest> {
+  const api = useApiClient();
+  return useMutation({ mutationFn: (request) => requestSignInCode(api, request) });
+}
+
+export function useSignIn(): ApiMutation<VerificationRequest, SignInResult> {
+  const api = useApiClient();
+  const queryClient = useQueryClient();
+  const { replaceCredentials } = useSession();
+  const { showToast } = useToast();
+  return useMutation({
+    mutationFn: (request) => verifySignInCode(api, request),
+    onSuccess: async ({ token, user }) => {
+      await replaceCredentials({ token, userId: user.id });
+      queryClient.setQueryData([...ACCOUNT_QUERY_KEY, user.id], user);
+      showToast({ message: `Welcome, ${user.firstName}` });
+    },
+  });
+}
+
+export function useSignOut(): ApiMutation<void> {
+  const api = useApiClient();
+  const { replaceCredentials } = useSession();
+  const { showToast } = useToast();
+  return useMutation({
+    mutationFn: async () => {
+      await replaceCredentials(null);
+      // Offline, the session stays on the server until it expires, but its token no longer exists.
+      revokeSession(api).catch(() => undefined);
+    },
+    onSuccess: () => showToast({ message: 'Signed out' }),
+  });
+}
+
+export function useDeleteAccount(): ApiMutation<void> {
+  const api = useApiClient();
+  const { replaceCredentials } = useSession();
+  const { showToast } = useToast();
+  return useMutation({
+    mutationFn: () => deleteAccount(api),
+    onSuccess: async () => {
+      await replaceCredentials(null);
+      showToast({ message: 'Your account was deleted' });
+    },
+  });
+}
