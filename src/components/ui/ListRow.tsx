@@ -18,6 +18,7 @@ type ListRowProps = {
   color?: ColorName;
   isLoading?: boolean;
   isDisabled?: boolean;
+  accessibilityLabel?: string;
   onPress: () => void;
 };
 
@@ -30,6 +31,7 @@ export function ListRow({
   color = 'text',
   isLoading = false,
   isDisabled = false,
+  accessibilityLabel,
   onPress,
 }: ListRowProps): ReactNode {
   const { colors } = useTheme();
@@ -37,6 +39,7 @@ export function ListRow({
   return (
     <Pressable
       role="button"
+      aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
