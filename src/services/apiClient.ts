@@ -32,13 +32,11 @@ function hasContentType(response: AxiosResponse, contentType: string): boolean {
   return String(response.headers['content-type']).startsWith(contentType);
 }
 
-/** Excludes a captive portal's 200, which is HTML. */
+/** Excludes a captive portal's 200, which is HTML, and truncated JSON, which stays a string. */
 function isApiSuccess(response: AxiosResponse): boolean {
   if (response.status === 202 || response.status === 204) return true;
-  return (
-    response.status < 300 &&
-    (hasContentType(response, 'application/json') || hasContentType(response, 'text/csv'))
-  );
+  const isJson = hasContentType(response, 'application/json') && typeof response.data === 'object';
+  return response.status < 300 && (isJson || hasContentType(response, 'text/csv'));
 }
 
 /** Returns null for a body that is not from the API, such as a proxy's 502 page. */
