@@ -1,0 +1,112 @@
+import { screen } from '@testing-library/react-native';
+
+import { ControllableServer } from '../../../../test/ControllableServer';
+import { buildUser, DEVICE_ID } from '../../../../test/factories';
+import { renderApp } from '../../../../test/renderApp';
+import { dumpStorage } from '../../../../test/storage';
+import { flushUpdates } from '../../../../test/timers';
+
+const { id: userId } = buildUser('student');
+
+async function renderAccount(server = new ControllableServer()) {
+  server.addOrder({ userId, orderNumber: 142 });
+  const app = await renderApp({
+    route: 'Account',
+    role: 'student',
+    server,
+    preferences: { lastPaymentMethod: 'student_id' },
+  });
+
+  async function pressButton(name: string) {
+    await app.user.press(screen.getByRole('button', { name }));
+    await flushUpdates();
+  }
+
+  async function confirmAction(name: string) {
+    await pressButton(name);
+    await pressButton(name);
+  }
+
+  return { ...app, pressButton, confirmAction };
+}
+
+describe.each(['Sign out', 'Delete account'])('%s', (action) => {
+  it('leaves nothing of the account on any screen', async () => {
+    const { user, confirmAction } = await renderAccount();
+    await user.press(screen.getByRole('tab', { name: 'Home' }));
+    await user.press(screen.getByRole('tab', { name: 'Account' }));
+
+    await confirmAction(action);
+
+    expect(screen.queryByText(/Maya|Núñez|142/, { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('leaves nothing of the account in storage', async () => {
+    const { services, confirmAction } = await renderAccount();
+    expect(await dumpStorage()).toContain('Maya');
+
+    await confirmAction(action);
+
+    expect(await dumpStorage()).not.toMatch(new RegExp(`maya|student_id|${userId}`, 'i'));
+    expect(await services.tokenStorage.loadCredentials()).toBeNull();
+  });
+
+  it('ends the session on the server', async () => {
+    const { server, confirmAction } = await renderAccount();
+
+    await confirmAction(action);
+
+    expect(server.usersByToken.size).toBe(0);
+  });
+
+  it("gives the numbers of the account's open orders only", async () => {
+    const server = new ControllableServer();
+    server.addOrder({ userId, orderNumber: 18, mealPeriod: 'snack', status: 'ready' });
+    server.addOrder({ userId, orderNumber: 3, mealPeriod: 'breakfast', status: 'collected' });
+    server.addOrder({ deviceId: DEVICE_ID, orderNumber: 77 });
+    const { pressButton } = await renderAccount(server);
+
+    await pressButton(action);
+
+    expect(screen.getByText(/^Orders #18 and #142 stay with the kitchen/)).toBeOnTheScreen();
+  });
+});
+
+it('signs out offline, and stays signed out after a relaunch', async () => {
+  const { server, confirmAction, restartApp } = await renderAccount();
+  await server.setOnline(false);
+
+  await confirmAction('Sign out');
+  await restartApp();
+
+  expect(screen.getByRole('button', { name: 'Log in' })).toBeOnTheScreen();
+});
+
+it('deletes nothing when the confirmation is declined', async () => {
+  const { server, pressButton } = await renderAccount();
+  await pressButton('Delete account');
+
+  await pressButton('Keep my account');
+
+  expect(server.listRequests('DELETE /account')).toEqual([]);
+  expect(screen.getByRole('heading', { name: 'Maya Núñez' })).toBeOnTheScreen();
+});
+
+it('keeps the session when deletion fails offline', async () => {
+  const { server, services, confirmAction } = await renderAccount();
+  await server.setOnline(false);
+
+  await confirmAction('Delete account');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^No connection/);
+  expect(await services.tokenStorage.loadCredentials()).toMatchObject({ userId });
+});
+
+it('tells the last manager to appoint another before deleting', async () => {
+  const { server, confirmAction } = await renderAccount();
+  server.stubError('DELETE /account', 409, { code: 'last_manager' });
+
+  await confirmAction('Delete account');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Make someone else a manager first/);
+});
