@@ -10,7 +10,7 @@ export type CartLine = {
 
 export type LineQuantity = Pick<CartLine, 'menuItemId' | 'quantity'>;
 
-export function countUnits(lines: CartLine[]): number {
+export function countUnits(lines: Pick<CartLine, 'quantity'>[]): number {
   return lines.reduce((unitCount, line) => unitCount + line.quantity, 0);
 }
 

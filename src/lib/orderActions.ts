@@ -12,7 +12,6 @@ import { formatCount, formatList } from './text';
 const ADVANCE_LABELS: Partial<Record<OrderStatus, string>> = {
   received: 'Start preparing',
   preparing: 'Mark ready',
-  ready: 'Paid and collected',
 };
 
 /** Each completes "Order 12 was …". */
@@ -25,9 +24,13 @@ const CONFLICT_CAUSES: Record<OrderStatus, string> = {
   no_show: 'marked as a no-show',
 };
 
+export function getCollectionLabel({ paid }: Order): string {
+  return paid ? 'Mark collected' : 'Paid and collected';
+}
+
 /** Returns undefined for an order that has no next status. */
-export function getAdvanceLabel({ status, paid }: Order): string | undefined {
-  return status === 'ready' && paid ? 'Mark collected' : ADVANCE_LABELS[status];
+export function getAdvanceLabel(order: Order): string | undefined {
+  return order.status === 'ready' ? getCollectionLabel(order) : ADVANCE_LABELS[order.status];
 }
 
 /** Collecting an unpaid order also records its payment, by default with the student's method. */

@@ -1,8 +1,21 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { Screen } from '@/components/layout/Screen';
-import { BackHeader } from '@/components/navigation/BackHeader';
+import { PickupCounter } from '@/components/features/kitchen/counter/PickupCounter';
+import { KitchenScreen } from '@/components/features/kitchen/KitchenScreen';
+import { QueryContent } from '@/components/layout/QueryContent';
+import { useSchedule } from '@/hooks/useAvailability';
+import { useStaffOrders } from '@/hooks/useStaffOrders';
 
 export function PickupCounterScreen(): ReactNode {
-  return <Screen header={<BackHeader title="PickupCounter" />} />;
+  const query = useStaffOrders(useSchedule()?.serviceDate);
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  return (
+    <KitchenScreen title="Pickup" query={query} isFullWidth={isLandscape}>
+      <QueryContent query={query} subject="today's orders">
+        {(orders) => <PickupCounter todaysOrders={orders} isLandscape={isLandscape} />}
+      </QueryContent>
+    </KitchenScreen>
+  );
 }

@@ -1,8 +1,27 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { Screen } from '@/components/layout/Screen';
-import { BackHeader } from '@/components/navigation/BackHeader';
+import { KitchenFilterChips } from '@/components/features/kitchen/KitchenFilterChips';
+import { KitchenScreen } from '@/components/features/kitchen/KitchenScreen';
+import { PrepTotals } from '@/components/features/kitchen/prep/PrepTotals';
+import { QueryContent } from '@/components/layout/QueryContent';
+import { useKitchenFilter } from '@/hooks/useKitchenFilter';
 
 export function PrepTotalsScreen(): ReactNode {
-  return <Screen header={<BackHeader title="PrepTotals" />} />;
+  const filter = useKitchenFilter();
+  return (
+    <KitchenScreen title="Still to make" query={filter.query}>
+      <View className="flex-1 gap-1">
+        <KitchenFilterChips filter={filter} />
+        <QueryContent query={filter.query} subject="the totals">
+          {() => (
+            <PrepTotals
+              key={`${filter.serviceDate} ${filter.period}`}
+              periodOrders={filter.periodOrders}
+            />
+          )}
+        </QueryContent>
+      </View>
+    </KitchenScreen>
+  );
 }

@@ -5,16 +5,26 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { Order } from '@/services/generated';
 
+type OrderContentsProps = { order: Order; isLarge?: boolean };
+
 /** An order's lines and special request. */
-export function OrderContents({ order }: { order: Order }): ReactNode {
+export function OrderContents({ order, isLarge = false }: OrderContentsProps): ReactNode {
+  const variant = isLarge ? 'title' : 'body';
   return (
     <>
       <View>
         {/* Keyed by index, so that a recycled list row reuses its views. */}
         {order.lines.map(({ quantity, nameSnapshot }, index) => (
-          <View key={index} className="flex-row gap-1">
-            <Text weight="bold" isTabular className="min-w-7">{`${quantity}×`}</Text>
-            <Text className="flex-1">{nameSnapshot}</Text>
+          <View key={index} className="flex-row gap-2">
+            <Text
+              variant={variant}
+              weight="bold"
+              isTabular
+              className="min-w-6"
+            >{`${quantity}×`}</Text>
+            <Text variant={variant} weight="regular" className="flex-1">
+              {nameSnapshot}
+            </Text>
           </View>
         ))}
       </View>

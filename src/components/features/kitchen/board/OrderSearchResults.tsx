@@ -1,13 +1,12 @@
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { ILLUSTRATIONS } from '@/constants/illustrations';
 import { MAX_CONTENT_WIDTH } from '@/constants/theme';
 import { searchOrders } from '@/lib/staffOrders';
 import type { Order } from '@/services/generated';
 
 import { OrderList } from './OrderList';
+import { NoMatchingOrders } from '../NoMatchingOrders';
 
 type OrderSearchResultsProps = { allOrders: Order[]; searchText: string };
 
@@ -20,14 +19,7 @@ export function OrderSearchResults({ allOrders, searchText }: OrderSearchResults
         orders={orders}
         allOrders={allOrders}
         hasGroupActions={false}
-        emptyState={
-          <EmptyState
-            isCompact
-            illustration={ILLUSTRATIONS.magnifier}
-            title="No matching orders"
-            message="No order on this day has that number or name. Try part of the name."
-          />
-        }
+        emptyState={<NoMatchingOrders />}
       />
     </View>
   );

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ILLUSTRATIONS } from '@/constants/illustrations';
+
+export function NoMatchingOrders(): ReactNode {
+  return (
+    <EmptyState
+      isCompact
+      illustration={ILLUSTRATIONS.magnifier}
+      title="No matching orders"
+      message="Try the order number, or just part of the name."
+    />
+  );
+}

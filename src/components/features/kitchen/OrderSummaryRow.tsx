@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { formatFullName, summarizeOrderLines } from '@/lib/orders';
+import type { Order } from '@/services/generated';
+
+import { OrderNumberTile } from './OrderNumberTile';
+
+export function OrderSummaryRow({
+  order,
+  accessory,
+}: {
+  order: Order;
+  accessory: ReactNode;
+}): ReactNode {
+  return (
+    <View className="flex-row items-center gap-2.5">
+      <OrderNumberTile orderNumber={order.orderNumber} />
+      <View className="flex-1">
+        <Text weight="semibold">{formatFullName(order)}</Text>
+        <Text variant="small" color="textTertiary">
+          {summarizeOrderLines(order.lines)}
+        </Text>
+      </View>
+      {accessory}
+    </View>
+  );
+}

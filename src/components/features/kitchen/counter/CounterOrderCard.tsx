@@ -1,0 +1,85 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { OrderStatusPill } from '@/components/features/orders/OrderStatusPill';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Heading } from '@/components/ui/Heading';
+import { Notice } from '@/components/ui/Notice';
+import type { PickupCounterState } from '@/hooks/usePickupCounter';
+import { getCollectionLabel } from '@/lib/orderActions';
+import { formatFullName } from '@/lib/orders';
+import { describeCollectionRestriction, describePayment } from '@/lib/pickupCounter';
+import { isOrderUnprepared } from '@/lib/staffOrders';
+import type { Order } from '@/services/generated';
+
+import { ChargeButton } from './ChargeButton';
+import { useCounterSize } from './useCounterSize';
+import { OrderContents } from '../OrderContents';
+
+const CARD_CLASSES = {
+  compact: 'shrink gap-2 p-3',
+  medium: 'shrink gap-2.5 p-4',
+  large: 'shrink gap-4 p-6',
+};
+
+type CounterOrderCardProps = { order: Order; counter: PickupCounterState };
+
+export function CounterOrderCard({ order, counter }: CounterOrderCardProps): ReactNode {
+  const { advanceOrder, isPending, errorMessage } = counter;
+  const size = useCounterSize();
+  const [paymentMethod, setPaymentMethod] = useState(order.paymentMethod);
+  const restriction = describeCollectionRestriction(order);
+  const markReadyAction = {
+    label: isPending ? 'Saving…' : 'Mark ready',
+    onPress: () => advanceOrder(order),
+  };
+
+  return (
+    <Card className={CARD_CLASSES[size]}>
+      <ScrollView
+        tabIndex={0}
+        persistentScrollbar
+        alwaysBounceVertical={false}
+        contentContainerClassName="gap-2"
+      >
+        <View className="flex-row items-center gap-2">
+          <Heading variant={size === 'large' ? 'display' : 'title'} className="flex-1">
+            {formatFullName(order)}
+          </Heading>
+          <OrderStatusPill status={order.status} />
+        </View>
+        <OrderContents order={order} isLarge={size === 'large'} />
+      </ScrollView>
+      {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
+      {restriction === null ? (
+        <>
+          {order.paid ? (
+            <Notice tone="success" icon="checkmark-circle" message={describePayment(order)} />
+          ) : (
+            <ChargeButton
+              totalCents={order.totalCents}
+              paymentMethod={paymentMethod}
+              onChange={setPaymentMethod}
+            />
+          )}
+          <Button
+            variant="success"
+            size={size === 'compact' ? 'small' : 'large'}
+            icon="checkmark-circle"
+            label={getCollectionLabel(order)}
+            accessibilityLabel={`${getCollectionLabel(order)} order ${order.orderNumber}`}
+            isLoading={isPending}
+            onPress={() => advanceOrder(order, paymentMethod)}
+          />
+        </>
+      ) : (
+        <Notice
+          tone={isOrderUnprepared(order) ? 'info' : 'danger'}
+          message={restriction}
+          action={order.status === 'preparing' ? markReadyAction : undefined}
+        />
+      )}
+    </Card>
+  );
+}

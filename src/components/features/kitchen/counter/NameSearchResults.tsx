@@ -1,0 +1,37 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable } from 'react-native';
+
+import { OrderStatusPill } from '@/components/features/orders/OrderStatusPill';
+import { Divider } from '@/components/ui/Divider';
+import { useTouchDeferredValue } from '@/hooks/useTouchDeferredValue';
+import type { Order } from '@/services/generated';
+
+import { NoMatchingOrders } from '../NoMatchingOrders';
+import { OrderSummaryRow } from '../OrderSummaryRow';
+
+type NameSearchResultsProps = { orders: Order[]; onSelect: (order: Order) => void };
+
+export function NameSearchResults({ orders, onSelect }: NameSearchResultsProps): ReactNode {
+  const { deferredValue: listOrders, scrollViewProps } = useTouchDeferredValue(orders);
+
+  function renderOrder({ item: order }: { item: Order }): ReactElement {
+    return (
+      <Pressable role="button" className="py-2.5 active:opacity-60" onPress={() => onSelect(order)}>
+        <OrderSummaryRow order={order} accessory={<OrderStatusPill status={order.status} />} />
+      </Pressable>
+    );
+  }
+
+  return (
+    <FlashList
+      {...scrollViewProps}
+      data={listOrders}
+      renderItem={renderOrder}
+      keyExtractor={(order) => order.id}
+      ItemSeparatorComponent={Divider}
+      ListEmptyComponent={NoMatchingOrders}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}

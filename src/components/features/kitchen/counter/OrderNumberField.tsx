@@ -1,0 +1,56 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import type { PickupCounterState } from '@/hooks/usePickupCounter';
+import type { Order } from '@/services/generated';
+
+import { NameSearchSheet } from './NameSearchSheet';
+
+type OrderNumberFieldProps = { counter: PickupCounterState; todaysOrders: Order[] };
+
+export function OrderNumberField({ counter, todaysOrders }: OrderNumberFieldProps): ReactNode {
+  const { digits, lookup, enterInput } = counter;
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+
+  function selectOrder({ orderNumber }: Order): void {
+    enterInput({ digits: String(orderNumber) });
+    setIsSearchOpen(false);
+  }
+
+  return (
+    <View className="min-h-[52px] flex-row items-center rounded-control border-2 border-primary bg-surface px-3.5">
+      {digits === '' ? (
+        <Text color="textTertiary" numberOfLines={1} className="shrink">
+          Order number
+        </Text>
+      ) : (
+        <Text variant="display" isTabular aria-live="polite">
+          {digits}
+        </Text>
+      )}
+      {lookup.kind !== 'empty' && (
+        <IconButton
+          icon="close-circle"
+          color="textTertiary"
+          label="Clear"
+          onPress={() => enterInput({ digits: '' })}
+        />
+      )}
+      <TextButton
+        label="Search by name"
+        className="ml-auto max-w-[50%]"
+        onPress={() => setIsSearchOpen(true)}
+      />
+      {isSearchOpen && (
+        <NameSearchSheet
+          orders={todaysOrders}
+          onSelect={selectOrder}
+          onClose={() => setIsSearchOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
