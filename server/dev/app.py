@@ -68,8 +68,8 @@ async def set_clock(body: ClockUpdate, request: Request) -> None:
 async def reset_server(body: ResetRequest, request: Request) -> None:
     state = request.app.state
     state.clock.set_time(body.now)
-    state.guest_order_limiter.reset_counts()
-    state.sign_in_email_limiter.reset_counts()
+    await state.guest_order_limiter.reset_counts()
+    await state.sign_in_email_limiter.reset_counts()
     await restore_snapshot(state.database, state.reset_snapshot)
     async with state.database.begin_transaction() as session:
         await seed_dataset(session, body.dataset, await get_school_time(request))

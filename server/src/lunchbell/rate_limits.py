@@ -2,13 +2,13 @@
 
 import math
 import time
-from collections.abc import Iterator
-from contextlib import contextmanager
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 
 import limits
 from fastapi import Request
-from limits.storage import MemoryStorage
-from limits.strategies import FixedWindowRateLimiter
+from limits.aio.storage import MemoryStorage
+from limits.aio.strategies import FixedWindowRateLimiter
 
 from lunchbell.errors import ApiError, RateLimitedError
 
@@ -21,30 +21,30 @@ class AddressRateLimiter:
         self._storage = MemoryStorage()
         self._limiter = FixedWindowRateLimiter(self._storage)
 
-    def count_request(self, request: Request) -> None:
+    async def count_request(self, request: Request) -> None:
         """Count `request` against its address, and raise `RateLimitedError` past the limit."""
         address = get_address(request)
-        if self._limiter.hit(self._limit, address):
+        if await self._limiter.hit(self._limit, address):
             return
         # `limits` measures its windows with the system time, not with our Clock.
-        reset_time = self._limiter.get_window_stats(self._limit, address).reset_time
+        reset_time = (await self._limiter.get_window_stats(self._limit, address)).reset_time
         raise RateLimitedError(
             f"The limit on {self._name} from one IP address is {self._limit}",
             retry_after_seconds=max(1, math.ceil(reset_time - time.time())),
         )
 
-    @contextmanager
-    def count_unless_rejected(self, request: Request) -> Iterator[None]:
+    @asynccontextmanager
+    async def count_unless_rejected(self, request: Request) -> AsyncIterator[None]:
         """Like `count_request`, but undo the count if the block raises an `ApiError`."""
-        self.count_request(request)
+        await self.count_request(request)
         try:
             yield
         except ApiError:
-            self._storage.decr(self._limit.key_for(get_address(request)))
+            await self._storage.decr(self._limit.key_for(get_address(request)))
             raise
 
-    def reset_counts(self) -> None:
-        self._storage.reset()
+    async def reset_counts(self) -> None:
+        await self._storage.reset()
 
 
 def get_address(request: Request) -> str:

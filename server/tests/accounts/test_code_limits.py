@@ -116,10 +116,10 @@ async def test_simultaneous_guesses_cannot_exceed_attempts_of_code(client):
 
 
 @pytest.fixture
-def count_2999_emails(app):
+async def count_2999_emails(app):
     earlier_request = Request({"type": "http", "client": ("127.0.0.1", 50_000)})
     for _ in range(2999):
-        app.state.sign_in_email_limiter.count_request(earlier_request)
+        await app.state.sign_in_email_limiter.count_request(earlier_request)
 
 
 @pytest.mark.usefixtures("count_2999_emails")

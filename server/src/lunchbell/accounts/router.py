@@ -28,7 +28,7 @@ async def register_account(
     body: schemas.RegistrationRequest, request: Request, context: AppSignInContext
 ) -> None:
     """Email a sign-in code. The account exists once that code is verified."""
-    with request.app.state.sign_in_email_limiter.count_unless_rejected(request):
+    async with request.app.state.sign_in_email_limiter.count_unless_rejected(request):
         await sign_in.request_registration(context, body)
 
 
@@ -37,7 +37,7 @@ async def request_sign_in_code(
     body: schemas.SignInCodeRequest, request: Request, context: AppSignInContext
 ) -> None:
     """Email a sign-in code. The response is the same whether or not the account exists."""
-    with request.app.state.sign_in_email_limiter.count_unless_rejected(request):
+    async with request.app.state.sign_in_email_limiter.count_unless_rejected(request):
         await sign_in.request_code(context, email=body.email)
 
 

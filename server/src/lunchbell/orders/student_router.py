@@ -32,7 +32,7 @@ async def create_order(
         response.status_code = 200
     elif owner.is_guest:
         # Only new orders count. Past the limit this raises, and the order is rolled back.
-        request.app.state.guest_order_limiter.count_request(request)
+        await request.app.state.guest_order_limiter.count_request(request)
     return order
 
 
