@@ -4,6 +4,7 @@ from uuid import uuid4
 import hypothesis
 import pytest
 from httpx import ASGITransport, AsyncClient
+from sqlalchemy import event
 
 from dev.clock import FakeClock
 from dev.databases import capture_snapshot, create_temporary_database, restore_snapshot
@@ -142,3 +143,14 @@ def factory(database, clock):
 @pytest.fixture
 async def pizza(factory):
     return await factory.create_menu_item(name="Pepperoni Slice", price_cents=350)
+
+
+@pytest.fixture
+def executed_statements(app):
+    statements = []
+
+    @event.listens_for(app.state.database.engine.sync_engine, "before_cursor_execute", named=True)
+    def record_statement(statement, **_):
+        statements.append(statement)
+
+    return statements

@@ -1,7 +1,6 @@
 from datetime import date
 
 import pytest
-from sqlalchemy import event
 
 from lunchbell.menu.models import WeeklySpecial
 
@@ -24,14 +23,3 @@ def fetch_items(manager_client):
         return (await manager_client.get("/staff/menu")).json()["items"]
 
     return fetch_items
-
-
-@pytest.fixture
-def executed_statements(app):
-    statements = []
-
-    @event.listens_for(app.state.database.engine.sync_engine, "before_cursor_execute", named=True)
-    def record_statement(statement, **_):
-        statements.append(statement)
-
-    return statements

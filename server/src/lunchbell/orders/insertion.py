@@ -78,5 +78,6 @@ async def insert_order(
         if isinstance(error.driver_exception, ForeignKeyViolationError):
             raise UnauthorizedError("The account was deleted during the request") from error
         raise
+    # The statement returns one row an event, each with the same number.
     order_number: int = result.scalars().all()[0]
     return order_number

@@ -20,6 +20,7 @@ def build_guest_condition(device_id: UUID | ColumnElement[UUID]) -> ColumnElemen
     return Order.user_id.is_(None) & (Order.device_id == device_id)
 
 
+# No condition on status: with one, PostgreSQL scans the whole day through the status index.
 PRIOR_ORDERS_QUERY = select(
     Order.id, Order.user_id, Order.meal_period, Order.status, Order.idempotency_key
 ).where(
