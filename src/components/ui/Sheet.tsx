@@ -90,7 +90,11 @@ export function Sheet({
                 {isFullHeight ? (
                   <View className="flex-1 gap-3 px-5">{children}</View>
                 ) : (
-                  <FormScrollView contentClassName="gap-3 px-5" alwaysBounceVertical={false}>
+                  <FormScrollView
+                    tabIndex={0}
+                    contentClassName="gap-3 px-5"
+                    alwaysBounceVertical={false}
+                  >
                     {children}
                   </FormScrollView>
                 )}
