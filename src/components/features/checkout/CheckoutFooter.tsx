@@ -9,7 +9,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { calculateTotalCents, type CartLine } from '@/lib/cart';
 import { describeCartError, type CartContext } from '@/lib/cartValidation';
 import { formatCents } from '@/lib/money';
-import { listAvailableSlotStarts } from '@/lib/orderDefaults';
+import { listAvailableSlotStarts } from '@/lib/slotSelection';
 import type { PickupSlot } from '@/services/generated';
 
 import { CheckoutNotice } from './CheckoutNotice';

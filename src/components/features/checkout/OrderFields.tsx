@@ -52,7 +52,7 @@ export function OrderFields({ form: { control, setFocus } }: { form: OrderForm }
         name="specialRequest"
         label="Special request (optional)"
         labelDetail={`${requestLength}/${MAX_SPECIAL_REQUEST_LENGTH}`}
-        placeholder="No onions, please"
+        placeholder="For example, no onions"
         autoComplete="off"
         returnKeyType="done"
       />

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useAppNavigation, useOpenStudentTab } from '@/components/navigation/useAppNavigation';
@@ -30,6 +30,8 @@ export function useOrderSubmission(
   const { showToast, hideToast } = useToast();
   const { mutateAsync: createOrder } = useCreateOrder();
   const [failedAttempt, setFailedAttempt] = useState<FailedAttempt | null>(null);
+  // Unlike the button's busy state, a ref also stops a second tap before the next render.
+  const isSubmitting = useRef(false);
   const clearFailedAttempt = useCallback(() => setFailedAttempt(null), []);
 
   const request = failedAttempt?.request;
@@ -39,6 +41,8 @@ export function useOrderSubmission(
   useFocusEffect(useCallback(() => clearFailedAttempt, [clearFailedAttempt]));
 
   async function submitAttempt(attempt: OrderAttempt): Promise<void> {
+    if (isSubmitting.current) return;
+    isSubmitting.current = true;
     Keyboard.dismiss();
     hideToast();
     clearFailedAttempt();
@@ -55,6 +59,8 @@ export function useOrderSubmission(
         message: "Your order isn't confirmed",
         action: { label: 'View', onPress: () => openStudentTab({ screen: 'Order' }) },
       });
+    } finally {
+      isSubmitting.current = false;
     }
   }
 

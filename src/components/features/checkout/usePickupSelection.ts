@@ -2,12 +2,12 @@ import { useMenu } from '@/hooks/useMenu';
 import { useMyOrders } from '@/hooks/useMyOrders';
 import { getLineQuantity, type CartLine } from '@/lib/cart';
 import { findPeriod, getDefaultMealPeriod } from '@/lib/mealPeriods';
+import { listOpenPeriods, type Schedule } from '@/lib/schedule';
 import {
   findLastSlotStart,
   getDefaultSlotStart,
   listAvailableSlotStarts,
-} from '@/lib/orderDefaults';
-import { listOpenPeriods, type Schedule } from '@/lib/schedule';
+} from '@/lib/slotSelection';
 import type { MealPeriod, PickupSlot } from '@/services/generated';
 import { selectPreferredMealPeriod } from '@/store/cartSlice';
 import { selectPreferences } from '@/store/preferencesSlice';

@@ -64,7 +64,7 @@ export function Ticket({ order, isConfirmation = false, footer }: TicketProps): 
       offlineMessage={null}
       footer={footer}
     >
-      <ScreenScrollView>
+      <ScreenScrollView isRefreshable>
         <View
           className="gap-2"
           onLayout={(event) => setHeroHeight(event.nativeEvent.layout.height)}

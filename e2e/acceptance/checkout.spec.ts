@@ -1,0 +1,144 @@
+import { addItemToCart, openStaffTab, openTab, pressButton } from '../support/actions';
+import {
+  expectText,
+  expectTicket,
+  fillGuestForm,
+  getCartButton,
+  getSendButton,
+  listKitchenOrders,
+  storeCart,
+} from '../support/checkoutActions';
+import { expect, test } from '../support/fixtures';
+import { disconnectServer } from '../support/network';
+import { muteLiveEvents } from '../support/orderFaults';
+import { buildSchoolInstant } from '../support/TestServer';
+
+test('acceptance check 3: preview limit', async ({ page, openApp }) => {
+  await openApp();
+  await addItemToCart(page, 'Pepperoni Slice');
+  await addItemToCart(page, 'Apple Juice');
+
+  await getCartButton(page, '2 items').click();
+
+  const preview = page.getByRole('dialog', { name: 'Your cart' });
+  await expect(preview.getByRole('group', { name: 'Subtotal $5.00' })).toBeVisible();
+  await expect(preview.getByRole('button')).toHaveAccessibleName('Place your order');
+  await pressButton(preview, 'Place your order');
+  await expect(page.getByRole('tab', { name: 'Order', selected: true })).toBeVisible();
+});
+
+test('acceptance check 4: quantity and total', async ({ page, server, openApp }) => {
+  await storeCart(page, server, { 'Pepperoni Slice': 1 });
+  await openApp();
+  await openTab(page, 'Order');
+  const increaseButton = page.getByRole('button', { name: 'Increase Pepperoni Slice' });
+
+  await increaseButton.click();
+  await increaseButton.click();
+
+  await expect(increaseButton.locator('..').getByText('3')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Total $10.50' })).toBeVisible();
+
+  await pressButton(page, 'Decrease Pepperoni Slice');
+  await pressButton(page, 'Decrease Pepperoni Slice');
+  await pressButton(page, 'Decrease Pepperoni Slice');
+
+  await expectText(page, 'Your cart is empty');
+});
+
+test.describe(() => {
+  test.beforeEach(({ page, server }) => storeCart(page, server));
+
+  test('acceptance check 5: name required', async ({ page, server, openApp }) => {
+    await openApp();
+    await fillGuestForm(page, 'Maya', '');
+
+    await getSendButton(page).click();
+
+    await expectText(page, 'Enter your last name');
+    await expect(page.getByRole('textbox', { name: 'Last name' })).toBeFocused();
+    expect(await listKitchenOrders(server)).toEqual([]);
+  });
+
+  test('acceptance check 6: successful send', async ({ page, secondPage, server, openApp }) => {
+    await openApp();
+    await fillGuestForm(page);
+
+    await getSendButton(page).click();
+
+    await expectText(page, 'Thank you, Maya!');
+    await expectTicket(page, 1);
+    await pressButton(page, 'Back to menu');
+    await expect(getCartButton(page, '0 items')).toBeVisible();
+    await openApp({ caller: 'staff', page: secondPage });
+    await openStaffTab(secondPage, 'Orders');
+    await expect(secondPage.getByRole('tab', { name: /^Received/, selected: true })).toBeVisible();
+    await expect(secondPage.getByRole('button', { name: 'Start preparing order 1' })).toBeVisible();
+    expect(await listKitchenOrders(server)).toMatchObject([
+      { status: 'received', paymentMethod: 'student_id', totalCents: 850 },
+    ]);
+  });
+
+  test('acceptance check 7: cutoff', async ({ page, server, openApp }) => {
+    await page.clock.setSystemTime(buildSchoolInstant('09:41'));
+    await openApp();
+    await fillGuestForm(page);
+    await server.setTime(buildSchoolInstant('11:16'));
+    await page.clock.setSystemTime(buildSchoolInstant('11:16'));
+
+    await getSendButton(page).click();
+
+    await expectText(page, 'Ordering for lunch has closed');
+    expect(await listKitchenOrders(server)).toEqual([]);
+  });
+
+  test('acceptance check 8: sold out mid-order', async ({ page, secondPage, server, openApp }) => {
+    // With live events, the line would be flagged before the student could send.
+    await muteLiveEvents(page);
+    await openApp();
+    await fillGuestForm(page);
+    await openApp({ caller: 'staff', page: secondPage });
+    await openStaffTab(secondPage, 'Menu');
+    await secondPage.getByRole('searchbox', { name: 'Search items' }).fill('Pepperoni');
+    await secondPage.getByRole('switch', { name: 'Pepperoni Slice in stock' }).click();
+    await expect.poll(async () => (await server.findItem('Pepperoni Slice')).soldOut).toBe(true);
+
+    await getSendButton(page).click();
+
+    await expectText(page, 'No longer available');
+    await expect(getSendButton(page)).toBeDisabled();
+    await pressButton(page, 'Remove Pepperoni Slice');
+    await getSendButton(page).click();
+    await expectTicket(page, 1);
+  });
+
+  test('acceptance check 10: offline', async ({ page, server, openApp }) => {
+    await openApp();
+    await page.waitForFunction(() => JSON.stringify(localStorage).includes('Chicken Katsu Curry'));
+    await disconnectServer(page, server.url);
+    await page.reload();
+
+    await openTab(page, 'Menu');
+
+    await expectText(page, 'Chicken Katsu Curry');
+    await expectText(page, 'No connection. This menu may be out of date.');
+    await openTab(page, 'Order');
+    await expectText(page, 'No connection');
+    await expect(getSendButton(page)).toBeDisabled();
+  });
+
+  for (const [firstName, lastName] of [
+    ['Zoë', 'O’Brien'],
+    ['Thảo', 'Nguyễn'],
+  ]) {
+    test(`${firstName} ${lastName} can order`, async ({ page, server, openApp }) => {
+      await openApp();
+      await fillGuestForm(page, firstName.normalize('NFD'), lastName.normalize('NFD'));
+
+      await getSendButton(page).click();
+
+      await expectText(page, `${firstName} ${lastName}`);
+      expect(await listKitchenOrders(server)).toMatchObject([{ firstName, lastName }]);
+    });
+  }
+});

@@ -1,0 +1,152 @@
+import type { Order } from '@/services/generated';
+
+import { pressButton } from '../support/actions';
+import { captureScreen } from '../support/captureScreen';
+import {
+  expectSheet,
+  expectText,
+  fillGuestForm,
+  getSendButton,
+  openTicket,
+  storeCart,
+} from '../support/checkoutActions';
+import { test } from '../support/fixtures';
+import { applyLongestNames, LONGEST_ITEM_NAME } from '../support/longestNames';
+import { disconnectServer, failRequests } from '../support/network';
+import { muteLiveEvents } from '../support/orderFaults';
+import { buildSchoolInstant } from '../support/TestServer';
+
+test('thank-you received', { tag: '@screen' }, async ({ page, server, openApp }) => {
+  await server.resetData('demo');
+  await storeCart(page, server);
+  await openApp();
+  await fillGuestForm(page);
+  await page.getByRole('textbox', { name: 'Special request' }).fill('Extra crispy');
+  await getSendButton(page).click();
+  await expectText(page, 'Thank you, Maya!');
+  await captureScreen(page);
+});
+
+test('thank-you longest names', async ({ page, server, openApp }) => {
+  await applyLongestNames(server);
+  await storeCart(page, server, { [LONGEST_ITEM_NAME]: 10 });
+  await openApp();
+  await fillGuestForm(page, ''.padEnd(40, 'Wilhelmina'), ''.padEnd(40, 'Featherstone-'));
+  await page.getByRole('textbox', { name: 'Special request' }).fill('Extra crispy. '.repeat(10));
+  await getSendButton(page).click();
+  await expectText(page, /^Thank you, Wilhelmina/);
+  await captureScreen(page);
+});
+
+test.describe(() => {
+  let order: Order;
+
+  test.beforeEach(async ({ server }) => {
+    order = await server.createOrder({
+      caller: 'student',
+      items: { 'Pepperoni Slice': 2, 'Apple Juice': 1 },
+      specialRequest: 'Extra crispy',
+    });
+  });
+
+  for (const [status, title, tag] of [
+    ['received', 'Order received', []],
+    ['preparing', 'Being prepared', []],
+    ['ready', 'Ready for pickup', ['@screen']],
+    ['collected', 'Order collected', []],
+  ] as const) {
+    test(`ticket ${status}`, { tag: [...tag] }, async ({ page, server, openApp }) => {
+      await server.advanceOrder(order, status);
+      await openApp({ caller: 'student' });
+      await openTicket(page, 1);
+      await expectText(page, title);
+      await captureScreen(page);
+    });
+  }
+
+  test('ticket cancelled by the kitchen', { tag: '@screen' }, async ({ page, server, openApp }) => {
+    await server.callApi('staff', 'POST', `/staff/orders/${order.id}/cancel`, {
+      reason: 'The pizza oven is down',
+    });
+    await openApp({ caller: 'student' });
+    await openTicket(page, 1);
+    await expectText(page, 'Reason: The pizza oven is down');
+    await captureScreen(page);
+  });
+
+  test('ticket no-show', async ({ page, server, openApp }) => {
+    await server.advanceOrder(order, 'ready');
+    await server.setTime(buildSchoolInstant('12:40'));
+    await server.callApi('staff', 'POST', `/staff/orders/${order.id}/no-show`);
+    await openApp({ caller: 'student' });
+    await openTicket(page, 1);
+    await expectText(page, 'Pickup missed');
+    await captureScreen(page);
+  });
+
+  test('ticket unfinished on an earlier day', async ({ page, server, openApp }) => {
+    await server.setTime(buildSchoolInstant('08:00', '2027-01-14'));
+    await openApp({ caller: 'student' });
+    await openTicket(page, 1);
+    await expectText(page, 'Pickup has passed');
+    await captureScreen(page);
+  });
+
+  test('ticket offline', async ({ page, server, openApp }) => {
+    await openApp({ caller: 'student' });
+    await openTicket(page, 1);
+    await disconnectServer(page, server.url);
+    await expectText(page, /Your ticket still works/);
+    await captureScreen(page);
+  });
+
+  test('ticket not found', async ({ page, server, openApp }) => {
+    await openApp({ caller: 'student' });
+    await openTicket(page, 1);
+    await server.callApi('student', 'DELETE', '/account');
+    await expectText(page, "We can't find this order");
+    await captureScreen(page);
+  });
+
+  for (const [permissions, message] of [
+    ['granted', 'Reminder set for 12:00 PM'],
+    ['denied', /Notifications are off/],
+  ] as const) {
+    test(`ticket reminder ${permissions}`, async ({ page, openApp }) => {
+      await openApp({ caller: 'student', permissions });
+      await openTicket(page, 1);
+      await page.getByRole('switch', { name: 'Remind me at pickup' }).click();
+      await expectText(page, message);
+      await captureScreen(page);
+    });
+  }
+
+  test('ticket cancel confirmation', async ({ page, openApp }) => {
+    await openApp({ caller: 'student' });
+    await openTicket(page, 1);
+    await pressButton(page, 'Cancel order');
+    await expectSheet(page, 'Cancel order #1?');
+    await captureScreen(page);
+  });
+
+  test('ticket cancel error', async ({ page, openApp }) => {
+    await failRequests(page, `/orders/${order.id}/cancel`);
+    await openApp({ caller: 'student' });
+    await openTicket(page, 1);
+    await pressButton(page, 'Cancel order');
+    await pressButton(page, 'Yes, cancel it');
+    await expectText(page, /The cafeteria system is busy/);
+    await captureScreen(page);
+  });
+
+  test('ticket cancel too late', async ({ page, server, openApp }) => {
+    await muteLiveEvents(page);
+    await openApp({ caller: 'student' });
+    await openTicket(page, 1);
+    await pressButton(page, 'Cancel order');
+    await server.advanceOrder(order, 'preparing');
+    await pressButton(page, 'Yes, cancel it');
+    await expectText(page, /too late to cancel/);
+    await captureScreen(page);
+  });
+});

@@ -1,0 +1,135 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  fillGuestForm,
+  getSendButton,
+  pressAndFlush,
+  renderCheckout,
+  renderGuestCheckout,
+  sendOrder,
+} from '../../../../test/checkoutActions';
+import { buildAvailability, buildCartLine, buildUser } from '../../../../test/factories';
+import { flushUpdates } from '../../../../test/timers';
+
+const { menuItemId: pizzaId } = buildCartLine();
+
+it('sends one request for a double tap', async () => {
+  const { server } = await renderCheckout();
+  const sendButton = getSendButton();
+
+  await flushUpdates(() => {
+    fireEvent.press(sendButton);
+    fireEvent.press(sendButton);
+  });
+
+  expect(server.listRequests('POST /orders')).toHaveLength(1);
+});
+
+it('blocks Send after sold_out until the line is removed', async () => {
+  const { user, server } = await renderCheckout({
+    cartLines: [buildCartLine(), buildCartLine({ name: 'Milk' })],
+  });
+  server.findItem('Milk').soldOut = true;
+
+  await sendOrder(user);
+  expect(screen.getByText('No longer available')).toBeOnTheScreen();
+  expect(getSendButton()).toBeDisabled();
+
+  await pressAndFlush(user, 'Remove Milk');
+  expect(getSendButton()).toBeEnabled();
+});
+
+it('asks again when the price changes a second time', async () => {
+  const { user, server } = await renderCheckout();
+  server.findItem('Pepperoni Slice').priceCents = 375;
+  await sendOrder(user);
+  expect(screen.getByLabelText('New total $3.75')).toBeOnTheScreen();
+
+  server.findItem('Pepperoni Slice').priceCents = 400;
+  await pressAndFlush(user, 'Confirm and send');
+  expect(screen.getByLabelText('New total $4.00')).toBeOnTheScreen();
+
+  await pressAndFlush(user, 'Confirm and send');
+  expect(server.orders).toMatchObject([{ totalCents: 400 }]);
+});
+
+it('creates no order when a price change is declined', async () => {
+  const { user, server } = await renderCheckout();
+  server.findItem('Pepperoni Slice').priceCents = 375;
+  await sendOrder(user);
+
+  await pressAndFlush(user, 'Back to my order');
+
+  expect(getSendButton()).toBeEnabled();
+  expect(server.orders).toEqual([]);
+});
+
+it('leads from the limit message to the open order', async () => {
+  const { user, server } = await renderCheckout();
+  server.addOrder({ userId: buildUser().id });
+  await sendOrder(user);
+  expect(screen.getByText(/You already have a lunch order/)).toBeOnTheScreen();
+
+  await pressAndFlush(user, 'View');
+
+  expect(screen.getByRole('button', { name: /^Order 1, Order received/ })).toBeOnTheScreen();
+});
+
+it.each([
+  [409, { code: 'meal_period_mismatch', menuItemIds: [pizzaId] }, 'Not served at lunch'],
+  [409, { code: 'insufficient_stock', remainingStock: { [pizzaId]: 1 } }, 'Only 1 left'],
+  [409, { code: 'slot_full', nextSlotStart: null }, 'That pickup time is no longer available.'],
+  [429, { code: 'rate_limited', retryAfterSeconds: 30 }, /Try again in 30 seconds/],
+  [503, { code: 'database_unavailable' }, /The cafeteria system is busy/],
+])('explains %i %j and keeps the cart', async (status, details, expectedMessage) => {
+  const { user, server } = await renderCheckout({ cartLines: [buildCartLine({ quantity: 2 })] });
+  server.stubError('POST /orders', status, details);
+
+  await sendOrder(user);
+
+  expect(screen.getByRole('alert', { name: expectedMessage })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Cart, 2 items' })).toBeOnTheScreen();
+});
+
+it('signs out and keeps the cart when the session has expired', async () => {
+  const { user, server } = await renderCheckout();
+  server.usersByToken.clear();
+
+  await sendOrder(user);
+
+  expect(screen.getByText(/Log in again, or send it as a guest/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Cart, 1 item' })).toBeOnTheScreen();
+  expect(server.orders).toEqual([]);
+});
+
+it('leads a guest from sign_in_required to Log in', async () => {
+  const { user, server } = await renderGuestCheckout();
+  server.stubError('POST /orders', 409, { code: 'sign_in_required' });
+  await fillGuestForm(user);
+  await sendOrder(user);
+
+  await pressAndFlush(user, 'Log in');
+
+  expect(screen.getByLabelText('Email')).toBeOnTheScreen();
+});
+
+it('tells a guest before they fill in the form that sign-in is required', async () => {
+  const { server } = await renderGuestCheckout();
+
+  server.stubResponse('GET /availability', buildAvailability({ guestOrdersAllowed: false }));
+  await server.emitEvent('availability');
+
+  expect(screen.getByText(/isn't taking guest orders/)).toBeOnTheScreen();
+  expect(getSendButton()).toBeDisabled();
+});
+
+it('disables Send while offline, and enables it on reconnect', async () => {
+  const { server } = await renderCheckout();
+
+  await server.setOnline(false);
+  expect(screen.getByText('No connection')).toBeOnTheScreen();
+  expect(getSendButton()).toBeDisabled();
+
+  await server.setOnline(true);
+  expect(getSendButton()).toBeEnabled();
+});

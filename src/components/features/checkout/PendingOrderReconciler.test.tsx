@@ -1,0 +1,146 @@
+import { screen } from '@testing-library/react-native';
+
+import { POLL_INTERVAL_MS } from '@/services/queryCache';
+import { pendingOrderStorage } from '@/store/pendingOrderSlice';
+
+import { pressAndFlush, renderCheckout, sendOrder } from '../../../../test/checkoutActions';
+import { buildSchoolInstant } from '../../../../test/schoolTime';
+import { advanceTime } from '../../../../test/timers';
+
+/** The server commits the order, but the app gets neither the response nor its order list. */
+async function renderLostResponse() {
+  const app = await renderCheckout();
+  app.server.stubError('GET /orders/mine');
+  app.server.dropNextResponse('POST /orders');
+  await sendOrder(app.user);
+
+  async function restoreOrderList() {
+    app.server.removeStub('GET /orders/mine');
+    await advanceTime(POLL_INTERVAL_MS);
+  }
+  return { ...app, restoreOrderList };
+}
+
+it('does not send until the key is stored', async () => {
+  const { user, server } = await renderCheckout();
+  const saveState = jest
+    .spyOn(pendingOrderStorage, 'saveState')
+    .mockRejectedValue(new Error('Disk full'));
+
+  await sendOrder(user);
+  saveState.mockRestore();
+
+  expect(screen.getByRole('alert', { name: /Something went wrong/ })).toBeOnTheScreen();
+  expect(server.listRequests('POST /orders')).toEqual([]);
+});
+
+it('never resends an unanswered order by itself', async () => {
+  const { user, server, restartApp } = await renderCheckout();
+  server.stubRoute('POST /orders', () => ({
+    status: 502,
+    body: 'Bad Gateway',
+    contentType: 'text/html',
+  }));
+  await sendOrder(user);
+  await server.setOnline(false);
+
+  await server.setOnline(true);
+  await restartApp();
+  await advanceTime(POLL_INTERVAL_MS);
+
+  expect(screen.getByText(/Your order hasn't reached the kitchen/)).toBeOnTheScreen();
+  expect(server.listRequests('POST /orders')).toHaveLength(1);
+});
+
+it('finds the order after a restart on another screen, and clears the cart', async () => {
+  const { user, server, restartApp } = await renderLostResponse();
+  server.removeStub('GET /orders/mine');
+
+  await restartApp({ route: 'Account' });
+
+  expect(screen.getByRole('heading', { name: 'Your order went through' })).toBeOnTheScreen();
+  await pressAndFlush(user, 'Got it');
+  expect(screen.getByRole('button', { name: 'Cart, 0 items' })).toBeOnTheScreen();
+  expect(server.orders).toHaveLength(1);
+});
+
+it('keeps a cart that was edited before the order was found', async () => {
+  const { user, restoreOrderList } = await renderLostResponse();
+  await pressAndFlush(user, 'Increase Pepperoni Slice');
+
+  await restoreOrderList();
+
+  expect(screen.getByText(/What's in your cart now has not been sent/)).toBeOnTheScreen();
+  await pressAndFlush(user, 'Got it');
+  expect(screen.getByRole('button', { name: 'Cart, 2 items' })).toBeOnTheScreen();
+});
+
+it('gets the first order from a retry after a restart, even past the cutoff', async () => {
+  const { user, server, restartApp } = await renderLostResponse();
+  server.setTime(buildSchoolInstant('11:20'));
+  await restartApp();
+
+  await sendOrder(user);
+
+  expect(screen.getByLabelText('Order number 1')).toBeOnTheScreen();
+  expect(server.orders).toHaveLength(1);
+});
+
+it('shows the first order when an edited cart is sent with its key', async () => {
+  const { user, server } = await renderLostResponse();
+  await pressAndFlush(user, 'Increase Pepperoni Slice');
+
+  await sendOrder(user);
+
+  expect(
+    screen.getByRole('heading', { name: 'Your earlier order went through' }),
+  ).toBeOnTheScreen();
+  await pressAndFlush(user, 'View ticket');
+  expect(screen.getByText('1 × Pepperoni Slice')).toBeOnTheScreen();
+  expect(server.orders).toHaveLength(1);
+});
+
+it('uses a new key once the first order has been seen', async () => {
+  const { user, server } = await renderLostResponse();
+  await user.press(screen.getByRole('radio', { name: 'Snack' }));
+  await sendOrder(user);
+  await pressAndFlush(user, 'Got it');
+
+  await sendOrder(user);
+
+  expect(server.orders.map(({ mealPeriod }) => mealPeriod)).toEqual(['lunch', 'snack']);
+});
+
+it("warns after a sign-out that the user's order may have gone through", async () => {
+  const { user, server } = await renderLostResponse();
+  server.usersByToken.clear();
+
+  await sendOrder(user);
+
+  expect(screen.getByText(/may have gone through. Log in to check/)).toBeOnTheScreen();
+  expect((await pendingOrderStorage.loadState()).idempotencyKey).toBe(
+    server.orders[0].idempotencyKey,
+  );
+});
+
+it("says that an order found on the next day is not today's", async () => {
+  const { server, restartApp } = await renderLostResponse();
+  server.removeStub('GET /orders/mine');
+  server.setTime(buildSchoolInstant('08:00', '2027-01-14'));
+
+  await restartApp();
+
+  expect(screen.getByText('It was for Wednesday, January 13, not for today.')).toBeOnTheScreen();
+});
+
+it('waits for the response when a live event delivers the order first', async () => {
+  const { user, server } = await renderCheckout();
+  server.stallRequests('POST /orders');
+  await sendOrder(user);
+
+  const [{ idempotencyKey, deviceId }] = server.listRequests('POST /orders');
+  server.addOrder({ idempotencyKey, deviceId });
+  await server.emitEvent('my_orders');
+
+  expect(screen.getByRole('button', { name: /^Send order/ })).toBeBusy();
+});

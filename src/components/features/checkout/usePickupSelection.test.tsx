@@ -1,0 +1,119 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  getSendButton,
+  pressAndFlush,
+  renderCheckout,
+  sendOrder,
+} from '../../../../test/checkoutActions';
+import { ControllableServer } from '../../../../test/ControllableServer';
+import { buildCartLine } from '../../../../test/factories';
+import { stubLunchSlots } from '../../../../test/pickupSlots';
+import { buildSchoolInstant } from '../../../../test/schoolTime';
+import { advanceTime } from '../../../../test/timers';
+
+function getRadio(name: string) {
+  return screen.getByRole('radio', { name });
+}
+
+describe('meal period', () => {
+  it('offers the open periods only, and preselects the latest', async () => {
+    await renderCheckout();
+
+    expect(screen.queryByRole('radio', { name: 'Breakfast' })).toBeNull();
+    expect(getRadio('Snack')).not.toBeChecked();
+    expect(getRadio('Lunch')).toBeChecked();
+  });
+
+  it('is not swapped when it closes while selected', async () => {
+    const { user, server } = await renderCheckout();
+    await user.press(getRadio('Snack'));
+    server.setTime(buildSchoolInstant('09:45'));
+    await advanceTime(1000);
+
+    await sendOrder(user);
+
+    expect(screen.getByText('Ordering for snack has closed')).toBeOnTheScreen();
+    expect(getRadio('Lunch')).not.toBeChecked();
+    expect(server.orders).toEqual([]);
+  });
+
+  it("names the cart's last period when none of them is open", async () => {
+    const { user } = await renderCheckout({
+      now: buildSchoolInstant('10:00'),
+      cartLines: [buildCartLine({ name: 'Butter Croissant' })],
+    });
+
+    await sendOrder(user);
+
+    expect(screen.getByText('Ordering for snack has closed')).toBeOnTheScreen();
+  });
+
+  it('names a line that the selected period does not serve', async () => {
+    const { user } = await renderCheckout({ cartLines: [buildCartLine({ name: 'Tomato Soup' })] });
+
+    await user.press(getRadio('Snack'));
+
+    expect(screen.getByText('Not served at snack')).toBeOnTheScreen();
+    expect(getSendButton()).toBeDisabled();
+  });
+
+  it('says why nothing is open', async () => {
+    await renderCheckout({ now: buildSchoolInstant('09:00', '2027-01-16') });
+
+    expect(screen.getByText(/closed for the weekend. Ordering opens Monday/)).toBeOnTheScreen();
+  });
+});
+
+describe('pickup slot', () => {
+  function renderSlots(remainingCapacities: number[], lastSlotStart?: string) {
+    const server = new ControllableServer();
+    stubLunchSlots(server, remainingCapacities);
+    const lastPickupSlotStarts = lastSlotStart ? { lunch: lastSlotStart } : {};
+    return renderCheckout({
+      server,
+      preferences: { lastPaymentMethod: 'cash', lastPickupSlotStarts },
+    });
+  }
+
+  function listRequestedSlots(server: ControllableServer) {
+    return server.listRequests('POST /orders').map(({ body }) => body.pickupSlotStart);
+  }
+
+  it("preselects the student's last time", async () => {
+    await renderSlots([0, 5, 5], '12:10:00');
+
+    expect(getRadio('12:00 · Full')).toBeDisabled();
+    expect(getRadio('12:10')).toBeChecked();
+  });
+
+  it('offers the next slot when the preselected one fills', async () => {
+    const { user, server } = await renderSlots([1, 5]);
+    stubLunchSlots(server, [0, 5]);
+    await server.emitEvent('availability');
+    server.stubError('POST /orders', 409, { code: 'slot_full', nextSlotStart: '12:05:00' });
+
+    await sendOrder(user);
+    server.removeStub('POST /orders');
+    await pressAndFlush(user, 'Send for 12:05 PM');
+
+    expect(listRequestedSlots(server)).toEqual(['12:00:00', '12:05:00']);
+  });
+
+  it('is not sent for a period without slots', async () => {
+    const { user, server } = await renderSlots([5, 5]);
+    await user.press(getRadio('12:05'));
+    await user.press(getRadio('Snack'));
+
+    await sendOrder(user);
+
+    expect(listRequestedSlots(server)).toEqual([null]);
+  });
+
+  it('disables Send when every slot is full', async () => {
+    await renderSlots([0, 0]);
+
+    expect(screen.getByText('Every pickup time for this meal is full')).toBeOnTheScreen();
+    expect(getSendButton()).toBeDisabled();
+  });
+});

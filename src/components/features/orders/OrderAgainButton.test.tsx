@@ -1,0 +1,70 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressAndFlush, renderTicket, sendOrder } from '../../../../test/checkoutActions';
+import { ControllableServer } from '../../../../test/ControllableServer';
+import { buildCartLine, buildOrderLine } from '../../../../test/factories';
+import { buildSchoolInstant } from '../../../../test/schoolTime';
+
+const pastOrder = {
+  serviceDate: '2027-01-12',
+  status: 'collected',
+  mealPeriod: 'snack',
+  paymentMethod: 'card',
+  lines: [
+    buildOrderLine({ quantity: 2, unitPriceCents: 300 }),
+    buildOrderLine({ nameSnapshot: 'Milk' }),
+  ],
+};
+
+it("sends in two taps from Home, at today's prices and for the same period", async () => {
+  const { user, server } = await renderTicket(pastOrder, { route: 'Home' });
+
+  await pressAndFlush(user, /^Order again/);
+  await sendOrder(user);
+
+  expect(server.orders[1]).toMatchObject({
+    mealPeriod: 'snack',
+    paymentMethod: 'card',
+    totalCents: 800,
+  });
+});
+
+it('says what it left out, and why', async () => {
+  const server = new ControllableServer();
+  server.findItem('Milk').soldOut = true;
+  const { user } = await renderTicket(pastOrder, { server });
+
+  await pressAndFlush(user, 'Order again');
+
+  expect(screen.getByText('Left out: 1 × Milk (Sold out).')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Total $7.00')).toBeOnTheScreen();
+});
+
+describe('with a cart that has items', () => {
+  const options = { route: 'Home', cartLines: [buildCartLine({ name: 'Tomato Soup' })] };
+
+  it.each([
+    ['Replace cart', 'Cart, 3 items'],
+    ['Keep my cart', 'Cart, 1 item'],
+  ])('"%s" leaves "%s"', async (answer, expectedCartLabel) => {
+    const { user } = await renderTicket(pastOrder, options);
+    await pressAndFlush(user, /^Order again/);
+
+    await pressAndFlush(user, answer);
+
+    expect(screen.getByRole('button', { name: expectedCartLabel })).toBeOnTheScreen();
+  });
+
+  it('keeps the cart when nothing can be ordered', async () => {
+    const { user } = await renderTicket(pastOrder, {
+      ...options,
+      now: buildSchoolInstant('13:00'),
+    });
+
+    await pressAndFlush(user, /^Order again/);
+
+    expect(screen.getAllByText('Ordering closed')).toHaveLength(2);
+    await pressAndFlush(user, 'Browse the menu');
+    expect(screen.getByRole('button', { name: 'Cart, 1 item' })).toBeOnTheScreen();
+  });
+});
