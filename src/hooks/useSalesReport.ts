@@ -7,7 +7,7 @@ import type { SalesReport } from '@/services/generated';
 import { POLL_INTERVAL_MS } from '@/services/queryCache';
 import { fetchSalesReport } from '@/services/reports';
 
-import { useAvailability } from './useAvailability';
+import { useToday } from './useToday';
 
 /** Polls while its screen is focused. The query is disabled while `range` is null. */
 export function useSalesReport(range: DateRange | null): UseQueryResult<SalesReport> {
@@ -21,6 +21,6 @@ export function useSalesReport(range: DateRange | null): UseQueryResult<SalesRep
 }
 
 export function useTodaySalesReport(): UseQueryResult<SalesReport> {
-  const today = useAvailability().data?.availability.serviceDate;
+  const today = useToday();
   return useSalesReport(today === undefined ? null : getDateRange('day', today));
 }

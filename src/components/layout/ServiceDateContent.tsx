@@ -1,6 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 
 import { useAvailability } from '@/hooks/useAvailability';
+import { useToday } from '@/hooks/useToday';
 
 import { QueryContent } from './QueryContent';
 import { ScreenSkeleton } from './ScreenSkeleton';
@@ -9,11 +10,11 @@ type ServiceDateContentProps = { subject: string; children: (today: string) => R
 
 /** Renders `children` once the school's date is known, and remounts them when it changes. */
 export function ServiceDateContent({ subject, children }: ServiceDateContentProps): ReactNode {
+  const { error, isFetching, refetch } = useAvailability();
+  const query = { data: useToday(), error, isFetching, refetch };
   return (
-    <QueryContent query={useAvailability()} subject={subject} skeleton={<ScreenSkeleton />}>
-      {({ availability: { serviceDate } }) => (
-        <Fragment key={serviceDate}>{children(serviceDate)}</Fragment>
-      )}
+    <QueryContent query={query} subject={subject} skeleton={<ScreenSkeleton />}>
+      {(today) => <Fragment key={today}>{children(today)}</Fragment>}
     </QueryContent>
   );
 }

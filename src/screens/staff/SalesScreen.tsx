@@ -9,7 +9,7 @@ import { BackHeader } from '@/components/navigation/BackHeader';
 import { IconButton } from '@/components/ui/IconButton';
 import { RangeStepper } from '@/components/ui/RangeStepper';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useAvailability } from '@/hooks/useAvailability';
+import { useToday } from '@/hooks/useToday';
 import { useExportOrders } from '@/hooks/useCsvExport';
 import { getDateRange, type DateUnit } from '@/lib/dateRanges';
 
@@ -24,7 +24,7 @@ export function SalesScreen(): ReactNode {
   const [{ unit, date }, setSelection] = useState<{ unit: DateUnit; date?: string }>({
     unit: 'day',
   });
-  const serviceDate = useAvailability().data?.availability.serviceDate;
+  const serviceDate = useToday();
   const exportDate = date ?? serviceDate;
   const exportMutation = useExportOrders();
 

@@ -21,7 +21,7 @@ export function EditorItemImage({
   const illustration = item?.illustration ?? category?.illustration ?? null;
   return (
     <ItemImage
-      item={{ categoryId: '', illustration, photoId: item?.photoId ?? null }}
+      item={{ illustration, photoId: item?.photoId ?? null }}
       size={size}
       isDimmed={isDimmed}
     />
