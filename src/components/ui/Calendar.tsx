@@ -4,7 +4,7 @@ import { Calendar as MonthCalendar } from 'react-native-calendars';
 
 import { FONT_FAMILIES } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
-import { listDates } from '@/lib/dates';
+import { formatIsoDate, listDates } from '@/lib/dates';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -65,6 +65,10 @@ export function Calendar({ selection, onDatePress, ...dateProps }: CalendarProps
       },
     ]),
   );
+  // The library exempts the phone's date from `minDate` and `maxDate`.
+  const deviceDate = formatIsoDate(new Date());
+  const { minDate = deviceDate, maxDate = deviceDate } = dateProps;
+  const deviceDateMarking = { disabled: deviceDate < minDate || deviceDate > maxDate };
 
   return (
     <MonthCalendar
@@ -74,7 +78,7 @@ export function Calendar({ selection, onDatePress, ...dateProps }: CalendarProps
       firstDay={1}
       disableAllTouchEventsForDisabledDays
       markingType="period"
-      markedDates={markedDates}
+      markedDates={{ [deviceDate]: deviceDateMarking, ...markedDates }}
       onDayPress={(day) => onDatePress(day.dateString)}
       hideExtraDays
       customHeader={CalendarHeader}

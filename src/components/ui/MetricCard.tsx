@@ -8,18 +8,23 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 
-type MetricCardProps = { icon: IconName; tone: Tone; label: string; value: string };
+type MetricCardProps = {
+  icon: IconName;
+  tone: Tone;
+  label: string;
+  value: string;
+  isIconHidden: boolean;
+};
 
-/** Shares a wrapping row with one other card, or takes the whole row if `value` needs it. */
-export function MetricCard({ icon, tone, label, value }: MetricCardProps): ReactNode {
+export function MetricCard({ icon, tone, label, value, isIconHidden }: MetricCardProps): ReactNode {
   return (
     <Card
       accessible
       role="group"
       aria-label={`${label}, ${value}`}
-      className="min-w-[48%] grow flex-row items-center gap-2 p-3"
+      className="grow flex-row items-center gap-2 p-3"
     >
-      <IconTile icon={icon} tone={tone} isRound />
+      {!isIconHidden && <IconTile icon={icon} tone={tone} isRound />}
       <View className="shrink">
         <Text variant="caption" weight="medium" color="textTertiary">
           {label}

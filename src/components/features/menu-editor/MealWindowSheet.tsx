@@ -58,7 +58,7 @@ export function MealWindowSheet({ mealWindow, onClose }: MealWindowSheetProps): 
         renderControl={(value, onChange) => (
           <SwitchRow
             label="Pickup times"
-            description="Students choose a time, so the line stays short"
+            description="Spread students out to shorten the line"
             value={value}
             onChange={onChange}
           />

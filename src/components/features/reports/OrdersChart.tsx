@@ -8,7 +8,7 @@ import { formatDate } from '@/lib/dates';
 import type { SalesBar } from '@/lib/salesChart';
 import { formatCount } from '@/lib/text';
 
-const PLOT_HEIGHT = 120;
+const PLOT_HEIGHT = 132;
 const BAR_WIDTH_RATIO = 0.72;
 const MAX_BAR_RADIUS = 8;
 /** Leaves room above the tallest bar for its value. */
@@ -17,7 +17,7 @@ const AXIS_SCALE = 1.15;
 /** Centred on its bar, which may be narrower than the text. */
 function BarLabel(textProps: TextProps): ReactNode {
   return (
-    <View className="w-12 self-center">
+    <View className="w-12 self-center py-0.5">
       <Text variant="caption" maxFontSizeMultiplier={1.15} className="text-center" {...textProps} />
     </View>
   );
