@@ -10,6 +10,7 @@ import { formatCount } from '@/lib/text';
 
 const PLOT_HEIGHT = 132;
 const BAR_WIDTH_RATIO = 0.72;
+const EDGE_SPACING = 6;
 const MAX_BAR_RADIUS = 8;
 /** Leaves room above the tallest bar for its value. */
 const AXIS_SCALE = 1.15;
@@ -26,8 +27,8 @@ function BarLabel(textProps: TextProps): ReactNode {
 export function OrdersChart({ bars }: { bars: SalesBar[] }): ReactNode {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
-  const barWidth = (width / bars.length) * BAR_WIDTH_RATIO;
-  const spacing = width / bars.length - barWidth;
+  const columnWidth = (width - 2 * EDGE_SPACING) / (bars.length - 1 + BAR_WIDTH_RATIO);
+  const barWidth = columnWidth * BAR_WIDTH_RATIO;
   const maxOrderCount = Math.max(1, ...bars.map(({ orderCount }) => orderCount));
   const description = bars
     .map(
@@ -58,8 +59,8 @@ export function OrdersChart({ bars }: { bars: SalesBar[] }): ReactNode {
           maxValue={maxOrderCount * AXIS_SCALE}
           barWidth={barWidth}
           barBorderRadius={Math.min(MAX_BAR_RADIUS, barWidth / 3)}
-          spacing={spacing}
-          initialSpacing={spacing / 2}
+          spacing={columnWidth - barWidth}
+          initialSpacing={EDGE_SPACING}
           endSpacing={0}
           yAxisLabelWidth={0}
           yAxisThickness={0}
