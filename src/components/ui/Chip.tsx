@@ -57,7 +57,11 @@ export function Chip({
         >
           {label}
         </Text>
-        {badgeCount !== undefined && <CountBadge count={badgeCount} />}
+        {badgeCount !== undefined && (
+          <View className="absolute -top-1 left-0 right-0">
+            <CountBadge count={badgeCount} />
+          </View>
+        )}
       </View>
     </Pressable>
   );

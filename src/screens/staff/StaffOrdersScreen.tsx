@@ -18,10 +18,12 @@ import type { Order } from '@/services/generated';
 
 const MIN_COLUMN_LAYOUT_WIDTH = 960;
 
+type BoardPosition = { stage: OrderStage; initialOrderId?: string };
+
 export function StaffOrdersScreen(): ReactNode {
   const hasColumns = useWindowDimensions().width >= MIN_COLUMN_LAYOUT_WIDTH;
   const filter = useKitchenFilter();
-  const [stage, setStage] = useState<OrderStage>('received');
+  const [position, setPosition] = useState<BoardPosition>({ stage: 'received' });
   // Null while a phone's search field is closed.
   const [searchText, setSearchText] = useState<string | null>(null);
   const isSearchOpen = searchText !== null;
@@ -31,9 +33,9 @@ export function StaffOrdersScreen(): ReactNode {
     onChangeText: setSearchText,
   };
 
-  function showReceivedOrder({ mealPeriod, serviceDate }: Order): void {
+  function showReceivedOrder({ id, mealPeriod, serviceDate }: Order): void {
     filter.selectPeriod(mealPeriod, serviceDate);
-    setStage('received');
+    setPosition({ stage: 'received', initialOrderId: id });
     setSearchText(null);
   }
 
@@ -81,12 +83,12 @@ export function StaffOrdersScreen(): ReactNode {
                 <OrderSearchResults allOrders={allOrders} searchText={searchText} />
               ) : (
                 <OrderBoard
-                  key={`${filter.serviceDate} ${filter.period}`}
+                  key={`${filter.serviceDate} ${filter.period} ${position.initialOrderId}`}
                   periodOrders={filter.periodOrders}
                   allOrders={allOrders}
                   hasColumns={hasColumns}
-                  stage={stage}
-                  onStageChange={setStage}
+                  {...position}
+                  onStageChange={(stage) => setPosition({ stage })}
                 />
               )
             }

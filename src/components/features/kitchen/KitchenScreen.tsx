@@ -17,6 +17,8 @@ type KitchenScreenProps = PropsWithChildren<{
   query: UseQueryResult;
   headerControls?: ReactNode;
   isFullWidth?: boolean;
+  /** The edge at which the notice moves no control when it appears. */
+  staleNoticePosition?: 'top' | 'bottom';
 }>;
 
 /** A screen that stays awake and says how current its orders are. */
@@ -25,9 +27,13 @@ export function KitchenScreen({
   query,
   headerControls,
   isFullWidth,
+  staleNoticePosition = 'bottom',
   children,
 }: KitchenScreenProps): ReactNode {
   const isStale = !useIsOnline() || query.isError;
+  const staleNotice = isStale && query.data !== undefined && (
+    <StaleListNotice updatedAtMs={query.dataUpdatedAt} />
+  );
   useFocusEffect(usePlatform().keepScreenAwake);
 
   return (
@@ -42,11 +48,9 @@ export function KitchenScreen({
       }
     >
       <View className="flex-1 px-4">
+        {staleNoticePosition === 'top' && staleNotice}
         {children}
-        {/* Below the content, so that its appearance moves no row. */}
-        {isStale && query.data !== undefined && (
-          <StaleListNotice updatedAtMs={query.dataUpdatedAt} />
-        )}
+        {staleNoticePosition === 'bottom' && staleNotice}
       </View>
     </Screen>
   );

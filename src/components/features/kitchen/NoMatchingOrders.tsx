@@ -9,7 +9,7 @@ export function NoMatchingOrders(): ReactNode {
       isCompact
       illustration={ILLUSTRATIONS.magnifier}
       title="No matching orders"
-      message="Try the order number, or just part of the name."
+      message="Try the number, or part of the name."
     />
   );
 }

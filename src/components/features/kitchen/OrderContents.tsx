@@ -3,12 +3,17 @@ import { View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import type { Tone } from '@/constants/theme';
 import type { Order } from '@/services/generated';
 
-type OrderContentsProps = { order: Order; isLarge?: boolean };
+type OrderContentsProps = { order: Order; isLarge?: boolean; requestTone?: Tone };
 
 /** An order's lines and special request. */
-export function OrderContents({ order, isLarge = false }: OrderContentsProps): ReactNode {
+export function OrderContents({
+  order,
+  isLarge = false,
+  requestTone = 'warning',
+}: OrderContentsProps): ReactNode {
   const variant = isLarge ? 'title' : 'body';
   return (
     <>
@@ -29,7 +34,11 @@ export function OrderContents({ order, isLarge = false }: OrderContentsProps): R
         ))}
       </View>
       {order.specialRequest !== '' && (
-        <Notice tone="warning" icon="chatbubble-ellipses-outline" message={order.specialRequest} />
+        <Notice
+          tone={requestTone}
+          icon="chatbubble-ellipses-outline"
+          message={order.specialRequest}
+        />
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import { formatDistance } from 'date-fns/formatDistance';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -19,7 +19,7 @@ export function StaleListNotice({ updatedAtMs }: { updatedAtMs: number }): React
       <Notice
         tone="warning"
         icon="cloud-offline-outline"
-        message={`No connection. Last updated ${formatDistance(updatedAtMs, nowMs)} ago.`}
+        message={`No connection. Updated ${formatDistanceStrict(updatedAtMs, nowMs)} ago.`}
       />
     </View>
   );

@@ -28,7 +28,7 @@ export function GroupMenuSheet({ group, listOrders }: GroupMenuSheetProps): Reac
   return (
     <Sheet title={title} titleAccessory={<OrderStatusPill status={status} />} onClose={closeSheet}>
       <View>
-        <PrintLabelsRow orders={orders} />
+        <PrintLabelsRow orders={orders} onPrint={closeSheet} />
         {status === 'received' && (
           <ListRow
             icon="close-circle-outline"

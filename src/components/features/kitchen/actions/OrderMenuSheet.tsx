@@ -53,7 +53,7 @@ export function OrderMenuSheet({ order }: { order: Order }): ReactNode {
             onPress={() => openSheet({ name: 'collectUnpaid', order })}
           />
         )}
-        {isOrderUnfinished(order) && <PrintLabelsRow orders={[order]} />}
+        {isOrderUnfinished(order) && <PrintLabelsRow orders={[order]} onPrint={closeSheet} />}
         {status === 'ready' && (
           <ListRow
             icon="person-remove-outline"

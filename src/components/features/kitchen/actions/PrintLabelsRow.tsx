@@ -6,10 +6,9 @@ import { renderBagLabels } from '@/lib/printDocuments';
 import { formatCount } from '@/lib/text';
 import type { Order } from '@/services/generated';
 
-import { useOrderActions } from './OrderActionsContext';
+type PrintLabelsRowProps = { orders: Order[]; onPrint: () => void };
 
-export function PrintLabelsRow({ orders }: { orders: Order[] }): ReactNode {
-  const { closeSheet } = useOrderActions();
+export function PrintLabelsRow({ orders, onPrint }: PrintLabelsRowProps): ReactNode {
   const printDocument = usePrintDocument();
   return (
     <ListRow
@@ -19,7 +18,7 @@ export function PrintLabelsRow({ orders }: { orders: Order[] }): ReactNode {
       subtitle="Number, name, pickup time and items"
       onPress={() => {
         printDocument(renderBagLabels(orders));
-        closeSheet();
+        onPrint();
       }}
     />
   );

@@ -40,7 +40,7 @@ export function PrintSheet({ periodOrders }: { periodOrders: Order[] }): ReactNo
     <Sheet title="Print" onClose={closeSheet}>
       <Text color="textSecondary">{subtitle}</Text>
       <View>
-        <PrintLabelsRow orders={orders} />
+        <PrintLabelsRow orders={orders} onPrint={closeSheet} />
         <ListRow
           icon="list-outline"
           iconTone="info"

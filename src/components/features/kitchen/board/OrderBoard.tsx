@@ -7,11 +7,10 @@ import { partitionByStage, UNFINISHED_STAGES, type OrderStage } from '@/lib/staf
 import type { Order } from '@/services/generated';
 
 import { StageColumn } from './StageColumn';
-import { StageList } from './StageList';
+import { StageList, type StageListProps } from './StageList';
 
-type OrderBoardProps = {
+type OrderBoardProps = Pick<StageListProps, 'allOrders' | 'initialOrderId'> & {
   periodOrders: Order[];
-  allOrders: Order[];
   hasColumns: boolean;
   stage: OrderStage;
   onStageChange: (stage: OrderStage) => void;
@@ -20,10 +19,10 @@ type OrderBoardProps = {
 /** One period's orders by stage, as tabs or as three columns. */
 export function OrderBoard({
   periodOrders,
-  allOrders,
   hasColumns,
   stage,
   onStageChange,
+  ...listProps
 }: OrderBoardProps): ReactNode {
   const ordersByStage = useMemo(() => partitionByStage(periodOrders), [periodOrders]);
 
@@ -36,7 +35,7 @@ export function OrderBoard({
             key={columnStage}
             stage={columnStage}
             orders={ordersByStage[columnStage]}
-            allOrders={allOrders}
+            {...listProps}
             onStageChange={onStageChange}
           />
         ))}
@@ -56,7 +55,7 @@ export function OrderBoard({
         value={stage}
         onChange={onStageChange}
       />
-      <StageList stage={stage} orders={ordersByStage[stage]} allOrders={allOrders} />
+      <StageList stage={stage} orders={ordersByStage[stage]} {...listProps} />
     </>
   );
 }

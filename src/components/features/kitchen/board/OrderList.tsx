@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
@@ -28,6 +28,8 @@ type OrderListProps = {
   buildGroups?: (orders: Order[]) => OrderGroup[];
   /** Requires the orders of each group to share one unfinished status. */
   hasGroupActions: boolean;
+  /** The order to scroll to on mount. */
+  initialOrderId?: string;
   emptyState: ReactNode;
 };
 
@@ -36,8 +38,10 @@ export function OrderList({
   allOrders,
   buildGroups = buildPickupGroups,
   hasGroupActions,
+  initialOrderId,
   emptyState,
 }: OrderListProps): ReactNode {
+  const listRef = useRef<FlashListRef<OrderListRow>>(null);
   const schedule = useSchedule();
   const pendingOrderIds = usePendingOrderIds();
   const refreshControl = useRefreshControl();
@@ -50,6 +54,11 @@ export function OrderList({
     () => new Map(allOrders.map(({ id, status }) => [id, status])),
     [allOrders],
   );
+
+  function scrollToInitialOrder(): void {
+    const index = rows.findIndex(({ key }) => key === initialOrderId);
+    if (index !== -1) void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  }
 
   function renderRow({ item: row }: { item: OrderListRow }): ReactElement {
     if (row.type === 'header') {
@@ -81,6 +90,8 @@ export function OrderList({
       ) : (
         <FlashList
           {...scrollViewProps}
+          ref={listRef}
+          onLoad={scrollToInitialOrder}
           data={rows}
           renderItem={renderRow}
           keyExtractor={(row) => row.key}

@@ -26,7 +26,7 @@ export const StaffOrderCard = memo(function StaffOrderCard({
     <Card className="mb-2.5 gap-2.5 p-3">
       <View className="flex-row items-center gap-2.5">
         <OrderNumberTile orderNumber={order.orderNumber} isNew={isNew} />
-        <View className="flex-1">
+        <View className="flex-1 gap-0.5">
           <View className="flex-row items-start gap-2">
             <Text weight="semibold" className="flex-1">
               {formatFullName(order)}

@@ -11,7 +11,7 @@ const EMPTY_STATES = {
   received: {
     illustration: ILLUSTRATIONS.bell,
     title: 'No orders waiting',
-    message: 'New orders appear here as students send them.',
+    message: 'New orders appear here by themselves.',
   },
   preparing: {
     illustration: ILLUSTRATIONS.cook,
@@ -30,7 +30,12 @@ const EMPTY_STATES = {
   },
 };
 
-export type StageListProps = { stage: OrderStage; orders: Order[]; allOrders: Order[] };
+export type StageListProps = {
+  stage: OrderStage;
+  orders: Order[];
+  allOrders: Order[];
+  initialOrderId?: string;
+};
 
 export function StageList({ stage, ...listProps }: StageListProps): ReactNode {
   return (

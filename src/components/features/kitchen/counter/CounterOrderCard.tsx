@@ -49,7 +49,7 @@ export function CounterOrderCard({ order, counter }: CounterOrderCardProps): Rea
           </Heading>
           <OrderStatusPill status={order.status} />
         </View>
-        <OrderContents order={order} isLarge={size === 'large'} />
+        <OrderContents order={order} isLarge={size === 'large'} requestTone="neutral" />
       </ScrollView>
       {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
       {restriction === null ? (
