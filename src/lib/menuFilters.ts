@@ -1,4 +1,4 @@
-import type { Allergen, DietaryTag, MealPeriod, MenuItem } from '@/services/generated';
+import type { Allergen, DietaryTag, MealPeriod, Menu, MenuItem } from '@/services/generated';
 
 import { mayContainAvoidedAllergen } from './allergens';
 import { includesTarget, type MenuTarget } from './menuSections';
@@ -30,8 +30,9 @@ function hasDietaryTag({ dietaryTags }: MenuItem, tag: DietaryTag): boolean {
   return dietaryTags.includes(tag) || (tag === 'vegetarian' && dietaryTags.includes('vegan'));
 }
 
+/** The search includes the category's name, so that "pizza" finds a Pepperoni Slice. */
 export function filterMenuItems(
-  items: MenuItem[],
+  { items, categories }: Menu,
   { searchQuery, mealPeriod, dietaryTags, hidesAvoidedAllergens }: MenuFilters,
   avoidedAllergens: Allergen[],
 ): MenuItem[] {
@@ -39,17 +40,20 @@ export function filterMenuItems(
     .filter((item) => mealPeriod === null || item.mealPeriods.includes(mealPeriod))
     .filter((item) => dietaryTags.every((tag) => hasDietaryTag(item, tag)))
     .filter((item) => !hidesAvoidedAllergens || !mayContainAvoidedAllergen(item, avoidedAllergens));
-  return filterBySearch(filteredItems, searchQuery, (item) => `${item.name} ${item.description}`);
+  const categoryNames = new Map(categories.map(({ id, name }) => [id, name]));
+  return filterBySearch(filteredItems, searchQuery, (item) =>
+    [item.name, item.description, categoryNames.get(item.categoryId)].join(' '),
+  );
 }
 
 /** Clears the search, and clears the other `filters` only if they would hide `target`. */
 export function relaxFiltersForTarget(
-  items: MenuItem[],
+  menu: Menu,
   filters: MenuFilters,
   avoidedAllergens: Allergen[],
   target: MenuTarget,
 ): MenuFilters {
   const filtersWithoutSearch = { ...filters, searchQuery: '' };
-  const filteredItems = filterMenuItems(items, filtersWithoutSearch, avoidedAllergens);
+  const filteredItems = filterMenuItems(menu, filtersWithoutSearch, avoidedAllergens);
   return includesTarget(filteredItems, target) ? filtersWithoutSearch : EMPTY_MENU_FILTERS;
 }

@@ -33,13 +33,13 @@ export function useMenuView(menu: Menu | undefined, routeTarget: MenuTarget | un
   const [detailItemId, setDetailItemId] = useState<string | null>(null);
   const [revealedTarget, setRevealedTarget] = useState<MenuTarget>();
   const filteredItems = useMemo(
-    () => filterMenuItems(menu?.items ?? [], filters, avoidedAllergens),
-    [menu?.items, filters, avoidedAllergens],
+    () => (menu ? filterMenuItems(menu, filters, avoidedAllergens) : []),
+    [menu, filters, avoidedAllergens],
   );
 
   if (menu && routeTarget && routeTarget !== revealedTarget) {
     setRevealedTarget(routeTarget);
-    setFilters(relaxFiltersForTarget(menu.items, filters, avoidedAllergens, routeTarget));
+    setFilters(relaxFiltersForTarget(menu, filters, avoidedAllergens, routeTarget));
     setScrollRequest({ target: routeTarget });
     setDetailItemId(routeTarget.menuItemId ?? null);
   }
