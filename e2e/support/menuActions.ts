@@ -49,3 +49,9 @@ export async function applyFilters(page: Page, labels: string[]): Promise<void> 
   await selectFilters(page, labels);
   await pressButton(page, /^Show \d+ items?$/);
 }
+
+export async function waitForStoredMenu(page: Page): Promise<void> {
+  await page.waitForFunction(() =>
+    Object.values(localStorage).some((json) => json.includes('"schoolName"')),
+  );
+}

@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildAvailability, buildCartLine } from '../../../../test/factories';
+import { openItemDetail } from '../../../../test/menuActions';
+import { renderApp } from '../../../../test/renderApp';
+
+it('adds the selected quantity and closes', async () => {
+  const { user } = await renderApp({ route: 'Menu' });
+  await openItemDetail('Pepperoni Slice');
+
+  await user.press(screen.getByRole('button', { name: 'Increase Pepperoni Slice' }));
+  await user.press(screen.getByRole('button', { name: 'Add to cart, $7.00' }));
+
+  expect(await screen.findByRole('button', { name: 'Cart, 2 items' })).toBeOnTheScreen();
+});
+
+it('lowers the selected quantity when the stock falls', async () => {
+  const { user, server } = await renderApp({ route: 'Menu' });
+  await openItemDetail('Pepperoni Slice');
+  await user.press(screen.getByRole('button', { name: 'Increase Pepperoni Slice' }));
+
+  const remainingStock = { [server.findItem('Pepperoni Slice').id]: 1 };
+  server.stubResponse('GET /availability', buildAvailability({ remainingStock }));
+  await server.emitEvent('availability');
+
+  expect(screen.getByRole('button', { name: 'Add to cart, $3.50' })).toBeEnabled();
+  expect(screen.getByText('1 left')).toBeOnTheScreen();
+});
+
+it('says why no more can be added', async () => {
+  await renderApp({ route: 'Menu', cartLines: [buildCartLine({ quantity: 10 })] });
+
+  await openItemDetail('Pepperoni Slice');
+
+  expect(screen.getByRole('button', { name: /^Add to cart/ })).toBeDisabled();
+  expect(
+    screen.getByText('10 in your cart. You can order up to 10 of each item.'),
+  ).toBeOnTheScreen();
+});
+
+it('offers no way to add a sold-out item', async () => {
+  await renderApp({ route: 'Menu' });
+
+  await openItemDetail('Veggie Dumpling Bowl');
+
+  expect(screen.getByRole('button', { name: 'Sold out' })).toBeDisabled();
+  expect(screen.queryByRole('button', { name: /^Add to cart/ })).not.toBeOnTheScreen();
+});
+
+it.each([
+  ['Teriyaki Chicken Bento', 'Contains sesame, which you avoid.'],
+  ['Soup of the Day', 'Allergens not listed. Ask the cafeteria staff.'],
+])('warns about the allergens of %s', async (itemName, expectedWarning) => {
+  await renderApp({ route: 'Menu', preferences: { avoidedAllergens: ['sesame'] } });
+
+  await openItemDetail(itemName);
+
+  expect(screen.getByText(expectedWarning)).toBeOnTheScreen();
+});
+
+it('closes when its item leaves the menu', async () => {
+  const { server } = await renderApp({ route: 'Menu' });
+  await openItemDetail('Pepperoni Slice');
+
+  server.findItem('Pepperoni Slice').active = false;
+  await server.emitEvent('menu');
+
+  expect(screen.queryByRole('heading', { name: 'Pepperoni Slice' })).not.toBeOnTheScreen();
+});
