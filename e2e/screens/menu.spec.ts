@@ -81,6 +81,15 @@ test('menu weekend', async ({ page, server, openApp }) => {
   await captureScreen(page);
 });
 
+test('menu weekend on a small phone', async ({ page, server, openApp }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await server.setTime(buildSchoolInstant('10:00', '2027-01-16'));
+  await openApp();
+  await selectDrawerEntry(page, 'Menu');
+  await expect(getVisibleText(page, /closed for the weekend/)).toBeInViewport({ ratio: 1 });
+  await captureScreen(page);
+});
+
 test('menu longest names', async ({ page, server, openApp }) => {
   await applyLongestNames(server);
   await openApp();

@@ -1,7 +1,8 @@
 import { SCHOOL_WEEKDAYS } from '@/constants/labels';
 import type { Menu, MenuItem } from '@/services/generated';
 
-import { addDaysToDate, getWeekday } from './dates';
+import { getDateRange } from './dateRanges';
+import { addDaysToDate, formatDate } from './dates';
 import { getSpecialDate } from './itemAvailability';
 
 /** `item` is undefined on a day without a special. */
@@ -17,9 +18,7 @@ export type SpecialDay = {
  * Returns no days if that week has no special, as when the menu was cached in an earlier week.
  */
 export function listSpecialDays(menu: Menu, today: string | undefined): SpecialDay[] {
-  const weekStart = today
-    ? addDaysToDate(today, 1 - getWeekday(today))
-    : menu.specials[0]?.weekStart;
+  const weekStart = today ? getDateRange('week', today).startDate : menu.specials[0]?.weekStart;
   if (weekStart === undefined) return [];
 
   const days = SCHOOL_WEEKDAYS.map((weekday) => {
@@ -29,4 +28,17 @@ export function listSpecialDays(menu: Menu, today: string | undefined): SpecialD
     return { date, isToday: date === today, item, note: special?.note ?? '' };
   });
   return days.some(({ item }) => item) ? days : [];
+}
+
+/** Formats "Friday's special · With oven fries", preferring today among an item's days. */
+export function describeItemSpecial(
+  menu: Menu,
+  menuItemId: string,
+  today: string | undefined,
+): string | null {
+  const days = listSpecialDays(menu, today).filter(({ item }) => item?.id === menuItemId);
+  const day = days.find(({ isToday }) => isToday) ?? days.at(-1);
+  if (!day) return null;
+  const title = `${day.isToday ? 'Today' : formatDate(day.date, 'weekday')}'s special`;
+  return day.note === '' ? title : `${title} · ${day.note}`;
 }

@@ -11,10 +11,12 @@ import { QueryContent } from '@/components/layout/QueryContent';
 import { Screen } from '@/components/layout/Screen';
 import type { StudentTabParams } from '@/components/navigation/routes';
 import { StudentHeader } from '@/components/navigation/StudentHeader';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useMenu } from '@/hooks/useMenu';
 
 export function MenuScreen({ route }: BottomTabScreenProps<StudentTabParams, 'Menu'>): ReactNode {
   const menuQuery = useMenu();
+  const isNarrow = useIsNarrowLayout();
   const view = useMenuView(menuQuery.data, route.params?.target);
 
   return (
@@ -23,7 +25,7 @@ export function MenuScreen({ route }: BottomTabScreenProps<StudentTabParams, 'Me
       offlineMessage={menuQuery.data ? 'No connection. This menu may be out of date.' : null}
     >
       <View className="gap-2.5 px-4 pt-0.5">
-        <OrderingClosedNotice />
+        {!isNarrow && <OrderingClosedNotice />}
         <MenuSearchBar view={view} />
       </View>
       <QueryContent query={menuQuery} subject="the menu" skeleton={<MenuSkeleton />}>

@@ -1,7 +1,7 @@
 import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Divider } from '@/components/ui/Divider';
@@ -36,6 +36,10 @@ export function CategoryDrawer({
   const isMenuFocused = state.routes.some(
     (route) => getFocusedRouteNameFromRoute(route) === 'Menu',
   );
+
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
 
   function selectTarget(target: MenuTarget): void {
     drawer.closeDrawer();

@@ -31,16 +31,13 @@ export function AddToCartControls({
   const addableQuantity = getAddableQuantity(lines, item.id, remainingStock);
   const quantity = Math.max(1, Math.min(selectedQuantity, addableQuantity));
   const cartQuantity = getLineQuantity(lines, item.id);
-  const hint = [
-    cartQuantity > 0 && `${cartQuantity} in your cart.`,
-    describeExceededLimit(lines, item.id, remainingStock, Math.min(quantity, addableQuantity) + 1),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  const limitMessage = describeExceededLimit(lines, item.id, remainingStock, quantity + 1);
+  const hint = limitMessage ?? (cartQuantity > 0 ? `${cartQuantity} already in your cart` : null);
+  const formattedTotal = formatCents(item.priceCents * quantity);
 
   return (
     <>
-      {hint !== '' && (
+      {hint !== null && (
         <Text aria-live="polite" variant="small" color="textSecondary" className="text-center">
           {hint}
         </Text>
@@ -55,8 +52,8 @@ export function AddToCartControls({
         />
         <Button
           label={isNarrow ? 'Add' : 'Add to cart'}
-          accessibilityLabel={`Add to cart, ${formatCents(item.priceCents * quantity)}`}
-          detail={formatCents(item.priceCents * quantity)}
+          accessibilityLabel={`Add to cart, ${formattedTotal}`}
+          detail={formattedTotal}
           isDisabled={addableQuantity === 0}
           onPress={() => onAdd(quantity)}
           className="flex-1"

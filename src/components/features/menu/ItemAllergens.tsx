@@ -11,18 +11,11 @@ import type { MenuItem } from '@/services/generated';
 import { selectAvoidedAllergens } from '@/store/preferencesSlice';
 import { useAppSelector } from '@/store/store';
 
-export function ItemAllergens({ item }: { item: MenuItem }): ReactNode {
-  const matchedAllergens = listAvoidedAllergens(item, useAppSelector(selectAvoidedAllergens));
+/** Renders nothing for an item without a list, which `AllergenWarning` reports. */
+export function AllergenList({ item }: { item: MenuItem }): ReactNode {
+  const avoidedAllergens = useAppSelector(selectAvoidedAllergens);
+  if (item.allergens === null) return null;
 
-  if (item.allergens === null) {
-    return (
-      <Notice
-        tone="warning"
-        icon="help-circle"
-        message="Allergens not listed. Ask the cafeteria staff."
-      />
-    );
-  }
   if (item.allergens.length === 0) {
     return (
       <Field label="Allergens">
@@ -34,24 +27,33 @@ export function ItemAllergens({ item }: { item: MenuItem }): ReactNode {
     );
   }
   return (
-    <>
-      <Field label="Contains">
-        <View className="flex-row flex-wrap gap-1.5">
-          {item.allergens.map((allergen) => (
-            <Pill
-              key={allergen}
-              label={ALLERGEN_LABELS[allergen]}
-              tone={matchedAllergens.includes(allergen) ? 'danger' : 'neutral'}
-            />
-          ))}
-        </View>
-      </Field>
-      {matchedAllergens.length > 0 && (
-        <Notice
-          tone="danger"
-          message={`${describeAllergens(matchedAllergens)}, which you avoid.`}
-        />
-      )}
-    </>
+    <Field label="Contains">
+      <View className="flex-row flex-wrap gap-1.5">
+        {item.allergens.map((allergen) => (
+          <Pill
+            key={allergen}
+            label={ALLERGEN_LABELS[allergen]}
+            tone={avoidedAllergens.includes(allergen) ? 'danger' : 'neutral'}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+export function AllergenWarning({ item }: { item: MenuItem }): ReactNode {
+  const matchedAllergens = listAvoidedAllergens(item, useAppSelector(selectAvoidedAllergens));
+  if (item.allergens === null) {
+    return (
+      <Notice
+        tone="warning"
+        icon="help-circle"
+        message="Allergens not listed. Ask the cafeteria staff."
+      />
+    );
+  }
+  if (matchedAllergens.length === 0) return null;
+  return (
+    <Notice tone="danger" message={`${describeAllergens(matchedAllergens)}, which you avoid.`} />
   );
 }

@@ -33,9 +33,7 @@ it('says why no more can be added', async () => {
   await openItemDetail('Pepperoni Slice');
 
   expect(screen.getByRole('button', { name: /^Add to cart/ })).toBeDisabled();
-  expect(
-    screen.getByText('10 in your cart. You can order up to 10 of each item.'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('You can order up to 10 of each item.')).toBeOnTheScreen();
 });
 
 it('offers no way to add a sold-out item', async () => {
@@ -58,12 +56,14 @@ it.each([
   expect(screen.getByText(expectedWarning)).toBeOnTheScreen();
 });
 
-it('closes when its item leaves the menu', async () => {
+it('stays closed once its item has left the menu', async () => {
   const { server } = await renderApp({ route: 'Menu' });
   await openItemDetail('Pepperoni Slice');
 
-  server.findItem('Pepperoni Slice').active = false;
-  await server.emitEvent('menu');
+  for (const isActive of [false, true]) {
+    server.findItem('Pepperoni Slice').active = isActive;
+    await server.emitEvent('menu');
+  }
 
   expect(screen.queryByRole('heading', { name: 'Pepperoni Slice' })).not.toBeOnTheScreen();
 });

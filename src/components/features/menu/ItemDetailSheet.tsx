@@ -7,15 +7,16 @@ import { Pill } from '@/components/ui/Pill';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { DIETARY_TAG_LABELS } from '@/constants/labels';
-import { useSchedule } from '@/hooks/useAvailability';
+import { useSchedule, useSchoolTime } from '@/hooks/useAvailability';
 import { getItemRestriction, getRemainingStock } from '@/lib/itemAvailability';
 import { formatCents } from '@/lib/money';
+import { describeItemSpecial } from '@/lib/specials';
 import { formatCount } from '@/lib/text';
 import type { Menu, MenuItem } from '@/services/generated';
 
 import { AddToCartControls } from './AddToCartControls';
 import { AvailabilityPill } from './AvailabilityPill';
-import { ItemAllergens } from './ItemAllergens';
+import { AllergenList, AllergenWarning } from './ItemAllergens';
 import { ItemImage } from './ItemImage';
 import { MealPeriodPills } from './MealPeriodPills';
 import { useAddToCart } from './useAddToCart';
@@ -29,6 +30,7 @@ export function ItemDetailSheet({ menu, item, onClose }: ItemDetailSheetProps): 
   const schedule = useSchedule();
   const addToCart = useAddToCart(menu, schedule);
   const isWindowTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const specialText = describeItemSpecial(menu, item.id, useSchoolTime()?.date);
   const restriction = getItemRestriction(item, menu.specials, schedule);
   const remainingStock = getRemainingStock(item.id, schedule);
 
@@ -37,10 +39,16 @@ export function ItemDetailSheet({ menu, item, onClose }: ItemDetailSheetProps): 
     onClose();
   }
 
-  const footer = restriction ? (
-    <Button label={restriction.label} isDisabled onPress={onClose} />
-  ) : (
-    <AddToCartControls item={item} remainingStock={remainingStock} onAdd={addItemAndClose} />
+  // The warning is in the footer so that a long description cannot scroll it out of view.
+  const footer = (
+    <>
+      <AllergenWarning item={item} />
+      {restriction ? (
+        <Button label={restriction.label} isDisabled onPress={onClose} />
+      ) : (
+        <AddToCartControls item={item} remainingStock={remainingStock} onAdd={addItemAndClose} />
+      )}
+    </>
   );
 
   return (
@@ -58,6 +66,11 @@ export function ItemDetailSheet({ menu, item, onClose }: ItemDetailSheetProps): 
             {formatCents(item.priceCents)}
           </Text>
         </View>
+        {specialText !== null && (
+          <Text variant="small" weight="semibold" color="infoText">
+            {specialText}
+          </Text>
+        )}
         {item.description !== '' && <Text color="textSecondary">{item.description}</Text>}
       </View>
       <View className="flex-row flex-wrap gap-1.5">
@@ -68,7 +81,7 @@ export function ItemDetailSheet({ menu, item, onClose }: ItemDetailSheetProps): 
         ))}
         <AvailabilityPill restriction={restriction} remainingStock={remainingStock} />
       </View>
-      <ItemAllergens item={item} />
+      <AllergenList item={item} />
     </Sheet>
   );
 }

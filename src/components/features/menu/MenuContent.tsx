@@ -19,7 +19,7 @@ export function MenuContent({ menu, view }: { menu: Menu; view: MenuView }): Rea
 
   const categories = sections.map(({ category }) => category);
   const isSearching = view.filters.searchQuery !== '';
-  const detailItem = menu.items.find(({ id }) => id === view.detailItemId);
+  const { detailItem } = view;
 
   return (
     <>

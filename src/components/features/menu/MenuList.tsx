@@ -10,6 +10,7 @@ import type { Menu } from '@/services/generated';
 
 import { MenuItemRow } from './MenuItemRow';
 import { MenuListFooter } from './MenuListFooter';
+import { MenuListHeader } from './MenuListHeader';
 import { useAddToCart } from './useAddToCart';
 import { useMenuScroll } from './useMenuScroll';
 import type { ScrollRequest } from './useMenuView';
@@ -66,6 +67,7 @@ export function MenuList({
       keyExtractor={(row) => row.id}
       getItemType={(row) => row.type}
       maintainVisibleContentPosition={{ disabled: !keepsScrollPosition }}
+      ListHeaderComponent={MenuListHeader}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useOpenStudentTab } from '@/components/navigation/useAppNavigation';
 import { usePlatform } from '@/context/PlatformContext';
@@ -22,6 +23,8 @@ export function useAddToCart(menu: Menu, schedule: Schedule | null): AddToCart {
 
   return useCallback(
     (item, quantity) => {
+      // After a search, the keyboard would cover the toast.
+      Keyboard.dismiss();
       const lines = selectCartLines(store.getState());
       const action = { label: 'View', onPress: (): void => openStudentTab({ screen: 'Order' }) };
 

@@ -20,21 +20,25 @@ type MenuScrollProps = {
 /** Returns the FlashList props that perform `scrollRequest` and track the active category. */
 export function useMenuScroll(rows: MenuListRow[], scrollRequest: ScrollRequest): MenuScrollProps {
   const listRef = useRef<FlashListRef<MenuListRow>>(null);
-  const runningAnimationCount = useRef(0);
+  const isAnimating = useRef(false);
   const [isLoaded, setIsLoaded] = useState(false);
   const setActiveCategoryId = useSetActiveCategoryId();
   const isMotionReduced = useReducedMotion();
 
   const performScroll = useEffectEvent(async ({ target, isAnimated = false }: ScrollRequest) => {
+    const list = listRef.current;
+    if (!list) return;
     const index = findTargetRowIndex(rows, target);
     setActiveCategoryId(rows[index]?.category.id ?? null);
-    if (!isAnimated || isMotionReduced)
-      return listRef.current?.scrollToIndex({ index, animated: false });
 
-    // The categories that an animation passes must not become active in turn.
-    runningAnimationCount.current += 1;
-    await listRef.current?.scrollToIndex({ index, animated: true });
-    runningAnimationCount.current -= 1;
+    const animated = isAnimated && !isMotionReduced;
+    isAnimating.current = animated;
+    await list.scrollToIndex({
+      index,
+      viewOffset: index === 0 ? -list.getFirstItemOffset() : 0,
+      animated,
+    });
+    isAnimating.current = false;
   });
 
   useEffect(() => {
@@ -42,11 +46,14 @@ export function useMenuScroll(rows: MenuListRow[], scrollRequest: ScrollRequest)
   }, [isLoaded, scrollRequest]);
 
   function updateActiveCategory(event: NativeSyntheticEvent<NativeScrollEvent>): void {
-    if (runningAnimationCount.current > 0) return;
-    const activationOffset = event.nativeEvent.contentOffset.y + ACTIVATION_DISTANCE;
+    const list = listRef.current;
+    // The categories that an animation passes must not become active in turn.
+    if (!list || isAnimating.current) return;
+    const activationOffset =
+      event.nativeEvent.contentOffset.y - list.getFirstItemOffset() + ACTIVATION_DISTANCE;
     const activeHeader = rows.findLast(
       ({ type }, index) =>
-        type === 'header' && (listRef.current?.getLayout(index)?.y ?? Infinity) <= activationOffset,
+        type === 'header' && (list.getLayout(index)?.y ?? Infinity) <= activationOffset,
     );
     if (activeHeader) setActiveCategoryId(activeHeader.category.id);
   }

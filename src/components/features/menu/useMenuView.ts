@@ -18,7 +18,7 @@ export type MenuView = {
   filters: MenuFilters;
   filteredItems: MenuItem[];
   scrollRequest: ScrollRequest;
-  detailItemId: string | null;
+  detailItem: MenuItem | undefined;
   /** Also scrolls to the first result. */
   updateFilters: (changes: Partial<MenuFilters>) => void;
   scrollToCategory: (categoryId: string) => void;
@@ -36,6 +36,10 @@ export function useMenuView(menu: Menu | undefined, routeTarget: MenuTarget | un
     () => (menu ? filterMenuItems(menu, filters, avoidedAllergens) : []),
     [menu, filters, avoidedAllergens],
   );
+
+  // Otherwise the sheet of an item that left the menu would reopen when the item returns.
+  const detailItem = menu?.items.find(({ id }) => id === detailItemId);
+  if (detailItemId !== null && !detailItem) setDetailItemId(null);
 
   if (menu && routeTarget && routeTarget !== revealedTarget) {
     setRevealedTarget(routeTarget);
@@ -57,7 +61,7 @@ export function useMenuView(menu: Menu | undefined, routeTarget: MenuTarget | un
     filters,
     filteredItems,
     scrollRequest,
-    detailItemId,
+    detailItem,
     updateFilters,
     scrollToCategory,
     setDetailItemId,
