@@ -1,5 +1,6 @@
 """Connections and transactions."""
 
+import asyncio
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -38,27 +39,38 @@ class Database:
             async_creator=lambda: open_connection(settings),
             pool_size=settings.database_pool_size,
             max_overflow=0,
-            pool_timeout=settings.database_timeout_seconds,
             # Parameters hold names and emails, which must stay out of logged errors.
             hide_parameters=True,
         )
         self._session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
+        self._timeout_seconds = settings.database_timeout_seconds
+        # The pool gives a returned connection to whoever asks first, so in a burst new requests
+        # would starve waiting ones. A semaphore of the same size admits them in arrival order.
+        self._semaphore = asyncio.Semaphore(settings.database_pool_size)
 
     @asynccontextmanager
     async def begin_transaction(self) -> AsyncIterator[AsyncSession]:
         """Yield a session that commits when the block ends, or rolls back if it raises."""
+        await self._acquire_semaphore()
         try:
             async with self._session_factory.begin() as session:
                 yield session
-        except exc.TimeoutError as error:
-            raise DatabaseUnavailableError from error
         except exc.DBAPIError as error:
             if error.connection_invalidated:
                 raise DatabaseUnavailableError from error
             raise
+        finally:
+            self._semaphore.release()
 
     async def close_connections(self) -> None:
         await self.engine.dispose()
+
+    async def _acquire_semaphore(self) -> None:
+        try:
+            async with asyncio.timeout(self._timeout_seconds):
+                await self._semaphore.acquire()
+        except TimeoutError as error:
+            raise DatabaseUnavailableError from error
 
 
 async def execute_core_statement(

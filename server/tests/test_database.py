@@ -1,0 +1,37 @@
+import asyncio
+
+import pytest
+from sqlalchemy import func, select
+
+from lunchbell.database import Database
+from lunchbell.errors import DatabaseUnavailableError
+from tests.factories import build_settings
+
+
+async def run_query(database, delay_seconds=0):
+    async with database.begin_transaction() as session:
+        await asyncio.sleep(delay_seconds)
+        return await session.scalar(select(func.txid_current()))
+
+
+async def test_later_transaction_does_not_take_connection_of_earlier_one(database_url):
+    database = Database(build_settings(database_url=database_url, database_pool_size=1))
+
+    earlier_id, later_id = await asyncio.gather(
+        run_query(database, delay_seconds=0.05), run_query(database)
+    )
+    await database.close_connections()
+
+    assert earlier_id < later_id
+
+
+async def test_exhausted_pool_is_reported_as_unavailable(database_url):
+    database = Database(
+        build_settings(
+            database_url=database_url, database_pool_size=1, database_timeout_seconds=0.05
+        )
+    )
+
+    async with database.begin_transaction():
+        with pytest.raises(DatabaseUnavailableError):
+            await run_query(database)
