@@ -6,7 +6,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 
 from lunchbell.database import open_connection
-from lunchbell.events.publisher import EVENT_CHANNEL, Event
+from lunchbell.events.publisher import EVENT_ADAPTER, EVENT_CHANNEL, Event
 from lunchbell.events.registry import SubscriberRegistry
 from lunchbell.events.schemas import EventType
 from lunchbell.logs import describe_exception
@@ -66,4 +66,4 @@ class EventListener:
     def _handle_notification(
         self, _connection: object, _process_id: int, _channel: str, payload: object
     ) -> None:
-        self.registry.dispatch_event(Event.model_validate_json(str(payload)))
+        self.registry.dispatch_event(EVENT_ADAPTER.validate_json(str(payload)))

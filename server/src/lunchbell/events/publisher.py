@@ -3,7 +3,8 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from pydantic import BaseModel
+from pydantic import TypeAdapter
+from pydantic.dataclasses import dataclass
 from sqlalchemy import ARRAY, Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -15,7 +16,9 @@ NOTIFY_STATEMENT = select(
 )
 
 
-class Event(BaseModel, frozen=True):
+# With slots, because each open socket holds several events as its topics.
+@dataclass(frozen=True, slots=True)
+class Event:
     """The payload of a notification. `user_id` or `device_id` addresses a private event."""
 
     type: EventType
@@ -23,8 +26,11 @@ class Event(BaseModel, frozen=True):
     device_id: UUID | None = None
 
 
+EVENT_ADAPTER = TypeAdapter(Event)
+
+
 def serialize_events(events: Iterable[Event]) -> list[str]:
-    return [event.model_dump_json(exclude_none=True) for event in events]
+    return [EVENT_ADAPTER.dump_json(event, exclude_none=True).decode() for event in events]
 
 
 async def publish_events(session: AsyncSession, *events: Event) -> None:

@@ -28,7 +28,7 @@ async def stream_events(websocket: WebSocket) -> None:
             credentials = SocketCredentials.model_validate_json(await receive_text(websocket))
         async with asyncio.TaskGroup() as tasks:
             tasks.create_task(send_events(websocket, credentials))
-            tasks.create_task(wait_for_disconnect(websocket))
+            await wait_for_disconnect(websocket)
     except* WebSocketDisconnect:
         pass
     except* UnauthorizedError:
