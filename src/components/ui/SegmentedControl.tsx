@@ -48,6 +48,7 @@ export function SegmentedControl<Value extends string>({
                 variant="small"
                 weight="semibold"
                 color={isSelected ? 'infoText' : 'textTertiary'}
+                className="text-center"
               >
                 {segment.label}
               </Text>

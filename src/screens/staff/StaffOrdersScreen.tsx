@@ -46,7 +46,7 @@ export function StaffOrdersScreen(): ReactNode {
           <View className="flex-1 px-4">
             <KitchenFilterChips filter={filter} />
           </View>
-          <SearchField {...searchFieldProps} className="w-64" />
+          <SearchField {...searchFieldProps} className="my-2.5 w-64" />
         </>
       ) : (
         <IconButton

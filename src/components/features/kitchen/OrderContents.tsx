@@ -27,7 +27,7 @@ export function OrderContents({
               isTabular
               className="min-w-6"
             >{`${quantity}×`}</Text>
-            <Text variant={variant} weight="regular" className="flex-1">
+            <Text variant={variant} weight="regular" className="min-w-0 flex-1">
               {nameSnapshot}
             </Text>
           </View>

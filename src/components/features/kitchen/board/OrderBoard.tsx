@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { ORDER_STATUS_LABELS } from '@/constants/labels';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { partitionByStage, UNFINISHED_STAGES, type OrderStage } from '@/lib/staffOrders';
 import type { Order } from '@/services/generated';
 
@@ -24,6 +25,7 @@ export function OrderBoard({
   onStageChange,
   ...listProps
 }: OrderBoardProps): ReactNode {
+  const isNarrow = useIsNarrowLayout();
   const ordersByStage = useMemo(() => partitionByStage(periodOrders), [periodOrders]);
 
   if (hasColumns) {
@@ -45,7 +47,7 @@ export function OrderBoard({
 
   const unfinishedSegments = UNFINISHED_STAGES.map((value) => ({
     value,
-    label: `${ORDER_STATUS_LABELS[value]} ${ordersByStage[value].length}`,
+    label: [ORDER_STATUS_LABELS[value], ordersByStage[value].length].join(isNarrow ? '\n' : ' '),
   }));
   return (
     <>

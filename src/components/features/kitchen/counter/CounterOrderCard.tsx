@@ -17,17 +17,18 @@ import { ChargeButton } from './ChargeButton';
 import { useCounterSize } from './useCounterSize';
 import { OrderContents } from '../OrderContents';
 
-const CARD_CLASSES = {
-  compact: 'shrink gap-2 p-3',
-  medium: 'shrink gap-2.5 p-4',
-  large: 'shrink gap-4 p-6',
-};
+const SIZES = {
+  compact: { className: 'shrink gap-2 p-3', nameVariant: 'body', buttonSize: 'small' },
+  medium: { className: 'shrink gap-2.5 p-4', nameVariant: 'title', buttonSize: 'large' },
+  large: { className: 'flex-1 gap-4 p-6', nameVariant: 'display', buttonSize: 'large' },
+} as const;
 
 type CounterOrderCardProps = { order: Order; counter: PickupCounterState };
 
 export function CounterOrderCard({ order, counter }: CounterOrderCardProps): ReactNode {
   const { advanceOrder, isPending, errorMessage } = counter;
   const size = useCounterSize();
+  const { className, nameVariant, buttonSize } = SIZES[size];
   const [paymentMethod, setPaymentMethod] = useState(order.paymentMethod);
   const restriction = describeCollectionRestriction(order);
   const markReadyAction = {
@@ -36,15 +37,15 @@ export function CounterOrderCard({ order, counter }: CounterOrderCardProps): Rea
   };
 
   return (
-    <Card className={CARD_CLASSES[size]}>
+    <Card className={className}>
       <ScrollView
         tabIndex={0}
         persistentScrollbar
         alwaysBounceVertical={false}
-        contentContainerClassName="gap-2"
+        contentContainerClassName={size === 'large' ? 'gap-4' : 'gap-2'}
       >
         <View className="flex-row items-center gap-2">
-          <Heading variant={size === 'large' ? 'display' : 'title'} className="flex-1">
+          <Heading variant={nameVariant} weight="bold" className="min-w-0 flex-1">
             {formatFullName(order)}
           </Heading>
           <OrderStatusPill status={order.status} />
@@ -65,7 +66,7 @@ export function CounterOrderCard({ order, counter }: CounterOrderCardProps): Rea
           )}
           <Button
             variant="success"
-            size={size === 'compact' ? 'small' : 'large'}
+            size={buttonSize}
             icon="checkmark-circle"
             label={getCollectionLabel(order)}
             accessibilityLabel={`${getCollectionLabel(order)} order ${order.orderNumber}`}

@@ -82,9 +82,9 @@ export function Keypad({ digits, onChange, onScanPress }: KeypadProps): ReactNod
   }
 
   return (
-    <View className={gapClass}>
+    <View className={clsx('grow', gapClass)}>
       {rows.map((keys, rowIndex) => (
-        <View key={rowIndex} className={clsx('flex-row', gapClass)}>
+        <View key={rowIndex} className={clsx('grow flex-row', gapClass)}>
           {keys.map(renderKey)}
         </View>
       ))}

@@ -50,7 +50,7 @@ export function PickupCounter({
       {isLandscape ? (
         <View className="flex-1 flex-row gap-4 pb-3">
           <View className="w-[44%]">
-            <ScrollView contentContainerClassName="gap-3 p-0.5">
+            <ScrollView contentContainerClassName="grow gap-3 px-0.5 pb-0.5">
               {numberField}
               {inputPanel}
             </ScrollView>
@@ -61,7 +61,7 @@ export function PickupCounter({
         <View className="flex-1 gap-2 pb-2">
           {numberField}
           <LookupResult counter={counter} />
-          {inputPanel}
+          <View>{inputPanel}</View>
         </View>
       )}
       {cameraState === 'denied' && <CameraPermissionSheet onClose={() => setCameraState('off')} />}

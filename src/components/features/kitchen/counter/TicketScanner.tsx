@@ -8,7 +8,7 @@ import { usePlatform } from '@/context/PlatformContext';
 
 import { useCounterSize } from './useCounterSize';
 
-const HEIGHTS = { compact: 112, medium: 232, large: 388 };
+const MIN_HEIGHTS = { compact: 112, medium: 232, large: 388 };
 
 /** A code is reported again only after it has been out of view for this long. */
 const RESCAN_INTERVAL_MS = 3000;
@@ -40,8 +40,8 @@ export function TicketScanner({ isPaused, onScan, onClose }: TicketScannerProps)
 
   return (
     <View
-      className="overflow-hidden rounded-card bg-surfaceMuted"
-      style={{ height: HEIGHTS[size] }}
+      className="grow overflow-hidden rounded-card bg-surfaceMuted"
+      style={{ minHeight: MIN_HEIGHTS[size] }}
     >
       {/* Tabs stay mounted, and a mounted camera keeps running. */}
       {isFocused && <scanner.ScannerView onScan={handleFrame} />}
