@@ -25,6 +25,7 @@ export default defineConfig({
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance', use: { deviceScaleFactor: 1 } },
     { name: 'accessibility', testDir: SCREENS_DIRECTORY, grep: /@screen/ },
+    { name: 'benchmark', testDir: 'e2e/benchmarks', use: { deviceScaleFactor: 1 } },
     { name: 'light', testDir: SCREENS_DIRECTORY },
     { name: 'dark', testDir: SCREENS_DIRECTORY, grep: /@screen/, use: { colorScheme: 'dark' } },
     {
