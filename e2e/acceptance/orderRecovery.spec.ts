@@ -95,7 +95,7 @@ test.describe('a guest with a filled form', () => {
     server,
   }) => {
     await dropNextOrderResponse(page, () =>
-      server.setTime(buildSchoolInstant('08:00', '2027-01-14')),
+      server.setTime(buildSchoolInstant('07:00', '2027-01-14')),
     );
     await failRequests(page, '/orders/mine');
     await getSendButton(page).click();

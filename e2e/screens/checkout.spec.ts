@@ -4,12 +4,14 @@ import {
   expectText,
   fillFirstLunchSlot,
   fillGuestForm,
+  fillUserForm,
   getRadio,
   getSendButton,
   storeCart,
 } from '../support/checkoutActions';
 import { expect, test } from '../support/fixtures';
 import { disconnectServer, failRequests, stallRequests } from '../support/network';
+import { buildSchoolInstant } from '../support/TestServer';
 
 test.beforeEach(({ page, server }) => storeCart(page, server));
 
@@ -69,6 +71,25 @@ test('order offline', async ({ page, server, openApp }) => {
   await expect(getSendButton(page)).toBeEnabled();
   await disconnectServer(page, server.url);
   await expectText(page, 'No connection');
+  await captureScreen(page);
+});
+
+test('order rejected session expired', async ({ page, openApp }) => {
+  await failRequests(page, '/orders', 401, { code: 'unauthorized' });
+  await openApp({ caller: 'student' });
+  await fillUserForm(page);
+  await getSendButton(page).click();
+  await expectText(page, /Log in again, or send it as a guest/);
+  await captureScreen(page);
+});
+
+test('order selected period closed', async ({ page, server, openApp }) => {
+  await openApp({ caller: 'student' });
+  await fillUserForm(page);
+  await getRadio(page, 'Snack').click();
+  await server.setTime(buildSchoolInstant('09:45'));
+  await getSendButton(page).click();
+  await expectText(page, /Snack isn't open now/);
   await captureScreen(page);
 });
 

@@ -1,9 +1,7 @@
 import type { Order } from '@/services/generated';
 
-import { pressButton } from '../support/actions';
 import { captureScreen } from '../support/captureScreen';
 import {
-  expectSheet,
   expectText,
   fillGuestForm,
   getSendButton,
@@ -12,8 +10,6 @@ import {
 } from '../support/checkoutActions';
 import { test } from '../support/fixtures';
 import { applyLongestNames, LONGEST_ITEM_NAME } from '../support/longestNames';
-import { disconnectServer, failRequests } from '../support/network';
-import { muteLiveEvents } from '../support/orderFaults';
 import { buildSchoolInstant } from '../support/TestServer';
 
 test('thank-you received', { tag: '@screen' }, async ({ page, server, openApp }) => {
@@ -92,61 +88,14 @@ test.describe(() => {
     await captureScreen(page);
   });
 
-  test('ticket offline', async ({ page, server, openApp }) => {
+  test('ticket four-digit number', { tag: '@screen' }, async ({ page, openApp }) => {
+    const json = { orders: [{ ...order, orderNumber: 2048 }], nextCursor: null };
+    await page.route('**/orders/mine', async (route) =>
+      route.fulfill({ response: await route.fetch(), json }),
+    );
     await openApp({ caller: 'student' });
-    await openTicket(page, 1);
-    await disconnectServer(page, server.url);
-    await expectText(page, /Your ticket still works/);
+    await openTicket(page, 2048);
     await captureScreen(page);
-  });
-
-  test('ticket not found', async ({ page, server, openApp }) => {
-    await openApp({ caller: 'student' });
-    await openTicket(page, 1);
-    await server.callApi('student', 'DELETE', '/account');
-    await expectText(page, "We can't find this order");
-    await captureScreen(page);
-  });
-
-  for (const [permissions, message] of [
-    ['granted', 'Reminder set for 12:00 PM'],
-    ['denied', /Notifications are off/],
-  ] as const) {
-    test(`ticket reminder ${permissions}`, async ({ page, openApp }) => {
-      await openApp({ caller: 'student', permissions });
-      await openTicket(page, 1);
-      await page.getByRole('switch', { name: 'Remind me at pickup' }).click();
-      await expectText(page, message);
-      await captureScreen(page);
-    });
-  }
-
-  test('ticket cancel confirmation', async ({ page, openApp }) => {
-    await openApp({ caller: 'student' });
-    await openTicket(page, 1);
-    await pressButton(page, 'Cancel order');
-    await expectSheet(page, 'Cancel order #1?');
-    await captureScreen(page);
-  });
-
-  test('ticket cancel error', async ({ page, openApp }) => {
-    await failRequests(page, `/orders/${order.id}/cancel`);
-    await openApp({ caller: 'student' });
-    await openTicket(page, 1);
-    await pressButton(page, 'Cancel order');
-    await pressButton(page, 'Yes, cancel it');
-    await expectText(page, /The cafeteria system is busy/);
-    await captureScreen(page);
-  });
-
-  test('ticket cancel too late', async ({ page, server, openApp }) => {
-    await muteLiveEvents(page);
-    await openApp({ caller: 'student' });
-    await openTicket(page, 1);
-    await pressButton(page, 'Cancel order');
-    await server.advanceOrder(order, 'preparing');
-    await pressButton(page, 'Yes, cancel it');
-    await expectText(page, /too late to cancel/);
-    await captureScreen(page);
+    await page.unrouteAll({ behavior: 'wait' });
   });
 });

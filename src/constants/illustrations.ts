@@ -8,6 +8,7 @@ import mailbox from '@lobehub/fluent-emoji-3d/assets/1f4ec.webp';
 import camera from '@lobehub/fluent-emoji-3d/assets/1f4f7.webp';
 import magnifier from '@lobehub/fluent-emoji-3d/assets/1f50d.webp';
 import bell from '@lobehub/fluent-emoji-3d/assets/1f514.webp';
+import wastebasket from '@lobehub/fluent-emoji-3d/assets/1f5d1-fe0f.webp';
 import warningSign from '@lobehub/fluent-emoji-3d/assets/1f6a7.webp';
 import shoppingBags from '@lobehub/fluent-emoji-3d/assets/1f6cd-fe0f.webp';
 import cook from '@lobehub/fluent-emoji-3d/assets/1f9d1-200d-1f373.webp';
@@ -35,4 +36,5 @@ export const ILLUSTRATIONS = {
   satelliteDish,
   shoppingBags,
   warningSign,
+  wastebasket,
 };

@@ -27,7 +27,7 @@ export const ORDER_APPEARANCES: Record<OrderStatus | 'expired', OrderAppearance>
     illustration: ILLUSTRATIONS.checkMark,
     progressColor: 'neutralIndicator',
   },
-  cancelled: { gradient: 'danger', illustration: ILLUSTRATIONS.crossMark, progressColor: null },
+  cancelled: { gradient: 'danger', illustration: ILLUSTRATIONS.wastebasket, progressColor: null },
   no_show: { gradient: 'danger', illustration: ILLUSTRATIONS.alarmClock, progressColor: null },
   expired: { gradient: 'neutral', illustration: ILLUSTRATIONS.calendar, progressColor: null },
 };

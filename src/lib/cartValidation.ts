@@ -69,6 +69,6 @@ export function describeCartError(lines: CartLine[], context: CartContext): stri
   }
   if (errorKinds.includes('meal_period'))
     return "Change the meal period, or remove what it doesn't serve";
-  if (errorKinds.includes('stock')) return 'Lower the quantity to what is left to send';
+  if (errorKinds.includes('stock')) return 'Lower the quantity to send';
   return null;
 }

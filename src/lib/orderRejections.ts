@@ -77,7 +77,7 @@ export function describeUnansweredAttempt(context: UnansweredContext): OrderNoti
   }
   const message = context.isLookupComplete
     ? "Your order hasn't reached the kitchen. Send it again: you won't get two."
-    : "We couldn't confirm your order. We'll check as soon as you're back online.";
+    : "We couldn't confirm your order. We'll keep checking whether it went through.";
   return { tone: 'warning', message };
 }
 
@@ -86,7 +86,7 @@ export function describeRecoveredOrder(
   { isToday, isCartRetained }: { isToday: boolean; isCartRetained: boolean },
 ): string {
   const outcome = isToday
-    ? 'The connection dropped, but the kitchen got it.'
+    ? 'The connection dropped, but the kitchen received your order.'
     : `It was for ${formatDate(order.serviceDate, 'long')}, not for today.`;
   return isCartRetained ? `${outcome} What's in your cart now has not been sent.` : outcome;
 }

@@ -10,11 +10,11 @@ it.each([
     'Order collected',
     'Picked up at 12:04 PM.',
   ],
-  [{ status: 'cancelled' }, 'Order cancelled', "You cancelled it. There's nothing to pay."],
+  [{ status: 'cancelled' }, 'Order cancelled', 'You cancelled it. Nothing to pay.'],
   [
     { status: 'cancelled', cancelledByStaff: true },
     'Order cancelled',
-    "The kitchen cancelled it. There's nothing to pay.",
+    'The kitchen cancelled it. Nothing to pay.',
   ],
   [{ status: 'no_show' }, 'Pickup missed', "This order wasn't collected in time."],
 ])('describes %j', (fields, title, message) => {

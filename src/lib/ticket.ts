@@ -28,7 +28,7 @@ export function describeOrderStatus(order: Order): TicketHeading {
     case 'cancelled':
       return {
         title: 'Order cancelled',
-        message: `${order.cancelledByStaff ? 'The kitchen' : 'You'} cancelled it. There's nothing to pay.`,
+        message: `${order.cancelledByStaff ? 'The kitchen' : 'You'} cancelled it. Nothing to pay.`,
       };
     case 'no_show':
       return { title: 'Pickup missed', message: "This order wasn't collected in time." };

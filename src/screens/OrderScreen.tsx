@@ -6,7 +6,7 @@ import { useOrderForm } from '@/components/features/checkout/useOrderForm';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { StudentHeader } from '@/components/navigation/StudentHeader';
-import { selectCartLines, selectLastOrderId } from '@/store/cartSlice';
+import { selectCartLines, selectCartGeneration } from '@/store/cartSlice';
 import { useAppSelector } from '@/store/store';
 
 /** Holds the form, so that what was typed survives removing the last line. */
@@ -26,5 +26,5 @@ function OrderDraft(): ReactNode {
 }
 
 export function OrderScreen(): ReactNode {
-  return <OrderDraft key={useAppSelector(selectLastOrderId)} />;
+  return <OrderDraft key={useAppSelector(selectCartGeneration)} />;
 }

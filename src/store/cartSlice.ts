@@ -32,8 +32,8 @@ export type CartState = {
   preferredMealPeriod: MealPeriod | null;
   /** What "Order again" left out. The reasons are short-lived, so `cartSchema` drops them. */
   omittedLines?: OmittedLine[];
-  /** The last order made from the cart since launch. A change resets the order form. */
-  lastOrderId?: string;
+  /** Counts the carts sent or replaced since launch. A change resets the order form. */
+  generation?: number;
 };
 
 const initialState: CartState = { lines: [], preferredMealPeriod: null };
@@ -72,13 +72,13 @@ const cartSlice = createSlice({
         line.quantity -= getLineQuantity(order.lines, line.menuItemId);
       }
       removeEmptyLines(cart);
-      cart.lastOrderId = order.id;
+      cart.generation = (cart.generation ?? 0) + 1;
     },
     /** Replaces the cart's lines with those of a past order. */
     addOrderLinesToCart: (
       cart,
       { payload }: PayloadAction<Reorder & { preferredMealPeriod: MealPeriod }>,
-    ) => ({ ...cart, ...payload }),
+    ) => ({ ...payload, generation: (cart.generation ?? 0) + 1 }),
     dismissOmittedLines(cart) {
       delete cart.omittedLines;
     },
@@ -86,7 +86,7 @@ const cartSlice = createSlice({
   selectors: {
     selectCartLines: (cart) => cart.lines,
     selectPreferredMealPeriod: (cart) => cart.preferredMealPeriod,
-    selectLastOrderId: (cart) => cart.lastOrderId,
+    selectCartGeneration: (cart) => cart.generation,
     selectOmittedLines: (cart) => cart.omittedLines,
   },
 });
@@ -98,7 +98,11 @@ export const {
   addOrderLinesToCart,
   dismissOmittedLines,
 } = cartSlice.actions;
-export const { selectCartLines, selectPreferredMealPeriod, selectOmittedLines, selectLastOrderId } =
-  cartSlice.selectors;
+export const {
+  selectCartLines,
+  selectPreferredMealPeriod,
+  selectOmittedLines,
+  selectCartGeneration,
+} = cartSlice.selectors;
 export const cartReducer = cartSlice.reducer;
 export const cartStorage = createStateStorage({ key: 'cart', schema: cartSchema, migrations: [] });

@@ -11,8 +11,6 @@ import { ScreenFooter } from './ScreenFooter';
 
 type ScreenProps = PropsWithChildren<{
   header: ReactNode;
-  /** Positions itself behind the content and the status bar. */
-  backdrop?: ReactNode;
   /** Stays above the keyboard. */
   footer?: ReactNode;
   /** The offline banner's text, or null for a screen that reports the state itself. */
@@ -24,7 +22,6 @@ type ScreenProps = PropsWithChildren<{
 /** Applies the safe area insets, keyboard avoidance and offline banner of every screen. */
 export function Screen({
   header,
-  backdrop,
   footer,
   offlineMessage = 'No connection. This may be out of date.',
   isFullWidth = false,
@@ -39,7 +36,6 @@ export function Screen({
       className="flex-1 bg-background"
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
-      {backdrop}
       {/* Edge-to-edge Android does not resize the window, so both platforms need padding. */}
       <KeyboardAvoidingView behavior="padding" className="flex-1">
         <View

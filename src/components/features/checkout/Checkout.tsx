@@ -34,6 +34,8 @@ export function Checkout({ header, lines, form }: CheckoutProps): ReactNode {
 
   async function submitOrder(values: OrderFormOutput): Promise<void> {
     if (schedule === null || mealPeriod === null) return;
+    // Otherwise the menu refetched after a rejection could change the default period.
+    pickup.selectMealPeriod(mealPeriod);
     const { firstName, lastName, specialRequest, paymentMethod } = values;
     await submitAttempt({
       serviceDate: schedule.serviceDate,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useAppNavigation, useOpenStudentTab } from '@/components/navigation/useAppNavigation';
 import { Notice } from '@/components/ui/Notice';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useSession } from '@/context/SessionContext';
 import { useSchedule } from '@/hooks/useAvailability';
 import { useMyOrders } from '@/hooks/useMyOrders';
@@ -43,6 +44,8 @@ export function CheckoutNotice({
   }
 
   const notice = getNotice();
+  // Notice announces only the danger tone.
+  useAnnouncement(notice?.tone === 'warning' ? notice.message : undefined);
   if (!notice) return null;
 
   const actions = {

@@ -38,6 +38,16 @@ describe('meal period', () => {
     expect(server.orders).toEqual([]);
   });
 
+  it('is not swapped when the server rejects a line for it', async () => {
+    const { user, server } = await renderCheckout();
+    server.findItem('Pepperoni Slice').mealPeriods = ['snack'];
+
+    await sendOrder(user);
+
+    expect(screen.getByText('Not served at lunch')).toBeOnTheScreen();
+    expect(getRadio('Lunch')).toBeChecked();
+  });
+
   it("names the cart's last period when none of them is open", async () => {
     const { user } = await renderCheckout({
       now: buildSchoolInstant('10:00'),

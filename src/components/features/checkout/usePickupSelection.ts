@@ -39,7 +39,7 @@ export function usePickupSelection(lines: CartLine[], schedule: Schedule | null)
   const openPeriods = schedule ? listOpenPeriods(schedule) : [];
 
   const [mealPeriod, selectMealPeriod] = useStableSelection({
-    resetKey: `${schedule?.serviceDate}/${preferredPeriod}`,
+    resetKey: schedule?.serviceDate ?? '',
     availableValues: openPeriods,
     defaultValue: schedule && getDefaultMealPeriod(items ?? [], schedule, preferredPeriod),
   });

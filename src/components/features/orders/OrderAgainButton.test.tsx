@@ -55,6 +55,17 @@ describe('with a cart that has items', () => {
     expect(screen.getByRole('button', { name: expectedCartLabel })).toBeOnTheScreen();
   });
 
+  it("discards the replaced cart's meal period", async () => {
+    const { user } = await renderTicket(pastOrder, { ...options, route: 'Order' });
+    await user.press(screen.getByRole('radio', { name: 'Lunch' }));
+    await user.press(screen.getByRole('tab', { name: 'Home' }));
+
+    await pressAndFlush(user, /^Order again/);
+    await pressAndFlush(user, 'Replace cart');
+
+    expect(screen.getByRole('radio', { name: 'Snack' })).toBeChecked();
+  });
+
   it('keeps the cart when nothing can be ordered', async () => {
     const { user } = await renderTicket(pastOrder, {
       ...options,

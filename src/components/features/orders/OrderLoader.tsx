@@ -37,7 +37,7 @@ export function OrderLoader({ orderId, children }: OrderLoaderProps): ReactNode 
             <EmptyState
               illustration={ILLUSTRATIONS.magnifier}
               title="We can't find this order"
-              message="A guest's orders show only on their day, and an account's only while it's logged in."
+              message="Guest orders are shown for one day. If you ordered with an account, log in to see it."
             >
               <BrowseMenuButton />
             </EmptyState>

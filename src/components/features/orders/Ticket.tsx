@@ -1,12 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/layout/Screen';
-import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
-import { GradientView } from '@/components/ui/GradientView';
 import { Notice } from '@/components/ui/Notice';
 import { ILLUSTRATIONS } from '@/constants/illustrations';
 import { ORDER_APPEARANCES, type OrderAppearance } from '@/constants/orderAppearances';
@@ -19,10 +12,7 @@ import type { Order } from '@/services/generated';
 import { OpenOrderActions } from './OpenOrderActions';
 import { TicketCard } from './TicketCard';
 import { TicketHero } from './TicketHero';
-
-const ESTIMATED_HERO_HEIGHT = 132;
-/** How far the gradient extends below the hero, behind the card. */
-const GRADIENT_OVERLAP = 130;
+import { TicketLayout } from './TicketLayout';
 
 type TicketProps = { order: Order; isConfirmation?: boolean; footer: ReactNode };
 
@@ -44,50 +34,35 @@ function getHeroContent(
 }
 
 export function Ticket({ order, isConfirmation = false, footer }: TicketProps): ReactNode {
-  const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const today = useToday();
-  const [heroHeight, setHeroHeight] = useState(ESTIMATED_HERO_HEIGHT);
+  const isOpen = !isOrderPast(order, today);
   const heroContent = getHeroContent(order, today, isConfirmation);
 
-  return (
-    <Screen
-      header={isFocused && <StatusBar style="light" />}
-      backdrop={
-        <GradientView
-          gradient={heroContent.gradient}
-          className="absolute left-0 right-0 top-0 rounded-b-[32px]"
-          style={{ height: insets.top + heroHeight + GRADIENT_OVERLAP }}
+  const hero = (
+    <>
+      <TicketHero {...heroContent} hasBackButton={!isConfirmation} />
+      {order.cancellationReason ? (
+        <Notice
+          tone="danger"
+          icon="chatbubble-ellipses-outline"
+          message={`Reason: ${order.cancellationReason}`}
         />
-      }
-      offlineMessage={null}
-      footer={footer}
-    >
-      <ScreenScrollView isRefreshable>
-        <View
-          className="gap-2"
-          onLayout={(event) => setHeroHeight(event.nativeEvent.layout.height)}
-        >
-          <TicketHero {...heroContent} hasBackButton={!isConfirmation} />
-          {order.cancellationReason ? (
-            <Notice
-              tone="danger"
-              icon="chatbubble-ellipses-outline"
-              message={`Reason: ${order.cancellationReason}`}
-            />
-          ) : null}
-          {!isOnline && !isOrderPast(order, today) && (
-            <Notice
-              tone="warning"
-              icon="cloud-offline-outline"
-              message="No connection. Your ticket still works, but its status may be out of date."
-            />
-          )}
-        </View>
-        <TicketCard order={order} today={today} />
-        {!isOrderPast(order, today) && <OpenOrderActions key={order.id} order={order} />}
-      </ScreenScrollView>
-    </Screen>
+      ) : null}
+      {isOpen && !isOnline && (
+        <Notice
+          tone="warning"
+          icon="cloud-offline-outline"
+          message="No connection. Your ticket still works, but its status may be out of date."
+        />
+      )}
+    </>
+  );
+
+  return (
+    <TicketLayout gradient={heroContent.gradient} hero={hero} footer={footer}>
+      <TicketCard order={order} today={today} />
+      {isOpen && <OpenOrderActions key={order.id} order={order} />}
+    </TicketLayout>
   );
 }

@@ -5,6 +5,7 @@ import { Line, Svg } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/context/ThemeContext';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { formatRelativeDate } from '@/lib/dates';
 import { formatFullName, isOrderExpired, isOrderPast } from '@/lib/orders';
 
@@ -14,9 +15,14 @@ import { StudentStatusPill } from './StudentStatusPill';
 import { TicketDetails } from './TicketDetails';
 
 const QR_CODE_SIZE = 108;
+const NARROW_QR_CODE_SIZE = 88;
+const MAX_FULL_SIZE_NUMBER = 999;
+const COMPACT_NUMBER_STYLE = { fontSize: 52, lineHeight: 62 };
 
 export function TicketCard({ order, today }: OrderSummaryProps): ReactNode {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowLayout();
+  const isNumberCompact = isNarrow || order.orderNumber > MAX_FULL_SIZE_NUMBER;
 
   return (
     <View className="gap-4 rounded-sheet bg-surface p-5 shadow-card">
@@ -26,7 +32,7 @@ export function TicketCard({ order, today }: OrderSummaryProps): ReactNode {
             <Text variant="small" weight="semibold" color="textTertiary">
               Order number
             </Text>
-            <Text variant="hero" numberOfLines={1} adjustsFontSizeToFit className="-my-1">
+            <Text variant="hero" className="-my-1" style={isNumberCompact && COMPACT_NUMBER_STYLE}>
               {order.orderNumber}
             </Text>
           </View>
@@ -41,7 +47,7 @@ export function TicketCard({ order, today }: OrderSummaryProps): ReactNode {
           >
             <QRCode
               value={order.id}
-              size={QR_CODE_SIZE}
+              size={isNarrow ? NARROW_QR_CODE_SIZE : QR_CODE_SIZE}
               color={colors.qrForeground}
               backgroundColor={colors.qrBackground}
             />

@@ -23,10 +23,10 @@ export function TicketHero({
   return (
     <View className="items-center gap-0.5 pb-1 pt-3">
       <Illustration source={illustration} size={56} />
-      <Heading variant="display" color="onPrimary" className="text-center">
+      <Heading variant="display" color="onPrimary" className="w-full text-center">
         {title}
       </Heading>
-      <Text color="onPrimary" className="text-center">
+      <Text color="onPrimary" className="px-2 text-center">
         {message}
       </Text>
       {hasBackButton && (
