@@ -9,8 +9,8 @@ import { BackHeader } from '@/components/navigation/BackHeader';
 import { IconButton } from '@/components/ui/IconButton';
 import { RangeStepper } from '@/components/ui/RangeStepper';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useToday } from '@/hooks/useToday';
 import { useExportOrders } from '@/hooks/useCsvExport';
+import { useToday } from '@/hooks/useToday';
 import { getDateRange, type DateUnit } from '@/lib/dateRanges';
 
 const UNIT_SEGMENTS: { value: DateUnit; label: string }[] = [
