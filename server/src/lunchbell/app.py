@@ -12,6 +12,7 @@ from lunchbell.accounts import router as accounts
 from lunchbell.accounts.challenges import CodeGenerator
 from lunchbell.accounts.sign_in import SignInContext
 from lunchbell.body_limit import BodyLimitMiddleware
+from lunchbell.cache_control import NoStoreMiddleware
 from lunchbell.clock import Clock
 from lunchbell.database import Database
 from lunchbell.error_handler import add_error_handler
@@ -58,6 +59,7 @@ def create_app(
         settings.guest_order_rate_limit, name="guest orders"
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_BYTES, compresslevel=4)
     return app
 
