@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 
 import { useApiClient, useSession } from '@/context/SessionContext';
 import { useToast } from '@/context/ToastContext';
@@ -24,9 +25,20 @@ export function useSignIn(): ApiMutation<VerificationRequest, SignInResult> {
   const queryClient = useQueryClient();
   const { replaceCredentials } = useSession();
   const { showToast } = useToast();
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
   return useMutation({
     mutationFn: (request) => verifySignInCode(api, request),
     onSuccess: async ({ token, user }) => {
+      // A user who left the screen during a slow request has cancelled, and stays a guest.
+      if (!isMounted.current) return;
       await replaceCredentials({ token, userId: user.id });
       queryClient.setQueryData([...ACCOUNT_QUERY_KEY, user.id], user);
       showToast({ message: `Welcome, ${user.firstName}` });

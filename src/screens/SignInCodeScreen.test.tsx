@@ -117,3 +117,18 @@ it('returns to Account as a guest on Cancel', async () => {
 
   expect(await screen.findByText('You can also order as a guest.')).toBeOnTheScreen();
 });
+
+it('stays a guest when the code is accepted after Cancel', async () => {
+  const { user, server } = await renderCodeScreen();
+  const body = { token: server.createCredentials('student').token, user: buildUser('student') };
+  server.stubRoute(
+    'POST /auth/verify',
+    () => new Promise((resolve) => setTimeout(resolve, 5000, { status: 200, body })),
+  );
+  await enterCode();
+
+  await user.press(screen.getByRole('button', { name: 'Cancel' }));
+  await advanceTime(5000);
+
+  expect(screen.getByRole('button', { name: 'Log in' })).toBeOnTheScreen();
+});
