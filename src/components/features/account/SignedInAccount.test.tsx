@@ -10,12 +10,7 @@ const { id: userId } = buildUser('student');
 
 async function renderAccount(server = new ControllableServer()) {
   server.addOrder({ userId, orderNumber: 142 });
-  const app = await renderApp({
-    route: 'Account',
-    role: 'student',
-    server,
-    preferences: { lastPaymentMethod: 'student_id' },
-  });
+  const app = await renderApp({ route: 'Account', role: 'student', server });
 
   async function pressButton(name: string) {
     await app.user.press(screen.getByRole('button', { name }));
