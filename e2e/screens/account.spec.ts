@@ -57,7 +57,7 @@ test('account loading', async ({ page, openApp }) => {
   await stallRequests(page, '/orders/mine');
   await openApp({ caller: 'student' });
   await openTab(page, 'Account');
-  await expect(getVisibleText(page, 'Your orders')).toBeVisible();
+  await expect(getVisibleText(page, 'Sign out')).toBeVisible();
   await captureScreen(page);
 });
 

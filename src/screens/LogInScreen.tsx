@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { CodeRequestActions } from '@/components/features/account/CodeRequestActions';
-import { EMAIL_INPUT_PROPS } from '@/components/features/account/emailInputProps';
 import { SignInHeading } from '@/components/features/account/SignInHeading';
 import { useCodeRequestSubmission } from '@/components/features/account/useCodeRequestSubmission';
 import { Screen } from '@/components/layout/Screen';
@@ -11,6 +10,7 @@ import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { BackHeader } from '@/components/navigation/BackHeader';
 import type { RootScreenProps } from '@/components/navigation/routes';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { EMAIL_INPUT_PROPS } from '@/components/ui/inputProps';
 import { TextButton } from '@/components/ui/TextButton';
 import { ILLUSTRATIONS } from '@/constants/illustrations';
 import { useMenu } from '@/hooks/useMenu';

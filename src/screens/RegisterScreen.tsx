@@ -4,7 +4,6 @@ import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { CodeRequestActions } from '@/components/features/account/CodeRequestActions';
-import { EMAIL_INPUT_PROPS } from '@/components/features/account/emailInputProps';
 import { SignInHeading } from '@/components/features/account/SignInHeading';
 import { useCodeRequestSubmission } from '@/components/features/account/useCodeRequestSubmission';
 import { Screen } from '@/components/layout/Screen';
@@ -12,6 +11,11 @@ import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { BackHeader } from '@/components/navigation/BackHeader';
 import type { RootScreenProps } from '@/components/navigation/routes';
 import { FormTextField } from '@/components/ui/FormTextField';
+import {
+  EMAIL_INPUT_PROPS,
+  FIRST_NAME_INPUT_PROPS,
+  LAST_NAME_INPUT_PROPS,
+} from '@/components/ui/inputProps';
 import { TextButton } from '@/components/ui/TextButton';
 import { ILLUSTRATIONS } from '@/constants/illustrations';
 import { useMenu } from '@/hooks/useMenu';
@@ -43,24 +47,14 @@ export function RegisterScreen({ navigation }: RootScreenProps<'Register'>): Rea
           <FormTextField
             control={control}
             name="firstName"
-            label="First name"
-            autoComplete="given-name"
-            autoCapitalize="words"
-            autoCorrect={false}
-            returnKeyType="next"
-            submitBehavior="submit"
+            {...FIRST_NAME_INPUT_PROPS}
             onSubmitEditing={() => setFocus('lastName')}
             className="flex-1"
           />
           <FormTextField
             control={control}
             name="lastName"
-            label="Last name"
-            autoComplete="family-name"
-            autoCapitalize="words"
-            autoCorrect={false}
-            returnKeyType="next"
-            submitBehavior="submit"
+            {...LAST_NAME_INPUT_PROPS}
             onSubmitEditing={() => setFocus('email')}
             className="flex-1"
           />

@@ -37,7 +37,7 @@ export function SignedInAccount(): ReactNode {
           />
         </ListCard>
       )}
-      {(!isStaff || hasOrders) && <RecentOrders />}
+      {accountQuery.data && (!isStaff || hasOrders) && <RecentOrders />}
       <ListCard>
         <AvoidedAllergensRow />
         <ListRow icon="log-out-outline" title="Sign out" onPress={() => setOpenSheet('signOut')} />
