@@ -11,6 +11,7 @@ import type {
 } from '@/services/generated';
 
 import logins from '../../dev/demo-data/logins.json';
+import { buildSchoolInstant, DEFAULT_NOW } from '../../test/schoolTime';
 
 export type Caller = Role | 'guest';
 
@@ -24,10 +25,7 @@ type OrderOptions = Partial<Omit<OrderCreate, 'lines'>> & {
   items?: Record<string, number>;
 };
 
-/** Converts "11:15" to that time on the tests' school day, Wednesday 13 January 2027. */
-export function buildSchoolInstant(timeOfDay: string, date = '2027-01-13'): string {
-  return `${date}T${timeOfDay}:00-08:00`;
-}
+export { buildSchoolInstant };
 
 /** Arranges and reads the real server's state through its HTTP API. */
 export class TestServer {
@@ -64,7 +62,7 @@ export class TestServer {
     return this.sessions.get(role)!;
   }
 
-  async resetData(dataset: Dataset, now = buildSchoolInstant('09:41')): Promise<void> {
+  async resetData(dataset: Dataset, now = DEFAULT_NOW): Promise<void> {
     this.sessions.clear();
     await this.callApi('guest', 'POST', '/dev/reset', { dataset, now });
   }
