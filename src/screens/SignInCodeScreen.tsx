@@ -37,8 +37,8 @@ export function SignInCodeScreen({ navigation, route }: RootScreenProps<'SignInC
         <SignInCodeForm request={request} wasEmailSent={wasEmailSent} />
         <Text variant="small" color="textTertiary" className="mt-auto text-center">
           {isRegistration(request)
-            ? 'No email? Check your spam folder.'
-            : 'No code? Check your spam folder, or go back and register if you are new.'}
+            ? 'No email? Check your spam.'
+            : 'No code? Check your spam, or go back and register if you are new.'}
         </Text>
       </ScreenScrollView>
     </Screen>
