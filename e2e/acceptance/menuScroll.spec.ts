@@ -4,6 +4,7 @@ import type { Category } from '@/services/generated';
 
 import { openTab, pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
+import { extendMenu } from '../support/largeMenu';
 import {
   applyFilters,
   getAddButton,
@@ -129,4 +130,20 @@ test('the selected chip follows the scroll', async ({ page, openApp }) => {
   await page.mouse.wheel(0, 700);
 
   await expect(getCategoryChip(page, 'Salad')).toBeChecked();
+});
+
+test('the side menu reaches sections in both directions among 1,000 items', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  await extendMenu(server, 1000);
+  await openApp();
+  // Allergen flags give the rows different heights.
+  await applyFilters(page, ['Milk', 'Eggs', 'Wheat']);
+
+  for (const categoryName of ['Pizza', 'Drinks', 'Soup']) {
+    await selectDrawerEntry(page, categoryName);
+    await expectScrolledTo(page, categoryName);
+  }
 });

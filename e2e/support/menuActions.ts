@@ -47,7 +47,7 @@ export async function selectFilters(page: Page, labels: string[]): Promise<void>
 
 export async function applyFilters(page: Page, labels: string[]): Promise<void> {
   await selectFilters(page, labels);
-  await pressButton(page, /^Show \d+ items?$/);
+  await pressButton(page, /^Show [\d,]+ items?$/);
 }
 
 export async function waitForStoredMenu(page: Page): Promise<void> {
