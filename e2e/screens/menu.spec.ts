@@ -139,6 +139,14 @@ test('menu filters', { tag: '@screen' }, async ({ page, openApp }) => {
   await captureScreen(page);
 });
 
+test('avoided allergens selected', { tag: '@screen' }, async ({ page, openApp }) => {
+  await openApp();
+  await openTab(page, 'Account');
+  await pressButton(page, /^Allergens I avoid/);
+  await page.getByRole('checkbox', { name: 'Peanuts' }).check();
+  await captureScreen(page);
+});
+
 test('side menu open', { tag: '@screen' }, async ({ page, openApp }) => {
   await openApp({ caller: 'staff' });
   await selectDrawerEntry(page, 'Bento Bowls');

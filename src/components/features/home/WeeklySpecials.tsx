@@ -8,7 +8,7 @@ import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { ILLUSTRATIONS } from '@/constants/illustrations';
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN } from '@/constants/theme';
-import { useSchoolTime } from '@/hooks/useAvailability';
+import { useToday } from '@/hooks/useToday';
 import { listSpecialDays, type SpecialDay } from '@/lib/specials';
 import type { Menu } from '@/services/generated';
 
@@ -29,7 +29,7 @@ function useFitsInColumns(days: SpecialDay[]): boolean {
 }
 
 export function WeeklySpecials({ menu }: { menu: Menu }): ReactNode {
-  const days = listSpecialDays(menu, useSchoolTime()?.date);
+  const days = listSpecialDays(menu, useToday());
   const fitsInColumns = useFitsInColumns(days);
 
   return (

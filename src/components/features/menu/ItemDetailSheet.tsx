@@ -7,7 +7,8 @@ import { Pill } from '@/components/ui/Pill';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { DIETARY_TAG_LABELS } from '@/constants/labels';
-import { useSchedule, useSchoolTime } from '@/hooks/useAvailability';
+import { useSchedule } from '@/hooks/useAvailability';
+import { useToday } from '@/hooks/useToday';
 import { getItemRestriction, getRemainingStock } from '@/lib/itemAvailability';
 import { formatCents } from '@/lib/money';
 import { describeItemSpecial } from '@/lib/specials';
@@ -30,7 +31,7 @@ export function ItemDetailSheet({ menu, item, onClose }: ItemDetailSheetProps): 
   const schedule = useSchedule();
   const addToCart = useAddToCart(menu, schedule);
   const isWindowTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
-  const specialText = describeItemSpecial(menu, item.id, useSchoolTime()?.date);
+  const specialText = describeItemSpecial(menu, item.id, useToday());
   const restriction = getItemRestriction(item, menu.specials, schedule);
   const remainingStock = getRemainingStock(item.id, schedule);
 
