@@ -1,0 +1,112 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderKitchen } from '../../../test/renderKitchen';
+import { buildSchoolInstant } from '../../../test/schoolTime';
+
+const ADVANCE_ROUTE = 'POST /staff/orders/{id}/advance';
+
+async function showReadyOrder() {
+  const kitchen = await renderKitchen('PickupCounter', [{ status: 'ready' }, { status: 'ready' }]);
+  await kitchen.pressButton('1');
+  return kitchen;
+}
+
+it('marks the typed order paid and collected in one tap', async () => {
+  const { orders, pressButton } = await showReadyOrder();
+
+  await pressButton('Paid and collected order 1');
+
+  expect(orders[0]).toMatchObject({ status: 'collected', paidMethod: 'student_id' });
+  expect(screen.getByRole('heading', { name: 'Order 1 collected' })).toBeOnTheScreen();
+});
+
+it('applies a changed payment method to that order alone', async () => {
+  const { user, orders, pressButton } = await showReadyOrder();
+
+  await pressButton('Charge student ID $3.50, change payment method');
+  await user.press(screen.getByRole('radio', { name: 'Cash' }));
+  await pressButton('Paid and collected order 1');
+  await pressButton('2');
+  await pressButton('Paid and collected order 2');
+
+  expect(orders.map(({ paidMethod }) => paidMethod)).toEqual(['cash', 'student_id']);
+});
+
+it('does not ask for payment of an order that is already paid', async () => {
+  const { pressButton } = await renderKitchen('PickupCounter', [
+    { status: 'ready', paid: true, paidMethod: 'card' },
+  ]);
+
+  await pressButton('1');
+
+  expect(screen.getByText('Paid $3.50 by credit card')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Mark collected order 1' })).toBeEnabled();
+});
+
+it('says when another counter collected the order first', async () => {
+  const { orders, pressButton } = await showReadyOrder();
+  Object.assign(orders[0], { status: 'collected', collectedAt: buildSchoolInstant('12:06') });
+
+  await pressButton('Paid and collected order 1');
+
+  expect(screen.getByRole('alert', { name: /^Already collected at 12:06 PM/ })).toBeOnTheScreen();
+});
+
+it('keeps the order on screen when the hand-over fails', async () => {
+  const { server, pressButton } = await showReadyOrder();
+  server.stubError(ADVANCE_ROUTE);
+
+  await pressButton('Paid and collected order 1');
+
+  expect(screen.getByRole('alert', { name: /system is busy/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Paid and collected order 1' })).toBeEnabled();
+});
+
+it('does not report its own hand-over as already collected', async () => {
+  const { server, orders, pressButton } = await showReadyOrder();
+  server.stallRequests(ADVANCE_ROUTE);
+  await pressButton('Paid and collected order 1');
+
+  orders[0].status = 'collected';
+  await server.emitEvent('staff_orders');
+
+  expect(screen.getByRole('button', { name: 'Paid and collected order 1' })).toBeBusy();
+});
+
+it('offers the hand-over once a preparing order is marked ready', async () => {
+  const { pressButton } = await renderKitchen('PickupCounter', [{ status: 'preparing' }]);
+  await pressButton('1');
+
+  await pressButton('Mark ready');
+
+  expect(screen.getByRole('button', { name: 'Paid and collected order 1' })).toBeEnabled();
+});
+
+it('says that no order has the typed number', async () => {
+  const { pressButton } = await showReadyOrder();
+
+  await pressButton('9');
+
+  expect(screen.getByRole('heading', { name: 'No order 19 today' })).toBeOnTheScreen();
+});
+
+it.each(['Delete digit', 'Clear'])('empties a one-digit number with "%s"', async (buttonName) => {
+  const { pressButton } = await showReadyOrder();
+
+  await pressButton(buttonName);
+
+  expect(screen.getByRole('heading', { name: "Who's next?" })).toBeOnTheScreen();
+});
+
+it('finds an order by name', async () => {
+  const { user, pressButton } = await renderKitchen('PickupCounter', [
+    {},
+    { firstName: 'Zoë', lastName: 'O’Brien', status: 'ready' },
+  ]);
+
+  await pressButton('Search by name');
+  await user.paste(screen.getByRole('searchbox', { name: 'First or last name' }), 'zoe');
+  await pressButton(/Pepperoni Slice/);
+
+  expect(screen.getByRole('button', { name: 'Paid and collected order 2' })).toBeOnTheScreen();
+});

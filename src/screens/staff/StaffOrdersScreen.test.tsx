@@ -1,0 +1,117 @@
+import { screen } from '@testing-library/react-native';
+
+import { POLL_INTERVAL_MS } from '@/services/queryCache';
+
+import { buildUser } from '../../../test/factories';
+import { renderKitchen } from '../../../test/renderKitchen';
+import { buildSchoolInstant } from '../../../test/schoolTime';
+import { advanceTime } from '../../../test/timers';
+
+it('opens on the period with open orders and counts each status', async () => {
+  await renderKitchen('StaffOrders', [{}, {}, { status: 'ready' }, { status: 'cancelled' }]);
+
+  expect(screen.getByRole('radio', { name: 'Lunch, 3 open orders' })).toBeChecked();
+  expect(screen.getByRole('tab', { name: 'Received 2' })).toBeSelected();
+  expect(screen.getByRole('tab', { name: 'Ready 1' })).toBeOnTheScreen();
+});
+
+it("marks a guest's order, but not a registered student's", async () => {
+  await renderKitchen('StaffOrders', [{ userId: null }, { userId: buildUser('student').id }]);
+
+  expect(screen.getAllByText('Guest')).toHaveLength(1);
+});
+
+it('marks an order late when its pickup begins', async () => {
+  await renderKitchen('StaffOrders', [{}], buildSchoolInstant('11:59'));
+  expect(screen.queryByText('Late')).toBeNull();
+
+  await advanceTime(61_000);
+
+  expect(screen.getByText('Late')).toBeOnTheScreen();
+});
+
+it('searches every period and status of the day', async () => {
+  const { user, pressButton } = await renderKitchen('StaffOrders', [
+    {},
+    { firstName: 'Thảo', lastName: 'Nguyễn', mealPeriod: 'breakfast', status: 'ready' },
+  ]);
+
+  await pressButton('Search orders');
+  await user.paste(screen.getByRole('searchbox', { name: 'Number or name' }), 'thao');
+
+  expect(screen.getByText('Thảo Nguyễn')).toBeOnTheScreen();
+  expect(screen.queryByText('Maya Núñez')).toBeNull();
+});
+
+it('shows the orders of a chosen date', async () => {
+  const { pressButton } = await renderKitchen('StaffOrders', [
+    {},
+    { serviceDate: '2027-01-12', firstName: 'Jordan', lastName: 'Lee' },
+  ]);
+
+  await pressButton('Today, change date');
+  await pressButton(/12 January|January 12/);
+
+  expect(screen.getByText('Jordan Lee')).toBeOnTheScreen();
+});
+
+it('announces a new order of another period without leaving the current one', async () => {
+  const { server, services } = await renderKitchen('StaffOrders', [{}]);
+
+  server.addOrder({ mealPeriod: 'snack' });
+  await server.emitEvent('staff_orders');
+
+  expect(screen.getByText('1 new snack order')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Snack, 1 open order' })).not.toBeChecked();
+  expect(services.haptics.playSuccess).toHaveBeenCalledTimes(1);
+});
+
+it('opens a new order from its notice', async () => {
+  const { server, pressButton } = await renderKitchen('StaffOrders', [{}]);
+  server.addOrder({ mealPeriod: 'snack' });
+  await server.emitEvent('staff_orders');
+
+  await pressButton('View');
+
+  expect(screen.getByRole('button', { name: 'Start preparing order 2' })).toBeOnTheScreen();
+  expect(screen.queryByText('1 new snack order')).toBeNull();
+});
+
+it('finds an order by polling when its event is lost', async () => {
+  const { server } = await renderKitchen('StaffOrders', [{}]);
+
+  server.addOrder();
+  await advanceTime(POLL_INTERVAL_MS + 1000);
+
+  expect(screen.getByRole('tab', { name: 'Received 2' })).toBeOnTheScreen();
+});
+
+it('keeps the list and gives its age when the connection is lost', async () => {
+  const { server } = await renderKitchen('StaffOrders', [{}]);
+
+  await server.setOnline(false);
+  await advanceTime(120_000);
+
+  expect(screen.getByText('No connection. Updated 2 minutes ago.')).toBeOnTheScreen();
+  expect(screen.getByText('Maya Núñez')).toBeOnTheScreen();
+});
+
+it('opens the unfinished orders of earlier days in one tap', async () => {
+  const { pressButton } = await renderKitchen('StaffOrders', [
+    { serviceDate: '2027-01-12', status: 'ready' },
+  ]);
+
+  await pressButton('Review');
+
+  expect(screen.getByRole('heading', { name: 'Jan 12 · Ready · 1 order' })).toBeOnTheScreen();
+});
+
+it('keeps the screen awake until staff leave the kitchen screens', async () => {
+  const { user, services } = await renderKitchen('StaffOrders', []);
+  const releaseWakeLock = services.keepScreenAwake.mock.results[0].value;
+  expect(releaseWakeLock).not.toHaveBeenCalled();
+
+  await user.press(screen.getByRole('tab', { name: 'Menu' }));
+
+  expect(releaseWakeLock).toHaveBeenCalledTimes(1);
+});
