@@ -2,12 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { CodeRequestActions } from '@/components/features/account/CodeRequestActions';
+import { CodeRequestLayout } from '@/components/features/account/CodeRequestLayout';
 import { SignInHeading } from '@/components/features/account/SignInHeading';
 import { useCodeRequestSubmission } from '@/components/features/account/useCodeRequestSubmission';
-import { Screen } from '@/components/layout/Screen';
-import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
-import { BackHeader } from '@/components/navigation/BackHeader';
 import type { RootScreenProps } from '@/components/navigation/routes';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { EMAIL_INPUT_PROPS } from '@/components/ui/inputProps';
@@ -28,30 +25,24 @@ export function LogInScreen({ navigation }: RootScreenProps<'LogIn'>): ReactNode
   const submitForm = handleSubmit(submission.submitRequest);
 
   return (
-    <Screen
-      header={<BackHeader />}
-      offlineMessage={null}
-      footer={<CodeRequestActions submission={submission} onSubmit={submitForm} />}
-    >
-      <ScreenScrollView>
-        <SignInHeading illustration={ILLUSTRATIONS.bell} title="Welcome back">
-          {"Enter your email and we'll send you a code to log in."}
-        </SignInHeading>
-        <FormTextField
-          control={control}
-          name="email"
-          {...EMAIL_INPUT_PROPS}
-          autoFocus
-          placeholder={schoolEmailDomain && `you@${schoolEmailDomain}`}
-          hint="Cafeteria staff: use the email your manager added."
-          onSubmitEditing={() => submitForm()}
-        />
-        <TextButton
-          label="New here? Register"
-          onPress={() => navigation.replace('Register')}
-          className="self-start"
-        />
-      </ScreenScrollView>
-    </Screen>
+    <CodeRequestLayout submission={submission} onSubmit={submitForm}>
+      <SignInHeading illustration={ILLUSTRATIONS.bell} title="Welcome back">
+        {"Enter your email and we'll send you a code to log in."}
+      </SignInHeading>
+      <FormTextField
+        control={control}
+        name="email"
+        {...EMAIL_INPUT_PROPS}
+        autoFocus
+        placeholder={schoolEmailDomain && `you@${schoolEmailDomain}`}
+        hint="Cafeteria staff: use the email your manager added."
+        onSubmitEditing={() => submitForm()}
+      />
+      <TextButton
+        label="New here? Register"
+        onPress={() => navigation.replace('Register')}
+        className="self-start"
+      />
+    </CodeRequestLayout>
   );
 }

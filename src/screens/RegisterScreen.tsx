@@ -3,12 +3,9 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { CodeRequestActions } from '@/components/features/account/CodeRequestActions';
+import { CodeRequestLayout } from '@/components/features/account/CodeRequestLayout';
 import { SignInHeading } from '@/components/features/account/SignInHeading';
 import { useCodeRequestSubmission } from '@/components/features/account/useCodeRequestSubmission';
-import { Screen } from '@/components/layout/Screen';
-import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
-import { BackHeader } from '@/components/navigation/BackHeader';
 import type { RootScreenProps } from '@/components/navigation/routes';
 import { FormTextField } from '@/components/ui/FormTextField';
 import {
@@ -34,45 +31,39 @@ export function RegisterScreen({ navigation }: RootScreenProps<'Register'>): Rea
   const submitForm = handleSubmit(submission.submitRequest);
 
   return (
-    <Screen
-      header={<BackHeader />}
-      offlineMessage={null}
-      footer={<CodeRequestActions submission={submission} onSubmit={submitForm} />}
-    >
-      <ScreenScrollView>
-        <SignInHeading illustration={ILLUSTRATIONS.backpack} title="Create your account">
-          Your name goes on your orders, so the kitchen can find yours.
-        </SignInHeading>
-        <View className="flex-row gap-3">
-          <FormTextField
-            control={control}
-            name="firstName"
-            {...FIRST_NAME_INPUT_PROPS}
-            onSubmitEditing={() => setFocus('lastName')}
-            className="flex-1"
-          />
-          <FormTextField
-            control={control}
-            name="lastName"
-            {...LAST_NAME_INPUT_PROPS}
-            onSubmitEditing={() => setFocus('email')}
-            className="flex-1"
-          />
-        </View>
+    <CodeRequestLayout submission={submission} onSubmit={submitForm}>
+      <SignInHeading illustration={ILLUSTRATIONS.backpack} title="Create your account">
+        Your name goes on your orders, so the kitchen can find yours.
+      </SignInHeading>
+      <View className="flex-row gap-3">
         <FormTextField
           control={control}
-          name="email"
-          {...EMAIL_INPUT_PROPS}
-          placeholder={schoolEmailDomain && `you@${schoolEmailDomain}`}
-          hint={emailRule}
-          onSubmitEditing={() => submitForm()}
+          name="firstName"
+          {...FIRST_NAME_INPUT_PROPS}
+          onSubmitEditing={() => setFocus('lastName')}
+          className="flex-1"
         />
-        <TextButton
-          label="Already registered? Log in"
-          onPress={() => navigation.replace('LogIn')}
-          className="self-start"
+        <FormTextField
+          control={control}
+          name="lastName"
+          {...LAST_NAME_INPUT_PROPS}
+          onSubmitEditing={() => setFocus('email')}
+          className="flex-1"
         />
-      </ScreenScrollView>
-    </Screen>
+      </View>
+      <FormTextField
+        control={control}
+        name="email"
+        {...EMAIL_INPUT_PROPS}
+        placeholder={schoolEmailDomain && `you@${schoolEmailDomain}`}
+        hint={emailRule}
+        onSubmitEditing={() => submitForm()}
+      />
+      <TextButton
+        label="Already registered? Log in"
+        onPress={() => navigation.replace('LogIn')}
+        className="self-start"
+      />
+    </CodeRequestLayout>
   );
 }
