@@ -7,7 +7,7 @@ import {
 import { randomUUID } from 'expo-crypto';
 
 import { useApiClient, useSession } from '@/context/SessionContext';
-import { ApiError, ConnectionError, hasErrorCode } from '@/services/errors';
+import { ApiError, ConnectionError } from '@/services/errors';
 import type { Order, OrderCreate } from '@/services/generated';
 import { createOrder } from '@/services/orders';
 import {
@@ -25,6 +25,13 @@ import { useResolvePendingOrder } from './usePendingOrder';
 const CREATE_ORDER_MUTATION_KEY = ['createOrder'];
 
 export type OrderAttempt = { request: OrderCreate; serviceDate: string };
+
+/** The server looks up the key before any order rule, so a rejection also answers earlier attempts. */
+function wasKeyChecked(error: unknown): boolean {
+  return (
+    error instanceof ApiError && !['unauthorized', 'database_unavailable'].includes(error.body.code)
+  );
+}
 
 export function useIsCreatingOrder(): boolean {
   return useIsMutating({ mutationKey: CREATE_ORDER_MUTATION_KEY }) > 0;
@@ -49,9 +56,7 @@ export function useCreateOrder(): UseMutationResult<Order, Error, OrderAttempt> 
       return await createOrder(api, request, idempotencyKey);
     } catch (error) {
       if (error instanceof ConnectionError) throw error;
-      // The server answers 401 before it looks up the key, so an earlier attempt stays unknown.
-      const isKeyUnchecked = hasErrorCode(error, 'unauthorized');
-      const unansweredAttempt = isKeyUnchecked ? previous.unansweredAttempt : null;
+      const unansweredAttempt = wasKeyChecked(error) ? null : previous.unansweredAttempt;
       store.dispatch(setPendingOrder({ idempotencyKey, unansweredAttempt }));
       throw error;
     }

@@ -65,7 +65,10 @@ function upsertOrder(data: OrderPages, order: Order): OrderPages {
 export function useCacheOrder(): (order: Order) => Promise<void> {
   const queryClient = useQueryClient();
   const queryKey = useMyOrdersQueryKey();
+  const userId = useSession().credentials?.userId;
   return async (order) => {
+    // The order's user may have signed out while the request was in flight.
+    if (order.userId !== null && order.userId !== userId) return;
     // A fetch that started earlier would overwrite the order.
     await queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData<OrderPages>(queryKey, (data = EMPTY_PAGES) =>

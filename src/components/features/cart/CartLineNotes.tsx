@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -10,10 +11,10 @@ import { formatCents } from '@/lib/money';
 import { selectAvoidedAllergens } from '@/store/preferencesSlice';
 import { useAppSelector } from '@/store/store';
 
-type CartLineNotesProps = { line: CartLine; remainingStock: number | null };
+type CartLineNotesProps = { line: CartLine; remainingStock: number | null; isIndented: boolean };
 
 /** Flags an avoided allergen, a new price, and the reason why the quantity cannot increase. */
-export function CartLineNotes({ line, remainingStock }: CartLineNotesProps): ReactNode {
+export function CartLineNotes({ line, remainingStock, isIndented }: CartLineNotesProps): ReactNode {
   const item = useMenuItem(line.menuItemId);
   const avoidedAllergens = useAppSelector(selectAvoidedAllergens);
   if (!item) return null;
@@ -25,7 +26,7 @@ export function CartLineNotes({ line, remainingStock }: CartLineNotesProps): Rea
   if (!hasAllergenFlag && !hasNewPrice && !isAtStockLimit && !isAtLineLimit) return null;
 
   return (
-    <View className="flex-row flex-wrap gap-1.5 pl-[58px]">
+    <View className={clsx('flex-row flex-wrap gap-1.5', isIndented && 'pl-[58px]')}>
       <AllergenFlag item={item} />
       {hasNewPrice && <Pill tone="warning" label={`Now ${formatCents(item.priceCents)} each`} />}
       {isAtStockLimit && <Pill tone="warning" label="That's all that's left" />}

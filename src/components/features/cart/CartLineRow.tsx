@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { useIsCreatingOrder } from '@/hooks/useCreateOrder';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { calculateTotalCents, type CartLine } from '@/lib/cart';
 import type { LineError } from '@/lib/cartValidation';
 import { formatCents } from '@/lib/money';
@@ -34,6 +35,7 @@ export function CartLineRow({
 }: CartLineRowProps): ReactNode {
   const dispatch = useDispatch();
   const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const isLocked = useIsCreatingOrder();
   const { menuItemId, name, quantity } = line;
   const isUnavailable = error?.kind === 'unavailable';
@@ -45,7 +47,9 @@ export function CartLineRow({
   return (
     <View className="gap-2 py-3">
       <View className="flex-row flex-wrap items-center justify-end gap-x-2.5 gap-y-1">
-        <LineImage menuItemId={menuItemId} size={IMAGE_SIZE} isDimmed={isUnavailable} />
+        {!isNarrow && (
+          <LineImage menuItemId={menuItemId} size={IMAGE_SIZE} isDimmed={isUnavailable} />
+        )}
         <View className="shrink grow" style={{ flexBasis: MIN_NAME_WIDTH * fontScale }}>
           <Text weight="semibold">{name}</Text>
           {error ? (
@@ -85,7 +89,9 @@ export function CartLineRow({
           </View>
         )}
       </View>
-      {!isUnavailable && <CartLineNotes line={line} remainingStock={remainingStock} />}
+      {!isUnavailable && (
+        <CartLineNotes line={line} remainingStock={remainingStock} isIndented={!isNarrow} />
+      )}
     </View>
   );
 }

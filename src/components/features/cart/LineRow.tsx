@@ -11,6 +11,7 @@ type LineRowProps = PropsWithChildren<{
   /** Truncates `subtitle` after this many lines. */
   subtitleLineCount?: number;
   isDimmed?: boolean;
+  hasImage?: boolean;
 }>;
 
 /** An item's picture and two texts. `children` sit at the trailing edge. */
@@ -20,11 +21,12 @@ export function LineRow({
   subtitle,
   subtitleLineCount,
   isDimmed,
+  hasImage = true,
   children,
 }: LineRowProps): ReactNode {
   return (
     <View className="flex-row items-center gap-3">
-      <LineImage menuItemId={menuItemId} size={48} isDimmed={isDimmed} />
+      {hasImage && <LineImage menuItemId={menuItemId} size={48} isDimmed={isDimmed} />}
       <View className="flex-1">
         <Text weight="semibold">{title}</Text>
         <Text variant="small" color="textTertiary" numberOfLines={subtitleLineCount}>

@@ -8,7 +8,12 @@ import {
   renderGuestCheckout,
   sendOrder,
 } from '../../../../test/checkoutActions';
-import { buildAvailability, buildCartLine, buildUser } from '../../../../test/factories';
+import {
+  buildAvailability,
+  buildCartLine,
+  buildOrder,
+  buildUser,
+} from '../../../../test/factories';
 import { flushUpdates } from '../../../../test/timers';
 
 const { menuItemId: pizzaId } = buildCartLine();
@@ -100,6 +105,36 @@ it('signs out and keeps the cart when the session has expired', async () => {
   expect(screen.getByText(/Log in again, or send it as a guest/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Cart, 1 item' })).toBeOnTheScreen();
   expect(server.orders).toEqual([]);
+});
+
+it('does not show an order whose user signed out before the response', async () => {
+  const { user, server } = await renderCheckout();
+  let resolveResponse;
+  server.stubRoute('POST /orders', () => new Promise((resolve) => (resolveResponse = resolve)));
+  await sendOrder(user);
+  server.usersByToken.clear();
+  await server.emitEvent('my_orders');
+  server.stallRequests('GET /orders/mine');
+
+  await flushUpdates(() =>
+    resolveResponse({ status: 201, body: buildOrder({ userId: buildUser().id }) }),
+  );
+
+  expect(screen.getByText("We can't find this order")).toBeOnTheScreen();
+});
+
+it('says that the send failed to a student who has left the tab', async () => {
+  const { user, server } = await renderCheckout();
+  let resolveResponse;
+  server.stubRoute('POST /orders', () => new Promise((resolve) => (resolveResponse = resolve)));
+  await sendOrder(user);
+  await user.press(screen.getByRole('tab', { name: 'Account' }));
+
+  await flushUpdates(() => resolveResponse({ status: 409, body: { code: 'limit', message: '' } }));
+
+  expect(screen.getByText("Your order isn't confirmed")).toBeOnTheScreen();
+  await pressAndFlush(user, 'View');
+  expect(screen.getByText(/You already have a lunch order/)).toBeOnTheScreen();
 });
 
 it('leads a guest from sign_in_required to Log in', async () => {

@@ -12,7 +12,7 @@ import {
   describeUnansweredAttempt,
   SIGN_IN_REQUIRED_NOTICE,
   type OrderNotice,
-} from '@/lib/orderRejections';
+} from '@/services/orderErrorMessages';
 
 import type { FailedAttempt } from './useOrderSubmission';
 

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { FormField } from '@/components/ui/FormField';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { FIRST_NAME_INPUT_PROPS, LAST_NAME_INPUT_PROPS } from '@/components/ui/inputProps';
 import { useMenu } from '@/hooks/useMenu';
 import { countCodePoints } from '@/lib/text';
 import { MAX_SPECIAL_REQUEST_LENGTH } from '@/schemas/order';
@@ -25,24 +26,14 @@ export function OrderFields({ form: { control, setFocus } }: { form: OrderForm }
         <FormTextField
           control={control}
           name="firstName"
-          label="First name"
-          autoComplete="given-name"
-          autoCapitalize="words"
-          autoCorrect={false}
-          returnKeyType="next"
-          submitBehavior="submit"
+          {...FIRST_NAME_INPUT_PROPS}
           onSubmitEditing={() => setFocus('lastName')}
           className="flex-1"
         />
         <FormTextField
           control={control}
           name="lastName"
-          label="Last name"
-          autoComplete="family-name"
-          autoCapitalize="words"
-          autoCorrect={false}
-          returnKeyType="next"
-          submitBehavior="submit"
+          {...LAST_NAME_INPUT_PROPS}
           onSubmitEditing={() => setFocus('specialRequest')}
           className="flex-1"
         />

@@ -123,6 +123,17 @@ it("warns after a sign-out that the user's order may have gone through", async (
   );
 });
 
+it('keeps looking for the order when a retry gets 503', async () => {
+  const { user, server, restoreOrderList } = await renderLostResponse();
+  server.stubError('POST /orders');
+  await sendOrder(user);
+  await advanceTime(POLL_INTERVAL_MS);
+
+  await restoreOrderList();
+
+  expect(screen.getByRole('heading', { name: 'Your order went through' })).toBeOnTheScreen();
+});
+
 it("says that an order found on the next day is not today's", async () => {
   const { server, restartApp } = await renderLostResponse();
   server.removeStub('GET /orders/mine');

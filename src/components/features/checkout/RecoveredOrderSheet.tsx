@@ -7,8 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
-import { describeRecoveredOrder } from '@/lib/orderRejections';
 import type { Order } from '@/services/generated';
+import { describeRecoveredOrder } from '@/services/orderErrorMessages';
 
 export type RecoveredOrder = { order: Order; isCartRetained: boolean };
 

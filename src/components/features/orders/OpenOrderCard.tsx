@@ -17,7 +17,7 @@ import { useOpenOrderDetail } from './useOpenOrderDetail';
 export function OpenOrderCard({ order }: { order: Order }): ReactNode {
   const openOrderDetail = useOpenOrderDetail();
   const { title } = describeOrderStatus(order);
-  const pickup = `${MEAL_PERIOD_LABELS[order.mealPeriod]} · Pickup ${formatPickupRange(order)}`;
+  const pickup = `${MEAL_PERIOD_LABELS[order.mealPeriod]} · ${formatPickupRange(order)}`;
 
   return (
     <PressableCard

@@ -19,7 +19,7 @@ it("shows today's open orders only, earliest pickup first", async () => {
 it('opens the ticket', async () => {
   const { user } = await renderTicket({}, { route: 'Home' });
 
-  await pressAndFlush(user, 'Order 1, Order received, Lunch · Pickup 12:00–12:35');
+  await pressAndFlush(user, 'Order 1, Order received, Lunch · 12:00–12:35');
 
   expect(screen.getByLabelText('Order number 1')).toBeOnTheScreen();
 });

@@ -1,11 +1,11 @@
 import { MEAL_PERIOD_LABELS } from '@/constants/labels';
-import { describeError } from '@/services/errorMessages';
-import { ApiError, ConnectionError } from '@/services/errors';
-import type { MealPeriod, Order } from '@/services/generated';
+import { formatDate } from '@/lib/dates';
+import { describeClosedRejection } from '@/lib/mealPeriods';
+import type { Schedule } from '@/lib/schedule';
 
-import { formatDate } from './dates';
-import { describeClosedRejection } from './mealPeriods';
-import type { Schedule } from './schedule';
+import { describeError } from './errorMessages';
+import { ApiError, ConnectionError } from './errors';
+import type { MealPeriod, Order } from './generated';
 
 /** A message above the Send button. `action` is the way forward, if Send itself is not. */
 export type OrderNotice = {

@@ -1,6 +1,5 @@
-import { ApiError, ConnectionError } from '@/services/errors';
-
-import { describeRejection, describeUnansweredAttempt } from './orderRejections';
+import { ApiError, ConnectionError } from './errors';
+import { describeRejection, describeUnansweredAttempt } from './orderErrorMessages';
 
 const context = { mealPeriod: 'snack', schedule: null, isSignedIn: false };
 
