@@ -46,7 +46,7 @@ export function Sheet({
     onClose,
     onDismissAttempt,
   );
-  useSheetRegistration();
+  const { isCovered } = useSheetRegistration();
 
   // The keyboard and a toast would both cover the sheet's buttons.
   useEffect(() => {
@@ -60,7 +60,7 @@ export function Sheet({
         <View className="flex-1 bg-backdrop" />
       </Animated.View>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-        <View className="flex-1 overflow-hidden">
+        <View aria-hidden={isCovered} collapsable={false} className="flex-1 overflow-hidden">
           <Modal
             visible
             dismissable={isDismissible}

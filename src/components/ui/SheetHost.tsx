@@ -1,6 +1,7 @@
 import {
   createContext,
   useEffect,
+  useId,
   useState,
   type Dispatch,
   type PropsWithChildren,
@@ -12,26 +13,32 @@ import { Portal } from 'react-native-paper';
 
 import { useRequiredContext } from '@/context/useRequiredContext';
 
-const SheetCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
+type SheetStack = [sheetIds: string[], setSheetIds: Dispatch<SetStateAction<string[]>>];
+
+const SheetStackContext = createContext<SheetStack | null>(null);
 
 /** Renders sheets above `children`, and hides `children` from screen readers meanwhile. */
 export function SheetHost({ children }: PropsWithChildren): ReactNode {
-  const [sheetCount, setSheetCount] = useState(0);
+  const sheetStack = useState<string[]>([]);
+  const [sheetIds] = sheetStack;
   return (
-    <SheetCountContext value={setSheetCount}>
+    <SheetStackContext value={sheetStack}>
       <Portal.Host>
-        <View aria-hidden={sheetCount > 0} collapsable={false} className="flex-1">
+        <View aria-hidden={sheetIds.length > 0} collapsable={false} className="flex-1">
           {children}
         </View>
       </Portal.Host>
-    </SheetCountContext>
+    </SheetStackContext>
   );
 }
 
-export function useSheetRegistration(): void {
-  const setSheetCount = useRequiredContext(SheetCountContext, 'SheetHost');
+/** `isCovered` is true while a later sheet is open above the calling one. */
+export function useSheetRegistration(): { isCovered: boolean } {
+  const [sheetIds, setSheetIds] = useRequiredContext(SheetStackContext, 'SheetHost');
+  const sheetId = useId();
   useEffect(() => {
-    setSheetCount((count) => count + 1);
-    return () => setSheetCount((count) => count - 1);
-  }, [setSheetCount]);
+    setSheetIds((ids) => [...ids, sheetId]);
+    return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
+  }, [sheetId, setSheetIds]);
+  return { isCovered: sheetIds.slice(0, -1).includes(sheetId) };
 }

@@ -73,6 +73,15 @@ it.each(['Cancel', 'Close'])('asks before %s discards typed text', async (button
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Desserts');
 });
 
+it('hides the form from screen readers while a picker covers it', async () => {
+  await renderCategories();
+  await pressButton('New category');
+
+  await pressButton('Illustration, Plate');
+
+  expect(screen.queryByRole('button', { name: 'Save category' })).not.toBeOnTheScreen();
+});
+
 it('shows a new order while it is being saved', async () => {
   const { server } = await renderCategories();
   server.stallRequests('PUT /staff/categories/order');
