@@ -17,7 +17,7 @@ import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { usePermissions } from '@/hooks/useAccount';
-import { useStaffMenu } from '@/hooks/useStaffMenu';
+import { usePolledStaffMenu } from '@/hooks/useStaffMenu';
 import type { StaffMenu } from '@/services/generated';
 
 const SECTIONS: { value: MenuEditorSection; label: string }[] = [
@@ -33,7 +33,7 @@ export function MenuEditorScreen({
 }: BottomTabScreenProps<StaffTabParams, 'MenuEditor'>): ReactNode {
   const navigation = useAppNavigation();
   const { isManager } = usePermissions();
-  const menuQuery = useStaffMenu();
+  const menuQuery = usePolledStaffMenu();
   const [isAddingCategory, setIsAddingCategory] = useState(false);
   const section = isManager ? (route.params?.section ?? 'items') : 'items';
 

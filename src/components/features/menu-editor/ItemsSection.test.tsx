@@ -1,9 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { POLL_INTERVAL_MS } from '@/services/queryCache';
+
 import { ControllableServer } from '../../../../test/ControllableServer';
 import { buildAvailability } from '../../../../test/factories';
 import { fillField, pressButton, pressControl } from '../../../../test/formActions';
 import { renderApp } from '../../../../test/renderApp';
+import { advanceTime } from '../../../../test/timers';
 
 const SOLD_OUT_ROUTE = 'PUT /staff/items/{id}/sold-out';
 
@@ -60,6 +63,16 @@ it('shows the remaining stock', async () => {
   await renderApp({ server, route: 'MenuEditor', role: 'staff' });
 
   expect(screen.getByText('$1.00 · 4 of 20 left')).toBeOnTheScreen();
+});
+
+it('updates the remaining stock without an event', async () => {
+  const { id } = Object.assign(server.findItem('Milk'), { dailyStock: 20 });
+  await renderApp({ server, route: 'MenuEditor', role: 'staff' });
+  server.stubResponse('GET /availability', buildAvailability({ remainingStock: { [id]: 0 } }));
+
+  await advanceTime(POLL_INTERVAL_MS);
+
+  expect(screen.getByText('Sold out')).toBeOnTheScreen();
 });
 
 it('marks a hidden item', async () => {
