@@ -9,9 +9,10 @@ import {
   selectEditorItem,
 } from '../support/managerActions';
 import { getSearchField } from '../support/menuActions';
+import { muteLiveEvents } from '../support/orderFaults';
 
 // The socket stays silent, so each change must reach the student's screens without an event.
-test.beforeEach(({ page }) => page.routeWebSocket(/\/events$/, () => undefined));
+test.beforeEach(({ page }) => muteLiveEvents(page));
 
 test('acceptance check 11: weekly specials', async ({ page, openApp, server }) => {
   await server.callApi('manager', 'DELETE', '/staff/specials/2027-01-11/3');

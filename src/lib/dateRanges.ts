@@ -17,7 +17,7 @@ export type DateUnit = 'day' | 'week' | 'month';
 
 const ADD_BY_UNIT = { day: addBusinessDays, week: addWeeks, month: addMonths };
 
-/** Names a range by its offset, in units, from the current one. */
+/** The names of ranges by their offset, in units, from the current one. */
 const RELATIVE_NAMES = {
   day: [{ offset: 0, name: 'Today' }],
   week: [

@@ -47,11 +47,15 @@ export const menuItemSchema = z
     dietaryTags: z.array(z.enum(DIETARY_TAGS)),
     description: buildTextSchema(MAX_DESCRIPTION_LENGTH),
     calories: buildOptionalCountSchema(MAX_CALORIES),
-    soldOut: z.boolean(),
+    isInStock: z.boolean(),
     active: z.boolean(),
     specialOnly: z.boolean(),
   })
-  .transform(({ price, ...fields }) => ({ ...fields, priceCents: price }));
+  .transform(({ price, isInStock, ...fields }) => ({
+    ...fields,
+    priceCents: price,
+    soldOut: !isInStock,
+  }));
 
 export type MenuItemFormValues = z.input<typeof menuItemSchema>;
 export type MenuItemFields = z.output<typeof menuItemSchema>;
@@ -68,7 +72,7 @@ export function buildMenuItemFormValues(item: Partial<MenuItem> = {}): MenuItemF
     dietaryTags: item.dietaryTags ?? [],
     description: item.description ?? '',
     calories: String(item.calories ?? ''),
-    soldOut: item.soldOut ?? false,
+    isInStock: !item.soldOut,
     active: item.active ?? true,
     specialOnly: item.specialOnly ?? false,
   };

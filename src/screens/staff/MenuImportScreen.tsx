@@ -26,7 +26,7 @@ export function MenuImportScreen(): ReactNode {
   return (
     <Screen
       header={header}
-      offlineMessage="No connection. You can import once it's back."
+      offlineMessage="No connection. Importing has to wait."
       footer={
         <>
           {error && <Notice tone="danger" message={describeError(error)} />}

@@ -43,6 +43,22 @@ it('creates an item from every field', async () => {
   });
 });
 
+it('selects a category that is created from the form', async () => {
+  const { server } = await openExistingItemForm();
+  const desserts = buildCategory({ name: 'Desserts' });
+  server.stubRoute('POST /staff/categories', () => {
+    server.categories.push(desserts);
+    return { status: 201, body: desserts };
+  });
+
+  await pressButton('Category, Drinks');
+  await pressButton('New category');
+  await fillField('Name', 'Desserts');
+  await pressButton('Save category');
+
+  expect(screen.getByRole('button', { name: 'Category, Desserts' })).toBeOnTheScreen();
+});
+
 it("does not undo the kitchen's sold-out switch", async () => {
   const { server } = await openExistingItemForm();
   server.findItem('Milk').soldOut = true;

@@ -7,7 +7,6 @@ import { EditorItemImage } from '@/components/features/menu-editor/EditorItemIma
 import { IllustrationPickerSheet } from '@/components/features/menu-editor/IllustrationPickerSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { RADII } from '@/constants/theme';
 import type { PhotoChange } from '@/hooks/useMenuItems';
 import { findCategory } from '@/lib/categories';
 import type { StaffMenu } from '@/services/generated';
@@ -22,7 +21,7 @@ type ItemImageCardProps = {
   menu: StaffMenu;
   savedPhotoId: string | null;
   photoChange: PhotoChange | null;
-  onPhotoChange: (change: PhotoChange | null) => void;
+  onPhotoChange: (change: PhotoChange) => void;
 };
 
 export function ItemImageCard({
@@ -44,11 +43,13 @@ export function ItemImageCard({
   return (
     <Card className="flex-row items-center gap-3 p-3">
       {photoChange?.status === 'picked' ? (
-        <Image
-          source={photoChange.previewUri}
-          accessibilityLabel="New photo"
-          style={{ width: IMAGE_SIZE, height: IMAGE_SIZE, borderRadius: RADII.control }}
-        />
+        <View className="overflow-hidden rounded-control bg-surfaceMuted">
+          <Image
+            source={photoChange.previewUri}
+            accessibilityLabel="New photo"
+            style={{ width: IMAGE_SIZE, height: IMAGE_SIZE }}
+          />
+        </View>
       ) : (
         <EditorItemImage item={{ illustration, photoId }} category={category} size={IMAGE_SIZE} />
       )}
@@ -65,7 +66,7 @@ export function ItemImageCard({
             label="Remove photo"
             variant="neutral"
             size="small"
-            onPress={() => onPhotoChange(savedPhotoId === null ? null : { status: 'removed' })}
+            onPress={() => onPhotoChange({ status: 'removed' })}
           />
         ) : (
           <Button

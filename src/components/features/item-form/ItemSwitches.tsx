@@ -1,50 +1,26 @@
 import type { ReactNode } from 'react';
 
-import { FormField } from '@/components/ui/FormField';
+import { FormSwitchRow } from '@/components/ui/FormSwitchRow';
 import { ListCard } from '@/components/ui/ListCard';
-import { SwitchRow } from '@/components/ui/Switch';
 
 import type { ItemFormControl } from './types';
+
+const SWITCHES = [
+  { name: 'isInStock', label: 'In stock', description: 'Turn off to show it as sold out' },
+  { name: 'active', label: 'Show on the menu', description: 'Turn off to hide it from students' },
+  {
+    name: 'specialOnly',
+    label: 'Only as a special',
+    description: 'Sold only on days when it is the special',
+  },
+] as const;
 
 export function ItemSwitches({ control }: { control: ItemFormControl }): ReactNode {
   return (
     <ListCard>
-      <FormField
-        control={control}
-        name="soldOut"
-        renderControl={(soldOut, setSoldOut) => (
-          <SwitchRow
-            label="In stock"
-            description="Turn off to show it as sold out"
-            value={!soldOut}
-            onChange={(isInStock) => setSoldOut(!isInStock)}
-          />
-        )}
-      />
-      <FormField
-        control={control}
-        name="active"
-        renderControl={(value, onChange) => (
-          <SwitchRow
-            label="Show on the menu"
-            description="Turn off to hide it from students"
-            value={value}
-            onChange={onChange}
-          />
-        )}
-      />
-      <FormField
-        control={control}
-        name="specialOnly"
-        renderControl={(value, onChange) => (
-          <SwitchRow
-            label="Only as a special"
-            description="Sold only on days when it is the special"
-            value={value}
-            onChange={onChange}
-          />
-        )}
-      />
+      {SWITCHES.map((switchProps) => (
+        <FormSwitchRow key={switchProps.name} control={control} {...switchProps} />
+      ))}
     </ListCard>
   );
 }

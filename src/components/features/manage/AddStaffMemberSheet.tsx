@@ -6,6 +6,11 @@ import { View } from 'react-native';
 import { FormField } from '@/components/ui/FormField';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
+import {
+  EMAIL_INPUT_PROPS,
+  FIRST_NAME_INPUT_PROPS,
+  LAST_NAME_INPUT_PROPS,
+} from '@/components/ui/inputProps';
 import { useAddStaffMember } from '@/hooks/useStaffMembers';
 import { useSuccessToast } from '@/hooks/useSuccessToast';
 import { buildStaffMemberSchema } from '@/schemas/staffMember';
@@ -15,14 +20,7 @@ import type { StaffMemberCreate, User } from '@/services/generated';
 import { RolePicker } from './RolePicker';
 
 // Autofill would offer the manager's own details.
-const NAME_INPUT_PROPS = {
-  autoCapitalize: 'words',
-  autoComplete: 'off',
-  autoCorrect: false,
-  returnKeyType: 'next',
-  submitBehavior: 'submit',
-  className: 'flex-1',
-} as const;
+const AUTO_COMPLETE = 'off';
 
 export function AddStaffMemberSheet({
   members,
@@ -50,29 +48,28 @@ export function AddStaffMemberSheet({
     >
       <View className="flex-row gap-3">
         <FormTextField
-          {...NAME_INPUT_PROPS}
+          {...FIRST_NAME_INPUT_PROPS}
           control={control}
           name="firstName"
-          label="First name"
+          autoComplete={AUTO_COMPLETE}
+          className="flex-1"
           onSubmitEditing={() => setFocus('lastName')}
         />
         <FormTextField
-          {...NAME_INPUT_PROPS}
+          {...LAST_NAME_INPUT_PROPS}
           control={control}
           name="lastName"
-          label="Last name"
+          autoComplete={AUTO_COMPLETE}
+          className="flex-1"
           onSubmitEditing={() => setFocus('email')}
         />
       </View>
       <FormTextField
+        {...EMAIL_INPUT_PROPS}
         control={control}
         name="email"
-        label="Email"
         hint="Any address works. They use it to log in from the Account tab."
-        keyboardType="email-address"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
+        autoComplete={AUTO_COMPLETE}
         returnKeyType="done"
       />
       <FormField

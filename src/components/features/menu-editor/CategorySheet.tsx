@@ -3,12 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { Field } from '@/components/ui/Field';
-import { FormField } from '@/components/ui/FormField';
 import { FormSheet } from '@/components/ui/FormSheet';
+import { FormSwitchRow } from '@/components/ui/FormSwitchRow';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Illustration } from '@/components/ui/Illustration';
 import { SelectButton } from '@/components/ui/SelectButton';
-import { SwitchRow } from '@/components/ui/Switch';
 import { getFoodIllustration } from '@/constants/foodIllustrations';
 import { useSaveCategory } from '@/hooks/useCategories';
 import { useSuccessToast } from '@/hooks/useSuccessToast';
@@ -86,17 +85,11 @@ export function CategorySheet({
           onPress={() => setIsPickerOpen(true)}
         />
       </Field>
-      <FormField
+      <FormSwitchRow
         control={control}
         name="active"
-        renderControl={(value, onChange) => (
-          <SwitchRow
-            label="Show on the menu"
-            description="Turn off to hide it and all its items"
-            value={value}
-            onChange={onChange}
-          />
-        )}
+        label="Show on the menu"
+        description="Turn off to hide it and all its items"
       />
       {category && (
         <DeleteCategoryButton category={category} itemCount={itemCount} onDeleted={onClose} />

@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { FormField } from '@/components/ui/FormField';
 import { FormSheet } from '@/components/ui/FormSheet';
+import { FormSwitchRow } from '@/components/ui/FormSwitchRow';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
-import { SwitchRow } from '@/components/ui/Switch';
 import { MEAL_PERIOD_LABELS } from '@/constants/labels';
 import { useUpdateMealWindow } from '@/hooks/useStaffSchedule';
 import { useSuccessToast } from '@/hooks/useSuccessToast';
@@ -52,17 +51,11 @@ export function MealWindowSheet({ mealWindow, onClose }: MealWindowSheetProps): 
         <MealWindowTimeField {...timeFieldProps} name="pickupStart" label="Pickup starts" />
         <MealWindowTimeField {...timeFieldProps} name="pickupEnd" label="Pickup ends" />
       </View>
-      <FormField
+      <FormSwitchRow
         control={control}
         name="hasSlots"
-        renderControl={(value, onChange) => (
-          <SwitchRow
-            label="Pickup times"
-            description="Spread students out to shorten the line"
-            value={value}
-            onChange={onChange}
-          />
-        )}
+        label="Pickup times"
+        description="Spread students out to shorten the line"
       />
       {values.hasSlots && (
         <View className="flex-row gap-3">

@@ -11,7 +11,7 @@ import type { StaffMenu } from '@/services/generated';
 
 import { CopyPreviousWeekButton } from './CopyPreviousWeekButton';
 import { EmptyMenuState } from './EmptyMenuState';
-import { SpecialDayCard } from './SpecialDayCard';
+import { SpecialDayRow } from './SpecialDayRow';
 import { SpecialSheet, type SpecialDraft } from './SpecialSheet';
 
 export function SpecialsSection({ menu, today }: { menu: StaffMenu; today: string }): ReactNode {
@@ -37,7 +37,7 @@ export function SpecialsSection({ menu, today }: { menu: StaffMenu; today: strin
               const date = addDaysToDate(weekStart, weekday - 1);
               const special = specials.find((candidate) => candidate.weekday === weekday);
               return (
-                <SpecialDayCard
+                <SpecialDayRow
                   key={weekday}
                   menu={menu}
                   date={date}

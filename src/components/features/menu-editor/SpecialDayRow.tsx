@@ -13,7 +13,7 @@ import { ItemSummary } from './ItemSummary';
 
 const EMPTY_DAY_LABEL = 'Choose a special';
 
-type SpecialDayCardProps = {
+type SpecialDayRowProps = {
   menu: StaffMenu;
   date: string;
   special: WeeklySpecial | undefined;
@@ -21,13 +21,13 @@ type SpecialDayCardProps = {
   onPress: () => void;
 };
 
-export function SpecialDayCard({
+export function SpecialDayRow({
   menu,
   date,
   special,
   isToday,
   onPress,
-}: SpecialDayCardProps): ReactNode {
+}: SpecialDayRowProps): ReactNode {
   const selection = findItemWithCategory(menu, special?.menuItemId);
   return (
     <PressableCard
