@@ -67,8 +67,7 @@ export function describeCartError(lines: CartLine[], context: CartContext): stri
   if (unavailableCount > 0) {
     return `Remove the unavailable ${unavailableCount === 1 ? 'item' : 'items'} to send`;
   }
-  if (errorKinds.includes('meal_period'))
-    return "Change the meal period, or remove what it doesn't serve";
+  if (errorKinds.includes('meal_period')) return 'Change the meal period or remove the item';
   if (errorKinds.includes('stock')) return 'Lower the quantity to send';
   return null;
 }

@@ -1,18 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { CodeRequestLayout } from '@/components/features/account/CodeRequestLayout';
 import { SignInHeading } from '@/components/features/account/SignInHeading';
 import { useCodeRequestSubmission } from '@/components/features/account/useCodeRequestSubmission';
 import type { RootScreenProps } from '@/components/navigation/routes';
 import { FormTextField } from '@/components/ui/FormTextField';
-import {
-  EMAIL_INPUT_PROPS,
-  FIRST_NAME_INPUT_PROPS,
-  LAST_NAME_INPUT_PROPS,
-} from '@/components/ui/inputProps';
+import { EMAIL_INPUT_PROPS } from '@/components/ui/inputProps';
+import { NameFields } from '@/components/ui/NameFields';
 import { TextButton } from '@/components/ui/TextButton';
 import { ILLUSTRATIONS } from '@/constants/illustrations';
 import { useMenu } from '@/hooks/useMenu';
@@ -35,22 +31,11 @@ export function RegisterScreen({ navigation }: RootScreenProps<'Register'>): Rea
       <SignInHeading illustration={ILLUSTRATIONS.backpack} title="Create your account">
         Your name goes on your orders, so the kitchen can find yours.
       </SignInHeading>
-      <View className="flex-row gap-3">
-        <FormTextField
-          control={control}
-          name="firstName"
-          {...FIRST_NAME_INPUT_PROPS}
-          onSubmitEditing={() => setFocus('lastName')}
-          className="flex-1"
-        />
-        <FormTextField
-          control={control}
-          name="lastName"
-          {...LAST_NAME_INPUT_PROPS}
-          onSubmitEditing={() => setFocus('email')}
-          className="flex-1"
-        />
-      </View>
+      <NameFields
+        control={control}
+        setFocus={setFocus}
+        paths={{ first: 'firstName', last: 'lastName', next: 'email' }}
+      />
       <FormTextField
         control={control}
         name="email"

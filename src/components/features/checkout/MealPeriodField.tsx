@@ -39,15 +39,17 @@ export function MealPeriodField({ pickup }: { pickup: PickupSelection }): ReactN
   if (mealPeriod === null) return <ScheduleFallback />;
   if (openPeriods.length === 0) return null;
 
+  const segments = openPeriods.map((value) => ({ value, label: MEAL_PERIOD_LABELS[value] }));
+  const alternatives = segments.map(({ label }) => label).join(' or ');
   const errorMessage = openPeriods.includes(mealPeriod)
     ? undefined
-    : `${MEAL_PERIOD_LABELS[mealPeriod]} isn't open now. Choose another meal period.`;
+    : `${MEAL_PERIOD_LABELS[mealPeriod]} isn't open now. Tap ${alternatives} to switch.`;
   return (
     <Field label="Meal period" errorMessage={errorMessage}>
       <SegmentedControl
         label="Meal period"
         role="radio"
-        segments={openPeriods.map((value) => ({ value, label: MEAL_PERIOD_LABELS[value] }))}
+        segments={segments}
         value={mealPeriod}
         onChange={selectMealPeriod}
       />

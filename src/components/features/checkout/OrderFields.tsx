@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { PaymentMethodPicker } from '@/components/features/orders/PaymentMethodPicker';
 import { Card } from '@/components/ui/Card';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { FormField } from '@/components/ui/FormField';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { FIRST_NAME_INPUT_PROPS, LAST_NAME_INPUT_PROPS } from '@/components/ui/inputProps';
+import { NameFields } from '@/components/ui/NameFields';
 import { useMenu } from '@/hooks/useMenu';
 import { countCodePoints } from '@/lib/text';
 import { MAX_SPECIAL_REQUEST_LENGTH } from '@/schemas/order';
@@ -22,22 +21,11 @@ export function OrderFields({ form: { control, setFocus } }: { form: OrderForm }
 
   return (
     <>
-      <View className="flex-row gap-3">
-        <FormTextField
-          control={control}
-          name="firstName"
-          {...FIRST_NAME_INPUT_PROPS}
-          onSubmitEditing={() => setFocus('lastName')}
-          className="flex-1"
-        />
-        <FormTextField
-          control={control}
-          name="lastName"
-          {...LAST_NAME_INPUT_PROPS}
-          onSubmitEditing={() => setFocus('specialRequest')}
-          className="flex-1"
-        />
-      </View>
+      <NameFields
+        control={control}
+        setFocus={setFocus}
+        paths={{ first: 'firstName', last: 'lastName', next: 'specialRequest' }}
+      />
       <FormTextField
         control={control}
         name="specialRequest"
