@@ -2,7 +2,7 @@ from datetime import date
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path, Response
+from fastapi import APIRouter, Depends, Path
 
 from lunchbell.accounts.dependencies import require_manager
 from lunchbell.dependencies import CurrentSchoolTime, DatabaseSession
@@ -18,10 +18,8 @@ manager_router = APIRouter(
 
 @router.get("/availability")
 async def get_availability(
-    response: Response, session: DatabaseSession, school_time: CurrentSchoolTime
+    session: DatabaseSession, school_time: CurrentSchoolTime
 ) -> schemas.Availability:
-    # A cached serverTime would set the app's clock back.
-    response.headers["Cache-Control"] = "no-store"
     return await build_availability(session, school_time=school_time)
 
 
