@@ -8,10 +8,13 @@ function rejectPrintWithCode(code: string) {
   jest.mocked(printAsync).mockRejectedValueOnce(Object.assign(new Error(code), { code }));
 }
 
-it('opens the print dialog with the HTML', async () => {
+it('opens the print dialog with the HTML and half-inch margins', async () => {
   await printHtml('<p>142</p>');
 
-  expect(printAsync).toHaveBeenCalledWith({ html: '<p>142</p>' });
+  expect(printAsync).toHaveBeenCalledWith({
+    html: '<p>142</p>',
+    margins: { top: 36, right: 36, bottom: 36, left: 36 },
+  });
 });
 
 it('resolves when the dialog is closed without printing', async () => {
