@@ -146,3 +146,16 @@ test('the notice of a new order scrolls a long list to it', async ({ page, serve
 
   await expect(page.getByRole('button', { name: 'Start preparing order 61' })).toBeInViewport();
 });
+
+test('a landscape tablet moves a whole column in two taps', async ({ page, server, openApp }) => {
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await createLunchOrders(server, 60);
+  await openApp({ caller: 'staff' });
+  await openStaffTab(page, 'Orders');
+
+  await pressButton(page, 'Start all');
+  await pressButton(page, 'Start 60 orders');
+
+  await expect(getVisibleText(page, 'No orders waiting')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Mark ready order 1', exact: true })).toBeVisible();
+});

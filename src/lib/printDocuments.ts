@@ -13,7 +13,7 @@ const BASE_CSS = `
   body { font: 11pt/1.3 -apple-system, Roboto, Helvetica, Arial, sans-serif; overflow-wrap: anywhere }
   .request { margin-top: 4pt; padding: 2pt 5pt; border: 1.5pt solid; border-radius: 4pt; font-weight: bold }`;
 
-// Inline blocks, because WebKit splits grid and flex items across pages.
+// A label is an inline block, so that a page break never splits it.
 const BAG_LABEL_CSS = `
   article { display: inline-block; vertical-align: top; width: 48%; min-height: 1.75in; margin: 1%;
     padding: 10pt; border: 1pt dashed gray; border-radius: 8pt; break-inside: avoid }

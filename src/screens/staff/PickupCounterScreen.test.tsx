@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { DOUBLE_TAP_GUARD_MS } from '@/hooks/useTouchDeferredValue';
+
 import { renderKitchen } from '../../../test/renderKitchen';
 import { buildSchoolInstant } from '../../../test/schoolTime';
+import { advanceTime } from '../../../test/timers';
 
 const ADVANCE_ROUTE = 'POST /staff/orders/{id}/advance';
 
@@ -25,6 +28,7 @@ it('applies a changed payment method to that order alone', async () => {
 
   await pressButton('Charge student ID $3.50, change payment method');
   await user.press(screen.getByRole('radio', { name: 'Cash' }));
+  await advanceTime(DOUBLE_TAP_GUARD_MS);
   await pressButton('Paid and collected order 1');
   await pressButton('2');
   await pressButton('Paid and collected order 2');
@@ -109,4 +113,24 @@ it('finds an order by name', async () => {
   await pressButton(/Pepperoni Slice/);
 
   expect(screen.getByRole('button', { name: 'Paid and collected order 2' })).toBeOnTheScreen();
+});
+
+it('does not hand over on a double tap on a search result', async () => {
+  const { orders, pressButton } = await renderKitchen('PickupCounter', [{ status: 'ready' }]);
+  await pressButton('Search by name');
+
+  await pressButton(/Maya Núñez/);
+  await pressButton('Paid and collected order 1');
+
+  expect(orders[0].status).toBe('ready');
+});
+
+it('does not hand over on a double tap on "Mark ready"', async () => {
+  const { orders, pressButton } = await renderKitchen('PickupCounter', [{ status: 'preparing' }]);
+  await pressButton('1');
+
+  await pressButton('Mark ready');
+  await pressButton('Paid and collected order 1');
+
+  expect(orders[0].status).toBe('ready');
 });

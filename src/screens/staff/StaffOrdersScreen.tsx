@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { OrderActionsProvider } from '@/components/features/kitchen/actions/OrderActionsProvider';
 import { PrintButton } from '@/components/features/kitchen/actions/PrintButton';
 import { NewOrderNotice } from '@/components/features/kitchen/board/NewOrderNotice';
 import { OrderBoard } from '@/components/features/kitchen/board/OrderBoard';
@@ -60,43 +59,41 @@ export function StaffOrdersScreen(): ReactNode {
   );
 
   return (
-    <OrderActionsProvider>
-      <KitchenScreen
-        title="Orders"
-        query={filter.query}
-        headerControls={headerControls}
-        isFullWidth={hasColumns}
-      >
-        {!hasColumns && (
-          <View className="pb-2">
-            {isSearchOpen ? (
-              <SearchField {...searchFieldProps} autoFocus />
-            ) : (
-              <KitchenFilterChips filter={filter} />
-            )}
-          </View>
-        )}
-        <View className="flex-1">
-          <QueryContent query={filter.query} subject="the orders">
-            {(allOrders) =>
-              searchText?.trim() ? (
-                <OrderSearchResults allOrders={allOrders} searchText={searchText} />
-              ) : (
-                <OrderBoard
-                  key={`${filter.serviceDate} ${filter.period} ${position.initialOrderId}`}
-                  periodOrders={filter.periodOrders}
-                  allOrders={allOrders}
-                  hasColumns={hasColumns}
-                  {...position}
-                  onStageChange={(stage) => setPosition({ stage })}
-                />
-              )
-            }
-          </QueryContent>
+    <KitchenScreen
+      title="Orders"
+      query={filter.query}
+      headerControls={headerControls}
+      isFullWidth={hasColumns}
+    >
+      {!hasColumns && (
+        <View className="pb-2">
+          {isSearchOpen ? (
+            <SearchField {...searchFieldProps} autoFocus />
+          ) : (
+            <KitchenFilterChips filter={filter} />
+          )}
         </View>
-        <NewOrderNotice onView={showReceivedOrder} />
-        <UnfinishedOrdersNotice />
-      </KitchenScreen>
-    </OrderActionsProvider>
+      )}
+      <View className="flex-1">
+        <QueryContent query={filter.query} subject="the orders">
+          {(allOrders) =>
+            searchText?.trim() ? (
+              <OrderSearchResults allOrders={allOrders} searchText={searchText} />
+            ) : (
+              <OrderBoard
+                key={`${filter.serviceDate} ${filter.period} ${position.initialOrderId}`}
+                periodOrders={filter.periodOrders}
+                allOrders={allOrders}
+                hasColumns={hasColumns}
+                {...position}
+                onStageChange={(stage) => setPosition({ stage })}
+              />
+            )
+          }
+        </QueryContent>
+      </View>
+      <NewOrderNotice onView={showReceivedOrder} />
+      <UnfinishedOrdersNotice />
+    </KitchenScreen>
   );
 }

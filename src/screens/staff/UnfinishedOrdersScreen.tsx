@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { OrderActionsProvider } from '@/components/features/kitchen/actions/OrderActionsProvider';
 import { OrderList } from '@/components/features/kitchen/board/OrderList';
 import { KitchenScreen } from '@/components/features/kitchen/KitchenScreen';
 import { QueryContent } from '@/components/layout/QueryContent';
@@ -16,28 +15,26 @@ export function UnfinishedOrdersScreen({
 }: RootScreenProps<'UnfinishedOrders'>): ReactNode {
   const query = useUnfinishedOrders();
   return (
-    <OrderActionsProvider>
-      <KitchenScreen title="Unfinished orders" query={query}>
-        <QueryContent query={query} subject="the orders">
-          {(orders) => (
-            <OrderList
-              orders={orders}
-              allOrders={orders}
-              buildGroups={buildUnfinishedGroups}
-              hasGroupActions
-              emptyState={
-                <EmptyState
-                  illustration={ILLUSTRATIONS.checkMark}
-                  title="All caught up"
-                  message="Every order from earlier days is finished."
-                >
-                  <Button label="Back to orders" onPress={navigation.goBack} />
-                </EmptyState>
-              }
-            />
-          )}
-        </QueryContent>
-      </KitchenScreen>
-    </OrderActionsProvider>
+    <KitchenScreen title="Unfinished orders" query={query}>
+      <QueryContent query={query} subject="the orders">
+        {(orders) => (
+          <OrderList
+            orders={orders}
+            allOrders={orders}
+            buildGroups={buildUnfinishedGroups}
+            hasGroupActions
+            emptyState={
+              <EmptyState
+                illustration={ILLUSTRATIONS.checkMark}
+                title="All caught up"
+                message="Every order from earlier days is finished."
+              >
+                <Button label="Back to orders" onPress={navigation.goBack} />
+              </EmptyState>
+            }
+          />
+        )}
+      </QueryContent>
+    </KitchenScreen>
   );
 }

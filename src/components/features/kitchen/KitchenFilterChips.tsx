@@ -14,8 +14,11 @@ import { formatRelativeDate } from '@/lib/dates';
 import { isOrderUnfinished } from '@/lib/orders';
 import { formatCount } from '@/lib/text';
 
+import { useBlockTouches } from './TouchGuard';
+
 export function KitchenFilterChips({ filter }: { filter: KitchenFilter }): ReactNode {
   const { today, serviceDate, query, selectPeriod } = filter;
+  const blockTouches = useBlockTouches();
   const isNarrow = useIsNarrowLayout();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const unfinishedOrders = query.data?.filter(isOrderUnfinished) ?? [];
@@ -24,6 +27,7 @@ export function KitchenFilterChips({ filter }: { filter: KitchenFilter }): React
   function selectDate(date: string): void {
     selectPeriod(filter.period, date);
     setIsCalendarOpen(false);
+    blockTouches();
   }
 
   return (

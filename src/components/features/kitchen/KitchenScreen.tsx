@@ -8,8 +8,10 @@ import { BackHeader } from '@/components/navigation/BackHeader';
 import { usePlatform } from '@/context/PlatformContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
+import { OrderActionsProvider } from './actions/OrderActionsProvider';
 import { LivePill } from './LivePill';
 import { StaleListNotice } from './StaleListNotice';
+import { TouchGuard } from './TouchGuard';
 
 type KitchenScreenProps = PropsWithChildren<{
   title: string;
@@ -21,7 +23,7 @@ type KitchenScreenProps = PropsWithChildren<{
   staleNoticePosition?: 'top' | 'bottom';
 }>;
 
-/** A screen that stays awake and says how current its orders are. */
+/** A screen that stays awake, says how current its orders are, and provides their actions. */
 export function KitchenScreen({
   title,
   query,
@@ -37,21 +39,25 @@ export function KitchenScreen({
   useFocusEffect(usePlatform().keepScreenAwake);
 
   return (
-    <Screen
-      isFullWidth={isFullWidth}
-      offlineMessage={null}
-      header={
-        <BackHeader title={title}>
-          {headerControls}
-          <LivePill isStale={isStale} />
-        </BackHeader>
-      }
-    >
-      <View className="flex-1 px-4">
-        {staleNoticePosition === 'top' && staleNotice}
-        {children}
-        {staleNoticePosition === 'bottom' && staleNotice}
-      </View>
-    </Screen>
+    <TouchGuard>
+      <OrderActionsProvider>
+        <Screen
+          isFullWidth={isFullWidth}
+          offlineMessage={null}
+          header={
+            <BackHeader title={title}>
+              {headerControls}
+              <LivePill isStale={isStale} />
+            </BackHeader>
+          }
+        >
+          <View className="flex-1 px-4">
+            {staleNoticePosition === 'top' && staleNotice}
+            {children}
+            {staleNoticePosition === 'bottom' && staleNotice}
+          </View>
+        </Screen>
+      </OrderActionsProvider>
+    </TouchGuard>
   );
 }

@@ -4,23 +4,22 @@ import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useToast } from '@/context/ToastContext';
 import { useUpdateOrdersInBulk } from '@/hooks/useStaffOrders';
-import { GROUP_ACTIONS, type GroupActionName } from '@/lib/groupActions';
+import { GROUP_ACTIONS } from '@/lib/groupActions';
 import { formatCount } from '@/lib/text';
 import { describeError } from '@/services/errorMessages';
-import type { BulkOrderResult, Order } from '@/services/generated';
+import type { BulkOrderResult } from '@/services/generated';
 
 import { CancellationSheet } from './CancellationSheet';
-import { useOrderActions } from './OrderActionsContext';
+import { useOrderActions, type GroupActionRequest } from './OrderActionsContext';
 import { SkippedOrdersSheet } from './SkippedOrdersSheet';
-
-type GroupActionSheetProps = { actionName: GroupActionName; orders: Order[]; listOrders: Order[] };
 
 /** Confirms an action on `orders`, and offers to extend it to the rest of their list. */
 export function GroupActionSheet({
   actionName,
+  groupTitle,
   orders,
   listOrders,
-}: GroupActionSheetProps): ReactNode {
+}: GroupActionRequest): ReactNode {
   const { closeSheet } = useOrderActions();
   const { showToast } = useToast();
   const { mutate: updateOrders, data: result, error, isPending } = useUpdateOrdersInBulk();
@@ -56,7 +55,7 @@ export function GroupActionSheet({
   return (
     <ActionSheet
       title={`${command}?`}
-      message={warning}
+      message={groupTitle && !isExtended ? `${groupTitle}. ${warning}` : warning}
       confirmLabel={command}
       confirmVariant={bulkAction === 'advance' ? 'primary' : 'danger'}
       errorMessage={error ? describeError(error) : undefined}

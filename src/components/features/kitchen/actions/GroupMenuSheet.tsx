@@ -22,7 +22,7 @@ export function GroupMenuSheet({ group, listOrders }: GroupMenuSheetProps): Reac
   const noShowRestriction = describeNoShowRestriction(orders[0], useSchedule());
 
   function confirmAction(actionName: GroupActionName): void {
-    openSheet({ name: 'groupAction', actionName, orders, listOrders });
+    openSheet({ name: 'groupAction', actionName, groupTitle: title, orders, listOrders });
   }
 
   return (

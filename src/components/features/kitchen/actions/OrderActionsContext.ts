@@ -5,12 +5,20 @@ import type { GroupActionName } from '@/lib/groupActions';
 import type { OrderGroup } from '@/lib/orderListRows';
 import type { Order } from '@/services/generated';
 
-/** A sheet holds its orders as staff saw them. `listOrders` are those of the group's whole list. */
+export type GroupActionRequest = {
+  actionName: GroupActionName;
+  groupTitle?: string;
+  orders: Order[];
+  /** The orders of every group in the same list. */
+  listOrders: Order[];
+};
+
+/** A sheet holds its orders as staff saw them, which gives each update its expected status. */
 export type OrderSheet =
   | { name: 'orderMenu' | 'payment' | 'cancel' | 'noShow' | 'collectUnpaid'; order: Order }
   | { name: 'print'; periodOrders: Order[] }
   | { name: 'groupMenu'; group: OrderGroup; listOrders: Order[] }
-  | { name: 'groupAction'; actionName: GroupActionName; orders: Order[]; listOrders: Order[] };
+  | ({ name: 'groupAction' } & GroupActionRequest);
 
 export type OrderActions = {
   advanceOrder: (order: Order) => void;

@@ -1,10 +1,8 @@
-import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 
 import { usePlatform } from '@/context/PlatformContext';
 import { useToast } from '@/context/ToastContext';
 import { useUpdateOrder } from '@/hooks/useStaffOrders';
-import { DOUBLE_TAP_GUARD_MS } from '@/hooks/useTouchDeferredValue';
 import { buildAdvanceRequest } from '@/lib/orderActions';
 import { describeOrderUpdateError } from '@/services/staffOrders';
 
@@ -14,6 +12,7 @@ import { OrderActionsContext, type OrderActions, type OrderSheet } from './Order
 import { OrderMenuSheet } from './OrderMenuSheet';
 import { OrderUpdateSheet } from './OrderUpdateSheet';
 import { PrintSheet } from './PrintSheet';
+import { useBlockTouches } from '../TouchGuard';
 
 function renderSheet(sheet: OrderSheet): ReactNode {
   switch (sheet.name) {
@@ -35,19 +34,12 @@ export function OrderActionsProvider({ children }: PropsWithChildren): ReactNode
   const { haptics } = usePlatform();
   const { showToast } = useToast();
   const [sheet, setSheet] = useState<OrderSheet | null>(null);
-  // Keeps the second tap of a double tap on a sheet's button from reaching the order behind it.
-  const [isTouchBlocked, setIsTouchBlocked] = useState(false);
+  const blockTouches = useBlockTouches();
   const { mutate: updateOrder } = useUpdateOrder({
     onSuccess: () => haptics.playImpact(),
     onError: (error, { order }) =>
       showToast({ kind: 'error', message: describeOrderUpdateError(error, order) }),
   });
-
-  useEffect(() => {
-    if (!isTouchBlocked) return;
-    const timeoutId = setTimeout(() => setIsTouchBlocked(false), DOUBLE_TAP_GUARD_MS);
-    return () => clearTimeout(timeoutId);
-  }, [isTouchBlocked]);
 
   const actions = useMemo<OrderActions>(
     () => ({
@@ -56,21 +48,15 @@ export function OrderActionsProvider({ children }: PropsWithChildren): ReactNode
       openSheet: setSheet,
       closeSheet: () => {
         setSheet(null);
-        setIsTouchBlocked(true);
+        blockTouches();
       },
     }),
-    [updateOrder],
+    [updateOrder, blockTouches],
   );
 
   return (
     <OrderActionsContext value={actions}>
-      <View
-        collapsable={false}
-        className="flex-1"
-        style={{ pointerEvents: isTouchBlocked ? 'none' : 'auto' }}
-      >
-        {children}
-      </View>
+      {children}
       {sheet && renderSheet(sheet)}
     </OrderActionsContext>
   );

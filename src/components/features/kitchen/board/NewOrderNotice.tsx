@@ -7,8 +7,11 @@ import { useUnseenOrders } from '@/hooks/useUnseenOrders';
 import { describeNewOrders } from '@/lib/staffOrders';
 import type { Order } from '@/services/generated';
 
+import { useBlockTouches } from '../TouchGuard';
+
 /** Stays until the orders that arrived are viewed or started. A toast would cover buttons. */
 export function NewOrderNotice({ onView }: { onView: (order: Order) => void }): ReactNode {
+  const blockTouches = useBlockTouches();
   const { unseenOrders, markPeriodSeen } = useUnseenOrders();
   const [oldestOrder] = unseenOrders;
   const message = describeNewOrders(unseenOrders);
@@ -17,6 +20,7 @@ export function NewOrderNotice({ onView }: { onView: (order: Order) => void }): 
   function viewOrder(order: Order): void {
     markPeriodSeen(order.mealPeriod);
     onView(order);
+    blockTouches();
   }
 
   if (oldestOrder === undefined) return null;

@@ -36,9 +36,12 @@ export function OrderGroupHeader({
       </Heading>
       {hasActions && actionName !== null && (
         <TextButton
+          className="max-w-[45%]"
           label={GROUP_ACTIONS[actionName].label}
           accessibilityLabel={`${GROUP_ACTIONS[actionName].label}, ${title}`}
-          onPress={() => openSheet({ name: 'groupAction', actionName, orders, listOrders })}
+          onPress={() =>
+            openSheet({ name: 'groupAction', actionName, groupTitle: title, orders, listOrders })
+          }
         />
       )}
       {hasActions && (

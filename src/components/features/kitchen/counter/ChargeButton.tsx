@@ -11,6 +11,7 @@ import { formatCents } from '@/lib/money';
 import type { PaymentMethod } from '@/services/generated';
 
 import { useCounterSize } from './useCounterSize';
+import { useBlockTouches } from '../TouchGuard';
 
 const CHARGE_LABELS: Record<PaymentMethod, string> = {
   cash: 'Take cash',
@@ -31,6 +32,7 @@ export function ChargeButton({
   onChange,
 }: ChargeButtonProps): ReactNode {
   const isCompact = useCounterSize() === 'compact';
+  const blockTouches = useBlockTouches();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const label = CHARGE_LABELS[paymentMethod];
   const total = formatCents(totalCents);
@@ -38,6 +40,7 @@ export function ChargeButton({
   function selectMethod(selectedMethod: PaymentMethod): void {
     onChange(selectedMethod);
     setIsPickerOpen(false);
+    blockTouches();
   }
 
   return (
@@ -56,6 +59,7 @@ export function ChargeButton({
           <Text
             variant={isCompact ? 'small' : 'body'}
             weight="medium"
+            maxFontSizeMultiplier={1.4}
             color="warningText"
             className="shrink"
           >

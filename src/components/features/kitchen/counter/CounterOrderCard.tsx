@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -16,28 +17,33 @@ import type { Order } from '@/services/generated';
 import { ChargeButton } from './ChargeButton';
 import { useCounterSize } from './useCounterSize';
 import { OrderContents } from '../OrderContents';
+import { useBlockTouches } from '../TouchGuard';
 
 const SIZES = {
-  compact: { className: 'shrink gap-2 p-3', nameVariant: 'body', buttonSize: 'small' },
-  medium: { className: 'shrink gap-2.5 p-4', nameVariant: 'title', buttonSize: 'large' },
-  large: { className: 'flex-1 gap-4 p-6', nameVariant: 'display', buttonSize: 'large' },
+  compact: { className: 'gap-2 p-3', nameVariant: 'body', buttonSize: 'small' },
+  medium: { className: 'gap-2.5 p-4', nameVariant: 'title', buttonSize: 'large' },
+  large: { className: 'gap-4 p-6', nameVariant: 'display', buttonSize: 'large' },
 } as const;
 
 type CounterOrderCardProps = { order: Order; counter: PickupCounterState };
 
 export function CounterOrderCard({ order, counter }: CounterOrderCardProps): ReactNode {
   const { advanceOrder, isPending, errorMessage } = counter;
+  const blockTouches = useBlockTouches();
   const size = useCounterSize();
   const { className, nameVariant, buttonSize } = SIZES[size];
   const [paymentMethod, setPaymentMethod] = useState(order.paymentMethod);
   const restriction = describeCollectionRestriction(order);
-  const markReadyAction = {
-    label: isPending ? 'Saving…' : 'Mark ready',
-    onPress: () => advanceOrder(order),
-  };
+
+  function markReady(): void {
+    advanceOrder(order);
+    blockTouches();
+  }
+
+  const markReadyAction = { label: isPending ? 'Saving…' : 'Mark ready', onPress: markReady };
 
   return (
-    <Card className={className}>
+    <Card className={clsx('shrink', className, size === 'large' && restriction === null && 'grow')}>
       <ScrollView
         tabIndex={0}
         persistentScrollbar

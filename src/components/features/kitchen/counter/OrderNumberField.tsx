@@ -8,16 +8,19 @@ import type { PickupCounterState } from '@/hooks/usePickupCounter';
 import type { Order } from '@/services/generated';
 
 import { NameSearchSheet } from './NameSearchSheet';
+import { useBlockTouches } from '../TouchGuard';
 
 type OrderNumberFieldProps = { counter: PickupCounterState; todaysOrders: Order[] };
 
 export function OrderNumberField({ counter, todaysOrders }: OrderNumberFieldProps): ReactNode {
   const { digits, lookup, enterInput } = counter;
+  const blockTouches = useBlockTouches();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
 
   function selectOrder({ orderNumber }: Order): void {
     enterInput({ digits: String(orderNumber) });
     setIsSearchOpen(false);
+    blockTouches();
   }
 
   return (

@@ -53,7 +53,7 @@ export function PrepTotals({ periodOrders }: { periodOrders: Order[] }): ReactNo
             <EmptyState
               illustration={ILLUSTRATIONS.cook}
               title="Nothing to make"
-              message="Totals appear here as students send their orders."
+              message="Totals appear here as orders come in."
             />
           </ScreenScrollView>
         ) : (
