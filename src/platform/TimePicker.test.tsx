@@ -1,4 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -54,7 +55,9 @@ describe('IosTimePicker', () => {
     return (
       <GestureHandlerRootView>
         <ToastProvider>
-          <SheetHost>{children}</SheetHost>
+          <NavigationContainer>
+            <SheetHost>{children}</SheetHost>
+          </NavigationContainer>
         </ToastProvider>
       </GestureHandlerRootView>
     );

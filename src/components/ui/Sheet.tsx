@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -28,8 +29,7 @@ type SheetProps = PropsWithChildren<{
   onClose: () => void;
 }>;
 
-/** A bottom sheet that is open while it is mounted. */
-export function Sheet({
+function OpenSheet({
   title,
   isTitleHidden = false,
   titleAccessory,
@@ -106,6 +106,11 @@ export function Sheet({
       </KeyboardAvoidingView>
     </Portal>
   );
+}
+
+/** A bottom sheet that is open while it is mounted and no other screen covers its own. */
+export function Sheet(props: SheetProps): ReactNode {
+  return useIsFocused() ? <OpenSheet {...props} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildAvailability, buildCartLine } from '../../../../test/factories';
+import { ControllableServer } from '../../../../test/ControllableServer';
+import { buildAvailability, buildCartLine, DEVICE_ID } from '../../../../test/factories';
 import { openItemDetail } from '../../../../test/menuActions';
 import { renderApp } from '../../../../test/renderApp';
+import { flushUpdates } from '../../../../test/timers';
 
 it('adds the selected quantity and closes', async () => {
   const { user } = await renderApp({ route: 'Menu' });
@@ -66,4 +68,17 @@ it('stays closed once its item has left the menu', async () => {
   }
 
   expect(screen.queryByRole('heading', { name: 'Pepperoni Slice' })).not.toBeOnTheScreen();
+});
+
+it('does not cover a ticket that a reminder opens', async () => {
+  const server = new ControllableServer();
+  const order = server.addOrder({ deviceId: DEVICE_ID });
+  const { services } = await renderApp({ server, route: 'Menu' });
+  await openItemDetail('Tomato Soup');
+
+  const [reportReminderPress] = services.reminders.subscribeToPresses.mock.lastCall!;
+  await flushUpdates(() => reportReminderPress(order.id));
+
+  expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
+  expect(screen.queryByRole('heading', { name: 'Tomato Soup' })).not.toBeOnTheScreen();
 });
