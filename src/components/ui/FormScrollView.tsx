@@ -42,6 +42,8 @@ export function FormScrollView({
   return (
     <ScrollView
       ref={scrollViewRef}
+      // Lets a keyboard scroll content that has no focusable control.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow"
       {...scrollViewProps}

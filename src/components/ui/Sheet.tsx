@@ -90,11 +90,7 @@ function OpenSheet({
                 {isFullHeight ? (
                   <View className="flex-1 gap-3 px-5">{children}</View>
                 ) : (
-                  <FormScrollView
-                    tabIndex={0}
-                    contentClassName="gap-3 px-5"
-                    alwaysBounceVertical={false}
-                  >
+                  <FormScrollView contentClassName="gap-3 px-5" alwaysBounceVertical={false}>
                     {children}
                   </FormScrollView>
                 )}
