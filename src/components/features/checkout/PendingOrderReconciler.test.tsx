@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { POLL_INTERVAL_MS } from '@/services/queryCache';
 import { pendingOrderStorage } from '@/store/pendingOrderSlice';
 
-import { pressAndFlush, renderCheckout, sendOrder } from '../../../../test/checkoutActions';
+import {
+  fillGuestForm,
+  pressAndFlush,
+  renderCheckout,
+  renderGuestCheckout,
+  sendOrder,
+} from '../../../../test/checkoutActions';
 import { buildSchoolInstant } from '../../../../test/schoolTime';
 import { advanceTime } from '../../../../test/timers';
 
@@ -109,6 +115,22 @@ it('uses a new key once the first order has been seen', async () => {
   await sendOrder(user);
 
   expect(server.orders.map(({ mealPeriod }) => mealPeriod)).toEqual(['lunch', 'snack']);
+});
+
+it("gets a guest's first order from a retry after sign-in", async () => {
+  const { user, server, services, restartApp } = await renderGuestCheckout();
+  server.stubError('GET /orders/mine');
+  server.dropNextResponse('POST /orders');
+  await fillGuestForm(user);
+  await sendOrder(user);
+  await services.tokenStorage.saveCredentials(server.createCredentials('student'));
+  await restartApp();
+  await user.press(screen.getByRole('radio', { name: 'Cash' }));
+
+  await sendOrder(user);
+
+  expect(screen.getByText('Your earlier order went through')).toBeOnTheScreen();
+  expect(server.orders).toHaveLength(1);
 });
 
 it("warns after a sign-out that the user's order may have gone through", async () => {
