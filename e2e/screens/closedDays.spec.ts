@@ -1,7 +1,12 @@
 import { getVisibleText, pressButton } from '../support/actions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { getSheet, getTextbox, openManageScreen, pressCalendarDay } from '../support/managerActions';
+import {
+  getSheet,
+  getTextbox,
+  openManageScreen,
+  pressCalendarDay,
+} from '../support/managerActions';
 
 const CLOSED_DAYS = [
   { startDate: '2027-01-13', endDate: '2027-01-13', reason: 'Snow day' },

@@ -1,7 +1,13 @@
 import { getVisibleText, openStaffTab, pressButton } from '../support/actions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { choosePhoto, getSheet, getTextbox, INVALID_PHOTO, selectEditorItem } from '../support/managerActions';
+import {
+  choosePhoto,
+  getSheet,
+  getTextbox,
+  INVALID_PHOTO,
+  selectEditorItem,
+} from '../support/managerActions';
 import { disconnectServer } from '../support/network';
 
 test.beforeEach(async ({ page, openApp }) => {

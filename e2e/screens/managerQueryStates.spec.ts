@@ -34,7 +34,10 @@ for (const [name, path, openScreen] of SCREENS) {
 
   test(`${name} offline`, async ({ page, openApp, server }) => {
     await openApp({ caller: 'manager' });
-    await Promise.all([page.waitForResponse((response) => response.url().includes(path)), openScreen(page)]);
+    await Promise.all([
+      page.waitForResponse((response) => response.url().includes(path)),
+      openScreen(page),
+    ]);
     await disconnectServer(page, server.url);
     await expect(getVisibleText(page, 'No connection. This may be out of date.')).toBeVisible();
     await captureScreen(page);

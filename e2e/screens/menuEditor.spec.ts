@@ -1,7 +1,11 @@
 import { getVisibleText, openStaffTab, pressButton } from '../support/actions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { applyLongestNames, LONGEST_CATEGORY_NAME, LONGEST_ITEM_NAME } from '../support/longestNames';
+import {
+  applyLongestNames,
+  LONGEST_CATEGORY_NAME,
+  LONGEST_ITEM_NAME,
+} from '../support/longestNames';
 import { getSheet, getTextbox, openEditorSection, pickTime } from '../support/managerActions';
 
 const tag = ['@screen', '@tablet'];

@@ -32,7 +32,11 @@ export async function selectEditorItem(page: Page, itemName: string): Promise<vo
   await page.getByRole('button', { name: itemName }).click();
 }
 
-export async function chooseFile(page: Page, buttonName: string | RegExp, file: ChosenFile): Promise<void> {
+export async function chooseFile(
+  page: Page,
+  buttonName: string | RegExp,
+  file: ChosenFile,
+): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, buttonName);
   await (await fileChooser).setFiles(file);
@@ -40,7 +44,11 @@ export async function chooseFile(page: Page, buttonName: string | RegExp, file: 
 
 export async function chooseMenuFile(page: Page, csvLines: string[]): Promise<void> {
   const buffer = Buffer.from(csvLines.join('\n'));
-  await chooseFile(page, 'Choose a file', { name: 'spring-menu.csv', mimeType: 'text/csv', buffer });
+  await chooseFile(page, 'Choose a file', {
+    name: 'spring-menu.csv',
+    mimeType: 'text/csv',
+    buffer,
+  });
 }
 
 export async function choosePhoto(page: Page, file: ChosenFile = PHOTO_PATH): Promise<void> {
@@ -48,7 +56,11 @@ export async function choosePhoto(page: Page, file: ChosenFile = PHOTO_PATH): Pr
   await chooseFile(page, 'Choose from your photos', file);
 }
 
-export const INVALID_PHOTO = { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('text') };
+export const INVALID_PHOTO = {
+  name: 'notes.jpg',
+  mimeType: 'image/jpeg',
+  buffer: Buffer.from('text'),
+};
 
 export async function pickTime(page: Page, label: string, timeOfDay: string): Promise<void> {
   await page.getByRole('button', { name: `${label},` }).click();
@@ -61,7 +73,10 @@ export async function pressCalendarDay(page: Page, dayOfMonth: number): Promise<
   await page.getByRole('dialog').getByText(`${dayOfMonth}`, { exact: true }).click();
 }
 
-export async function downloadFile(page: Page, buttonName: string | RegExp): Promise<{ name: string; buffer: Buffer }> {
+export async function downloadFile(
+  page: Page,
+  buttonName: string | RegExp,
+): Promise<{ name: string; buffer: Buffer }> {
   const downloadEvent = page.waitForEvent('download');
   await pressButton(page, buttonName);
   const download = await downloadEvent;
