@@ -1,6 +1,6 @@
 import partyPopper from '@lobehub/fluent-emoji-3d/assets/1f389.webp';
 import backpack from '@lobehub/fluent-emoji-3d/assets/1f392.webp';
-import document from '@lobehub/fluent-emoji-3d/assets/1f4c4.webp';
+import document from '@lobehub/fluent-emoji-3d/assets/1f4cb.webp';
 import calendar from '@lobehub/fluent-emoji-3d/assets/1f4c5.webp';
 import chart from '@lobehub/fluent-emoji-3d/assets/1f4ca.webp';
 import satelliteDish from '@lobehub/fluent-emoji-3d/assets/1f4e1.webp';
