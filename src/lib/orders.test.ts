@@ -1,5 +1,4 @@
 import {
-  findOrderToRepeat,
   formatFullName,
   formatPickupRange,
   isOrderExpired,
@@ -40,16 +39,6 @@ it('lists status changes, and not new orders', () => {
   const previousOrders = [{ ...changed, status: 'preparing' }, unchanged];
 
   expect(listStatusChanges(previousOrders, [added, changed, unchanged])).toEqual([changed]);
-});
-
-it.each([
-  [['received', 'cancelled', 'collected'], 'collected'],
-  [['received', 'cancelled'], 'cancelled'],
-  [['received'], undefined],
-])('of %j, repeats the %s order', (statuses, expectedStatus) => {
-  const orders = statuses.map((status) => buildOrder({ status }));
-
-  expect(findOrderToRepeat(orders, TODAY)?.status).toBe(expectedStatus);
 });
 
 it.each([

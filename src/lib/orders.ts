@@ -29,14 +29,6 @@ export function listStatusChanges(previousOrders: Order[], orders: Order[]): Ord
   );
 }
 
-/** Returns the newest collected order, else the newest past order. */
-export function findOrderToRepeat(orders: Order[], today: string | undefined): Order | undefined {
-  return (
-    orders.find(({ status }) => status === 'collected') ??
-    orders.find((order) => isOrderPast(order, today))
-  );
-}
-
 /** The names of an order without an account are erased after 30 days. */
 export function formatFullName(person: { firstName: string; lastName: string }): string {
   return `${person.firstName} ${person.lastName}`.trim() || 'Name removed';

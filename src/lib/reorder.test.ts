@@ -1,5 +1,6 @@
-import { buildReorder, describeOmittedLines } from './reorder';
+import { buildReorder, describeOmittedLines, findOrderToRepeat } from './reorder';
 import { buildMenu, buildOrder, buildOrderLine, buildSchedule } from '../../test/factories';
+import { buildSchoolInstant, SERVICE_DATE } from '../../test/schoolTime';
 
 function reorderLine(line, schedule = buildSchedule()) {
   return buildReorder(buildOrder({ lines: [line] }), buildMenu(), schedule);
@@ -44,4 +45,42 @@ it("keeps a line whose period is unknown, without today's schedule", () => {
   const line = buildOrderLine({ nameSnapshot: 'Bagel & Cream Cheese' });
 
   expect(reorderLine(line, null).lines).toHaveLength(1);
+});
+
+describe('findOrderToRepeat', () => {
+  const lunch = buildOrder({ status: 'collected' });
+  const snack = buildOrder({ status: 'collected', mealPeriod: 'snack' });
+
+  function findOrderAt(timeOfDay: string, orders) {
+    const schedule = buildSchedule({ serverTime: buildSchoolInstant(timeOfDay) });
+    return findOrderToRepeat(orders, { menu: buildMenu(), schedule, today: SERVICE_DATE });
+  }
+
+  it.each([
+    [['received', 'cancelled', 'collected'], 'collected'],
+    [['received', 'cancelled'], 'cancelled'],
+    [['received'], undefined],
+  ])('of %j, returns the %s order', (statuses, expectedStatus) => {
+    const orders = statuses.map((status) => buildOrder({ status }));
+
+    expect(findOrderAt('09:00', orders)?.status).toBe(expectedStatus);
+  });
+
+  it("skips an order of another day's special", () => {
+    const lines = [buildOrderLine({ nameSnapshot: 'Street Tacos' })];
+
+    expect(findOrderAt('09:00', [buildOrder({ status: 'collected', lines }), lunch])).toBe(lunch);
+  });
+
+  it('skips an order whose period has closed', () => {
+    expect(findOrderAt('10:30', [snack, lunch])).toBe(lunch);
+  });
+
+  it('skips an order whose period already has an open order', () => {
+    expect(findOrderAt('09:00', [buildOrder({ status: 'received' }), lunch, snack])).toBe(snack);
+  });
+
+  it('returns the newest order when none can be sent', () => {
+    expect(findOrderAt('13:00', [lunch, snack])).toBe(lunch);
+  });
 });

@@ -2,7 +2,8 @@ import type { Menu, Order, OrderLine } from '@/services/generated';
 
 import type { CartLine } from './cart';
 import { getItemRestriction, getRemainingStock } from './itemAvailability';
-import type { Schedule } from './schedule';
+import { isOrderOpen, isOrderPast } from './orders';
+import { listOpenPeriods, type Schedule } from './schedule';
 import { formatList } from './text';
 
 /** The units of a past order that cannot be ordered now. `reason` is shown to the student. */
@@ -40,6 +41,32 @@ export function buildReorder(order: Order, menu: Menu, schedule: Schedule | null
     lines: lineReorders.flatMap(({ lines }) => lines),
     omittedLines: lineReorders.flatMap(({ omittedLines }) => omittedLines),
   };
+}
+
+type ReorderContext = { menu: Menu; schedule: Schedule | null; today: string | undefined };
+
+/**
+ * Returns the newest past order that can be sent again unchanged, else the newest past order.
+ * Collected orders take precedence in both cases.
+ */
+export function findOrderToRepeat(
+  orders: Order[],
+  { menu, schedule, today }: ReorderContext,
+): Order | undefined {
+  const candidates = [
+    ...orders.filter(({ status }) => status === 'collected'),
+    ...orders.filter((order) => order.status !== 'collected' && isOrderPast(order, today)),
+  ];
+  const openOrders = orders.filter((order) => isOrderOpen(order, today));
+  const availablePeriods = (schedule ? listOpenPeriods(schedule) : []).filter(
+    (period) => !openOrders.some(({ mealPeriod }) => mealPeriod === period),
+  );
+  const repeatableOrder = candidates.find(
+    (order) =>
+      availablePeriods.includes(order.mealPeriod) &&
+      buildReorder(order, menu, schedule).omittedLines.length === 0,
+  );
+  return repeatableOrder ?? candidates[0];
 }
 
 /** Formats "Left out: 1 × Milk (Sold out) and 2 × Street Tacos (Served Tuesday)." */

@@ -2,15 +2,22 @@ import type { ReactNode } from 'react';
 
 import { LineRow } from '@/components/features/cart/LineRow';
 import { Card } from '@/components/ui/Card';
+import { useSchedule } from '@/hooks/useAvailability';
+import { useMenu } from '@/hooks/useMenu';
 import { useMyOrders } from '@/hooks/useMyOrders';
 import { useToday } from '@/hooks/useToday';
-import { findOrderToRepeat, summarizeOrderLines } from '@/lib/orders';
+import { summarizeOrderLines } from '@/lib/orders';
+import { findOrderToRepeat } from '@/lib/reorder';
 
 import { OrderAgainButton } from './OrderAgainButton';
 
 /** Renders nothing until the student has a past order. */
 export function OrderAgainCard(): ReactNode {
-  const order = findOrderToRepeat(useMyOrders().data ?? [], useToday());
+  const orders = useMyOrders().data ?? [];
+  const menu = useMenu().data;
+  const schedule = useSchedule();
+  const today = useToday();
+  const order = menu && findOrderToRepeat(orders, { menu, schedule, today });
   if (!order) return null;
 
   const summary = summarizeOrderLines(order.lines);
