@@ -9,12 +9,14 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
+import { useDispatch } from 'react-redux';
 
 import type { Credentials } from '@/platform/types';
 import { createApiClient, type ApiClient } from '@/services/apiClient';
 import type { Identity } from '@/services/identity';
 import { removePrivateQueries } from '@/services/queryCache';
 import { deleteOtherUsersQueries, saveQueriesOnChange } from '@/services/queryStorage';
+import { clearDefaultSpecialRequest } from '@/store/cartSlice';
 
 import { usePlatform } from './PlatformContext';
 import { useToast } from './ToastContext';
@@ -36,6 +38,7 @@ export function SessionProvider({
   const { tokenStorage, crashReporter } = usePlatform();
   const { showToast } = useToast();
   const queryClient = useQueryClient();
+  const dispatch = useDispatch();
   const [credentials, setCredentials] = useState(identity.credentials);
   const currentToken = useRef(identity.credentials?.token);
   const userId = credentials?.userId;
@@ -52,13 +55,14 @@ export function SessionProvider({
       if (nextCredentials) {
         await tokenStorage.saveCredentials(nextCredentials).catch(crashReporter.recordError);
       } else {
+        dispatch(clearDefaultSpecialRequest());
         await tokenStorage.deleteCredentials().catch(crashReporter.recordError);
       }
       setCredentials(nextCredentials);
       removePrivateQueries(queryClient);
       await deleteOtherUsersQueries(nextCredentials?.userId).catch(crashReporter.recordError);
     },
-    [queryClient, tokenStorage, crashReporter],
+    [queryClient, dispatch, tokenStorage, crashReporter],
   );
 
   const expireToken = useCallback(

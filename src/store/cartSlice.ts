@@ -9,7 +9,7 @@ import {
   type CartLine,
   type LineQuantity,
 } from '@/lib/cart';
-import type { OmittedLine, Reorder } from '@/lib/reorder';
+import type { OmittedLine } from '@/lib/reorder';
 import type { MealPeriod, Order } from '@/services/generated';
 
 import { createStateStorage } from './persistence';
@@ -25,11 +25,14 @@ const cartSchema = z.object({
   ),
   /** The period of the order that this cart repeats, which Order preselects while it is open. */
   preferredMealPeriod: z.enum(MEAL_PERIODS).nullable(),
+  /** The special request of that order, which Order fills in. */
+  defaultSpecialRequest: z.string().optional(),
 });
 
 export type CartState = {
   lines: CartLine[];
   preferredMealPeriod: MealPeriod | null;
+  defaultSpecialRequest?: string;
   /** What "Order again" left out. The reasons are short-lived, so `cartSchema` drops them. */
   omittedLines?: OmittedLine[];
   /** Counts the carts sent or replaced since launch. A change resets the order form. */
@@ -42,6 +45,7 @@ function removeEmptyLines(cart: CartState): void {
   cart.lines = cart.lines.filter(({ quantity }) => quantity > 0);
   if (cart.lines.length > 0) return;
   cart.preferredMealPeriod = null;
+  delete cart.defaultSpecialRequest;
   delete cart.omittedLines;
 }
 
@@ -75,10 +79,13 @@ const cartSlice = createSlice({
       cart.generation = (cart.generation ?? 0) + 1;
     },
     /** Replaces the cart's lines with those of a past order. */
-    addOrderLinesToCart: (
-      cart,
-      { payload }: PayloadAction<Reorder & { preferredMealPeriod: MealPeriod }>,
-    ) => ({ ...payload, generation: (cart.generation ?? 0) + 1 }),
+    addOrderLinesToCart: (cart, { payload }: PayloadAction<Omit<CartState, 'generation'>>) => ({
+      ...payload,
+      generation: (cart.generation ?? 0) + 1,
+    }),
+    clearDefaultSpecialRequest(cart) {
+      delete cart.defaultSpecialRequest;
+    },
     dismissOmittedLines(cart) {
       delete cart.omittedLines;
     },
@@ -86,6 +93,7 @@ const cartSlice = createSlice({
   selectors: {
     selectCartLines: (cart) => cart.lines,
     selectPreferredMealPeriod: (cart) => cart.preferredMealPeriod,
+    selectDefaultSpecialRequest: (cart) => cart.defaultSpecialRequest ?? '',
     selectCartGeneration: (cart) => cart.generation,
     selectOmittedLines: (cart) => cart.omittedLines,
   },
@@ -96,11 +104,13 @@ export const {
   setCartLineQuantity,
   removeOrderedLines,
   addOrderLinesToCart,
+  clearDefaultSpecialRequest,
   dismissOmittedLines,
 } = cartSlice.actions;
 export const {
   selectCartLines,
   selectPreferredMealPeriod,
+  selectDefaultSpecialRequest,
   selectOmittedLines,
   selectCartGeneration,
 } = cartSlice.selectors;

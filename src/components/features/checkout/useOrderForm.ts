@@ -6,6 +6,7 @@ import { useSession } from '@/context/SessionContext';
 import { useAccount } from '@/hooks/useAccount';
 import { useMyOrders } from '@/hooks/useMyOrders';
 import { orderFormSchema, type OrderFormInput, type OrderFormOutput } from '@/schemas/order';
+import { selectDefaultSpecialRequest } from '@/store/cartSlice';
 import { selectPreferences } from '@/store/preferencesSlice';
 import { useAppSelector } from '@/store/store';
 
@@ -23,6 +24,7 @@ export function useOrderForm(): OrderForm {
   const account = useAccount().data;
   const lastOrder = useMyOrders().data?.[0];
   const { lastPaymentMethod } = useAppSelector(selectPreferences);
+  const specialRequest = useAppSelector(selectDefaultSpecialRequest);
   const student = userId === undefined ? lastOrder : account;
   const isKnownStudent = useIsKnownStudent();
 
@@ -31,7 +33,7 @@ export function useOrderForm(): OrderForm {
     values: {
       firstName: student?.firstName ?? '',
       lastName: student?.lastName ?? '',
-      specialRequest: '',
+      specialRequest,
       paymentMethod: lastOrder?.paymentMethod ?? lastPaymentMethod,
       isStudent: isKnownStudent,
     },

@@ -29,6 +29,29 @@ it("sends in two taps from Home, at today's prices and for the same period", asy
   });
 });
 
+describe('with a special request', () => {
+  const orderWithRequest = { ...pastOrder, specialRequest: 'No cheese' };
+
+  it('sends the request again', async () => {
+    const { user, server } = await renderTicket(orderWithRequest);
+
+    await pressAndFlush(user, 'Order again');
+    await sendOrder(user);
+
+    expect(server.orders[1].specialRequest).toBe('No cheese');
+  });
+
+  it('removes the request from the form at sign-out', async () => {
+    const { user, server } = await renderTicket(orderWithRequest);
+    await pressAndFlush(user, 'Order again');
+
+    server.usersByToken.clear();
+    await server.emitEvent('my_orders');
+
+    expect(screen.getByLabelText('Special request (optional)')).toHaveDisplayValue('');
+  });
+});
+
 it('says what it left out, and why', async () => {
   const server = new ControllableServer();
   server.findItem('Milk').soldOut = true;

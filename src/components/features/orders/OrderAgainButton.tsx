@@ -32,7 +32,13 @@ export function OrderAgainButton({ order, ...buttonProps }: OrderAgainButtonProp
 
   function fillCart(): void {
     setOpenSheet(null);
-    dispatch(addOrderLinesToCart({ ...reorder, preferredMealPeriod: order.mealPeriod }));
+    dispatch(
+      addOrderLinesToCart({
+        ...reorder,
+        preferredMealPeriod: order.mealPeriod,
+        defaultSpecialRequest: order.specialRequest,
+      }),
+    );
     haptics.playImpact();
     openStudentTab({ screen: 'Order' });
   }
