@@ -4,7 +4,7 @@ import { buildOrder } from '../../test/factories';
 it.each([
   [{ status: 'received' }, 'Order received', 'The kitchen has your order.'],
   [{ status: 'preparing' }, 'Being prepared', 'Pickup starts at 12:00 PM.'],
-  [{ status: 'ready' }, 'Ready for pickup', 'Show this at the counter.'],
+  [{ status: 'ready' }, 'Ready for pickup', 'Show this at the counter from 12:00 PM.'],
   [
     { status: 'collected', collectedAt: '2027-01-13T12:04:09-08:00' },
     'Order collected',

@@ -19,7 +19,10 @@ export function describeOrderStatus(order: Order): TicketHeading {
         message: `Pickup starts at ${formatInstant(order.pickupStartsAt)}.`,
       };
     case 'ready':
-      return { title: 'Ready for pickup', message: 'Show this at the counter.' };
+      return {
+        title: 'Ready for pickup',
+        message: `Show this at the counter from ${formatInstant(order.pickupStartsAt)}.`,
+      };
     case 'collected':
       return {
         title: 'Order collected',
