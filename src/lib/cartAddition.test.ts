@@ -53,7 +53,7 @@ describe('describePeriodConflict', () => {
     const schedule = buildSchedule({ serverTime: buildSchoolInstant('09:45') });
 
     expect(describePeriodConflict(pizza, [muffin], schedule)).toBe(
-      'Added, but no open meal serves everything in your cart.',
+      'Added to cart, but no open meal serves everything in your cart.',
     );
   });
 

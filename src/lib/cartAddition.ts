@@ -58,6 +58,6 @@ export function describePeriodConflict(
     (item) => !haveCommonPeriod([addedItem, item], MEAL_PERIODS),
   );
   return conflictingItem
-    ? `Added, but it's for a different meal than ${conflictingItem.name}. Order them separately.`
-    : 'Added, but no open meal serves everything in your cart.';
+    ? `Added to cart, but it's for a different meal than ${conflictingItem.name}. Order them separately.`
+    : 'Added to cart, but no open meal serves everything in your cart.';
 }
