@@ -55,6 +55,15 @@ it('keeps the price at which an item was added, and flags the new one', async ()
   expect(screen.getByText('Now $3.75 each')).toBeOnTheScreen();
 });
 
+it('shows the new name of an item that was renamed after it was added', async () => {
+  const { server } = await renderCheckout({ cartLines: [buildCartLine({ name: 'Tomato Soup' })] });
+
+  server.findItem('Tomato Soup').name = 'Clam Chowder';
+  await server.emitEvent('menu');
+
+  expect(screen.getByText('Clam Chowder')).toBeOnTheScreen();
+});
+
 it('disables Send as soon as an item in the cart sells out', async () => {
   const { server } = await renderCheckout();
 

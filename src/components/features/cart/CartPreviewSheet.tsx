@@ -8,15 +8,14 @@ import { Text } from '@/components/ui/Text';
 import { calculateTotalCents, countUnits } from '@/lib/cart';
 import { formatCents } from '@/lib/money';
 import { formatCount } from '@/lib/text';
-import { selectCartLines } from '@/store/cartSlice';
-import { useAppSelector } from '@/store/store';
 
 import { EmptyCart } from './EmptyCart';
 import { LineRow } from './LineRow';
 import { TotalRow } from './TotalRow';
+import { useCartLines } from './useCartLines';
 
 export function CartPreviewSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const lines = useAppSelector(selectCartLines);
+  const lines = useCartLines();
   const openStudentTab = useOpenStudentTab();
 
   if (lines.length === 0) {
