@@ -1,4 +1,4 @@
-import { findLastSlotStart, getDefaultSlotStart } from './slotSelection';
+import { describeUnavailableSlot, findLastSlotStart, getDefaultSlotStart } from './slotSelection';
 import { buildOrder } from '../../test/factories';
 import { buildSlots } from '../../test/pickupSlots';
 
@@ -21,4 +21,13 @@ it('finds the newest slot of the same period', () => {
   ];
 
   expect(findLastSlotStart(orders, 'lunch')).toBe('12:10:00');
+});
+
+it.each([
+  ['12:00:00', '12:00 PM has filled up.'],
+  ['12:03:00', '12:03 PM is no longer offered.'],
+  ['12:05:00', null],
+  [null, null],
+])('describes the selected slot %s as %p', (slotStart, expected) => {
+  expect(describeUnavailableSlot(buildSlots([0, 1]), slotStart)).toBe(expected);
 });

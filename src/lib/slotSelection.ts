@@ -1,5 +1,7 @@
 import type { MealPeriod, Order, PickupSlot } from '@/services/generated';
 
+import { formatTime } from './time';
+
 export function listAvailableSlotStarts(slots: PickupSlot[]): string[] {
   return slots.filter((slot) => slot.remainingCapacity > 0).map((slot) => slot.start);
 }
@@ -19,4 +21,14 @@ export function findLastSlotStart(orders: Order[], mealPeriod: MealPeriod): stri
     (order) => order.mealPeriod === mealPeriod && order.pickupSlotStart,
   );
   return lastOrder?.pickupSlotStart ?? undefined;
+}
+
+/** Returns null if `slotStart` is null, or is one of `slots` and has room. */
+export function describeUnavailableSlot(
+  slots: PickupSlot[],
+  slotStart: string | null,
+): string | null {
+  if (slotStart === null || listAvailableSlotStarts(slots).includes(slotStart)) return null;
+  const isListed = slots.some(({ start }) => start === slotStart);
+  return `${formatTime(slotStart)} ${isListed ? 'has filled up' : 'is no longer offered'}.`;
 }

@@ -4,6 +4,7 @@ import { View, type ScrollView } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Field } from '@/components/ui/Field';
+import { describeUnavailableSlot } from '@/lib/slotSelection';
 import { formatShortTime } from '@/lib/time';
 
 import type { PickupSelection } from './usePickupSelection';
@@ -23,7 +24,10 @@ export function PickupSlotField({ pickup }: { pickup: PickupSelection }): ReactN
   }, [selectedOffset]);
 
   return (
-    <Field label="Pickup time">
+    <Field
+      label="Pickup time"
+      errorMessage={describeUnavailableSlot(slots, slotStart) ?? undefined}
+    >
       <View role="radiogroup" aria-label="Pickup time">
         <ChipRow ref={rowRef}>
           {slots.map(({ start, remainingCapacity }) => (

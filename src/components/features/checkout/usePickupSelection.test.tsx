@@ -97,6 +97,15 @@ describe('pickup slot', () => {
     expect(getRadio('12:10')).toBeChecked();
   });
 
+  it('says at once that the preselected slot has filled', async () => {
+    const { server } = await renderSlots([1, 5]);
+
+    stubLunchSlots(server, [0, 5]);
+    await server.emitEvent('availability');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('12:00 PM has filled up.');
+  });
+
   it('offers the next slot when the preselected one fills', async () => {
     const { user, server } = await renderSlots([1, 5]);
     stubLunchSlots(server, [0, 5]);
