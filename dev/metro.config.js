@@ -5,6 +5,9 @@ const { withNativeWind } = require('nativewind/metro');
 
 const repositoryRoot = path.resolve(__dirname, '..');
 
+// NativeWind injects no styles into a phone bundle unless the working directory is the project's.
+process.chdir(__dirname);
+
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [repositoryRoot];
 
