@@ -1,10 +1,20 @@
-const hasFirebaseFiles = Boolean(
-  process.env.GOOGLE_SERVICES_JSON || process.env.GOOGLE_SERVICES_PLIST,
-);
+const { existsSync } = require('node:fs');
+const path = require('node:path');
 
-// Crashlytics adds an Xcode build phase that fails without the Firebase file, so it is not linked then.
+// `expo prebuild` copies the Firebase files here. The GOOGLE_SERVICES_* variables cannot decide,
+// because Android Studio and CocoaPods evaluate this file without them.
+const FIREBASE_FILES = {
+  android: 'android/app/google-services.json',
+  ios: 'ios/Lunchbell/GoogleService-Info.plist',
+};
+
+// Crashlytics adds a build step that fails without the Firebase file, so it is not linked then.
+const unlinkedPlatforms = Object.entries(FIREBASE_FILES)
+  .filter(([, file]) => !existsSync(path.join(__dirname, file)))
+  .map(([platform]) => [platform, null]);
+
 module.exports = {
-  dependencies: hasFirebaseFiles
-    ? {}
-    : { '@react-native-firebase/crashlytics': { platforms: { ios: null, android: null } } },
+  dependencies: {
+    '@react-native-firebase/crashlytics': { platforms: Object.fromEntries(unlinkedPlatforms) },
+  },
 };
