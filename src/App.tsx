@@ -2,6 +2,7 @@ import './global.css';
 
 import type { InitialState } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -14,6 +15,9 @@ import { PlatformContext } from '@/context/PlatformContext';
 import { ThemeProvider } from '@/context/ThemeContext';
 import { ToastProvider } from '@/context/ToastContext';
 import type { PlatformServices } from '@/platform/types';
+
+// The splash screen would otherwise give way to a blank page while the stored data loads.
+void preventAutoHideAsync();
 
 type AppProps = { services: PlatformServices; initialNavigationState?: InitialState };
 

@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
 import { Button } from '@/components/ui/Button';
@@ -8,6 +9,8 @@ import { usePlatform } from '@/context/PlatformContext';
 import { deleteStoredQueries } from '@/services/queryStorage';
 
 function ErrorFallback({ resetErrorBoundary }: FallbackProps): ReactNode {
+  useEffect(() => hideSplashScreen(), []);
+
   return (
     <EmptyState
       illustration={ILLUSTRATIONS.warningSign}

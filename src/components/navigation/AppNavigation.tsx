@@ -4,6 +4,7 @@ import {
   type InitialState,
   type Theme,
 } from '@react-navigation/native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo, type ReactNode } from 'react';
 
 import { SheetHost } from '@/components/ui/SheetHost';
@@ -35,6 +36,7 @@ export function AppNavigation({ initialState }: { initialState?: InitialState })
       theme={navigationTheme}
       initialState={initialState}
       documentTitle={{ enabled: false }}
+      onReady={hideSplashScreen}
     >
       {/* Sheets render in this host, where they can reach the navigator, store and queries. */}
       <SheetHost>
