@@ -1,6 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Modal, Portal } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
@@ -41,6 +47,8 @@ function OpenSheet({
   children,
 }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  // On iOS, Paper applies `maxWidth` to an inner view, which leaves the sheet off centre.
+  const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
   const { hideToast } = useToast();
   const { panelStyle, backdropStyle, dragGesture, dismissSheet } = useSheetAnimation(
     onClose,
@@ -67,7 +75,7 @@ function OpenSheet({
             onDismiss={dismissSheet}
             overlayAccessibilityLabel="Close"
             style={[styles.modal, { marginTop: insets.top + PAGE_MARGIN }]}
-            contentContainerStyle={[styles.container, isFullHeight && styles.fullHeight]}
+            contentContainerStyle={[styles.panel, isFullHeight && styles.fullHeight, { width }]}
           >
             <Animated.View style={[styles.panel, isFullHeight && styles.fullHeight, panelStyle]}>
               <View
@@ -94,7 +102,7 @@ function OpenSheet({
                     {children}
                   </FormScrollView>
                 )}
-                {footer ? <View className="gap-2 px-5 pt-3">{footer}</View> : null}
+                {footer ? <View className="gap-2 px-5 pt-4">{footer}</View> : null}
               </View>
             </Animated.View>
           </Modal>
@@ -111,7 +119,6 @@ export function Sheet(props: SheetProps): ReactNode {
 
 const styles = StyleSheet.create({
   modal: { justifyContent: 'flex-end', alignItems: 'center', marginBottom: 0 },
-  container: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, flexShrink: 1 },
   panel: { flexShrink: 1 },
   fullHeight: { flex: 1 },
 });
