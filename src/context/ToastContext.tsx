@@ -1,4 +1,5 @@
 import { createContext, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { Toast, type ToastOptions } from '@/components/ui/Toast';
 
@@ -7,20 +8,20 @@ import { useRequiredContext } from './useRequiredContext';
 type ToastControls = {
   showToast: (options: ToastOptions) => void;
   hideToast: () => void;
-  /** Raises toasts by `height`, so that they do not cover a screen's footer. */
-  setFooterHeight: (height: number) => void;
+  /** Raises toasts by `offset`, so that they do not cover the tab bar or a screen's footer. */
+  setToastOffset: (offset: number) => void;
 };
 
 const ToastContext = createContext<ToastControls | null>(null);
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState<{ id: number; options: ToastOptions } | null>(null);
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [toastOffset, setToastOffset] = useState(0);
   const controls = useMemo<ToastControls>(
     () => ({
       showToast: (options) => setToast((previous) => ({ id: (previous?.id ?? 0) + 1, options })),
       hideToast: () => setToast(null),
-      setFooterHeight,
+      setToastOffset,
     }),
     [],
   );
@@ -28,14 +29,19 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <ToastContext value={controls}>
       {children}
-      {toast && (
-        <Toast
-          key={toast.id}
-          {...toast.options}
-          bottomOffset={footerHeight}
-          onDismiss={controls.hideToast}
-        />
-      )}
+      {/* Stays mounted, because it measures the keyboard only when the keyboard opens. */}
+      <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+        <View style={styles.layer}>
+          {toast && (
+            <Toast
+              key={toast.id}
+              {...toast.options}
+              bottomOffset={toastOffset}
+              onDismiss={controls.hideToast}
+            />
+          )}
+        </View>
+      </KeyboardAvoidingView>
     </ToastContext>
   );
 }
@@ -43,3 +49,5 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
 export function useToast(): ToastControls {
   return useRequiredContext(ToastContext, 'ToastProvider');
 }
+
+const styles = StyleSheet.create({ layer: { flex: 1, pointerEvents: 'box-none' } });

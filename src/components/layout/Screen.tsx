@@ -44,13 +44,13 @@ export function Screen({
         >
           {header}
           {!isOnline && offlineMessage !== null && (
-            <View aria-live="polite" className="px-4 pb-2.5">
+            <View className="px-4 pb-2.5">
               <Notice tone="warning" icon="cloud-offline-outline" message={offlineMessage} />
             </View>
           )}
           {children}
         </View>
-        {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
+        <ScreenFooter>{footer}</ScreenFooter>
       </KeyboardAvoidingView>
       {!hasTabBar && (
         <View

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
-import { MAX_CONTENT_WIDTH, PAGE_MARGIN, TAB_BAR_HEIGHT } from '@/constants/theme';
+import { MAX_CONTENT_WIDTH, PAGE_MARGIN } from '@/constants/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -38,11 +38,7 @@ export function Toast({
       visible
       duration={durationMs}
       onDismiss={onDismiss}
-      wrapperStyle={{
-        bottom: TAB_BAR_HEIGHT + bottomOffset,
-        maxWidth: MAX_CONTENT_WIDTH,
-        alignSelf: 'center',
-      }}
+      wrapperStyle={{ bottom: bottomOffset, maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' }}
       style={{ marginHorizontal: PAGE_MARGIN }}
       contentStyle={{ marginVertical: 0 }}
     >
