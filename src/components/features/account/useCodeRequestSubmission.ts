@@ -1,3 +1,5 @@
+import { Keyboard } from 'react-native';
+
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 import { useRequestSignInCode } from '@/hooks/useAuthentication';
 import type { CodeRequest } from '@/services/account';
@@ -27,6 +29,8 @@ export function useCodeRequestSubmission(onEmailRejected: () => void): CodeReque
 
   function submitRequest(request: CodeRequest): void {
     if (isPending) return;
+    // The next screen's KeyboardAvoidingView would not detect a keyboard that is already open.
+    Keyboard.dismiss();
     mutate(request, {
       onSuccess: () => navigation.navigate('SignInCode', { request, wasEmailSent: true }),
       onError: (requestError) => {
