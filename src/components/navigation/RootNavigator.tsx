@@ -43,7 +43,12 @@ export function RootNavigator(): ReactNode {
       )}
       {isStaff && (
         <>
-          <Stack.Screen name="Staff" component={StaffNavigator} />
+          <Stack.Screen
+            name="Staff"
+            component={StaffNavigator}
+            // From iOS 26, a sideways swipe anywhere on an order list would leave the staff area.
+            options={{ fullScreenGestureEnabled: false }}
+          />
           <Stack.Screen name="UnfinishedOrders" component={UnfinishedOrdersScreen} />
         </>
       )}
