@@ -1,11 +1,10 @@
 import partyPopper from '@lobehub/fluent-emoji-3d/assets/1f389.webp';
 import backpack from '@lobehub/fluent-emoji-3d/assets/1f392.webp';
-import document from '@lobehub/fluent-emoji-3d/assets/1f4cb.webp';
 import calendar from '@lobehub/fluent-emoji-3d/assets/1f4c5.webp';
 import chart from '@lobehub/fluent-emoji-3d/assets/1f4ca.webp';
+import document from '@lobehub/fluent-emoji-3d/assets/1f4cb.webp';
 import satelliteDish from '@lobehub/fluent-emoji-3d/assets/1f4e1.webp';
 import mailbox from '@lobehub/fluent-emoji-3d/assets/1f4ec.webp';
-import camera from '@lobehub/fluent-emoji-3d/assets/1f4f7.webp';
 import magnifier from '@lobehub/fluent-emoji-3d/assets/1f50d.webp';
 import bell from '@lobehub/fluent-emoji-3d/assets/1f514.webp';
 import wastebasket from '@lobehub/fluent-emoji-3d/assets/1f5d1-fe0f.webp';
@@ -23,7 +22,6 @@ export const ILLUSTRATIONS = {
   backpack,
   bell,
   calendar,
-  camera,
   chart,
   checkMark,
   cook,
