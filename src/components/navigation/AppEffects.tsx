@@ -5,6 +5,8 @@ import {
   useOrderStatusToasts,
   useReminderPresses,
 } from '@/components/features/orders/useOrderNotifications';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLiveEvents } from '@/hooks/useLiveEvents';
 import { useOrderPolling } from '@/hooks/useOrderPolling';
 import { useQuerySync } from '@/hooks/useQuerySync';
@@ -18,5 +20,6 @@ export function AppEffects(): ReactNode {
   useOrderStatusToasts();
   useReminderCleanup();
   useReminderPresses();
+  useAnnouncement(useIsOnline() ? undefined : 'No connection');
   return <PendingOrderReconciler />;
 }

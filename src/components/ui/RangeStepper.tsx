@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { describeDateRange, getDateRange, shiftDate, type DateUnit } from '@/lib/dateRanges';
 
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { LiveText } from './LiveText';
 
 type RangeStepperProps = {
   unit: DateUnit;
@@ -35,9 +35,9 @@ export function RangeStepper({
         isDisabled={minDate !== undefined && startDate <= minDate}
         onPress={() => onChange(shiftDate(unit, date, -1))}
       />
-      <Text aria-live="polite" weight="semibold" className="flex-1 text-center">
+      <LiveText weight="semibold" className="flex-1 text-center">
         {describeDateRange(unit, date, today)}
-      </Text>
+      </LiveText>
       <IconButton
         icon="chevron-forward"
         label={`Next ${unit}`}

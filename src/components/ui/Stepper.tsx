@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { LiveText } from './LiveText';
 
 type StepButtonProps = {
   icon: 'add' | 'remove';
@@ -43,14 +43,9 @@ export function Stepper({ label, value, minimum, maximum, onChange }: StepperPro
         isDisabled={value <= minimum}
         onPress={() => onChange(value - 1)}
       />
-      <Text
-        aria-live="polite"
-        weight="bold"
-        isTabular
-        className="pointer-events-none -mx-2 min-w-5 text-center"
-      >
+      <LiveText weight="bold" isTabular className="pointer-events-none -mx-2 min-w-5 text-center">
         {value}
-      </Text>
+      </LiveText>
       <StepButton
         icon="add"
         label={`Increase ${label}`}

@@ -13,13 +13,15 @@ export function StaleListNotice({ updatedAtMs }: { updatedAtMs: number }): React
     const intervalId = setInterval(() => setNowMs(Date.now()), AGE_UPDATE_INTERVAL_MS);
     return () => clearInterval(intervalId);
   }, []);
+  const isRecent = nowMs - updatedAtMs < AGE_UPDATE_INTERVAL_MS;
+  const age = isRecent ? 'just now' : `${formatDistanceStrict(updatedAtMs, nowMs)} ago`;
 
   return (
-    <View aria-live="polite" className="py-2">
+    <View className="py-2">
       <Notice
         tone="warning"
         icon="cloud-offline-outline"
-        message={`No connection. Updated ${formatDistanceStrict(updatedAtMs, nowMs)} ago.`}
+        message={`No connection. Updated ${age}.`}
       />
     </View>
   );

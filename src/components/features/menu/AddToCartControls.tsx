@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { getLineQuantity } from '@/lib/cart';
 import { describeExceededLimit, getAddableQuantity } from '@/lib/cartAddition';
@@ -34,11 +35,12 @@ export function AddToCartControls({
   const limitMessage = describeExceededLimit(lines, item.id, remainingStock, quantity + 1);
   const hint = limitMessage ?? (cartQuantity > 0 ? `${cartQuantity} already in your cart` : null);
   const formattedTotal = formatCents(item.priceCents * quantity);
+  useAnnouncement(limitMessage ?? undefined);
 
   return (
     <>
       {hint !== null && (
-        <Text aria-live="polite" variant="small" color="textSecondary" className="text-center">
+        <Text variant="small" color="textSecondary" className="text-center">
           {hint}
         </Text>
       )}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { PickupCounterState } from '@/hooks/usePickupCounter';
 import type { Order } from '@/services/generated';
 
@@ -16,6 +17,7 @@ export function OrderNumberField({ counter, todaysOrders }: OrderNumberFieldProp
   const { digits, lookup, enterInput } = counter;
   const blockTouches = useBlockTouches();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
+  useAnnouncement(digits);
 
   function selectOrder({ orderNumber }: Order): void {
     enterInput({ digits: String(orderNumber) });
@@ -30,7 +32,7 @@ export function OrderNumberField({ counter, todaysOrders }: OrderNumberFieldProp
           Order number
         </Text>
       ) : (
-        <Text variant="display" isTabular aria-live="polite">
+        <Text variant="display" isTabular>
           {digits}
         </Text>
       )}
