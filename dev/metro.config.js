@@ -13,7 +13,7 @@ config.watchFolders = [repositoryRoot];
 
 module.exports = withNativeWind(config, {
   input: path.join(repositoryRoot, 'src/global.css'),
-  configPath: path.join(repositoryRoot, 'tailwind.config.ts'),
+  configPath: './tailwind.config.ts',
   inlineRem: 16,
   disableTypeScriptGeneration: true,
 });
