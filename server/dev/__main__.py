@@ -1,7 +1,6 @@
 """The server's development entry point: `python -m dev`."""
 
 import asyncio
-import os
 from datetime import datetime
 from typing import Annotated
 
@@ -9,7 +8,7 @@ import typer
 
 from dev.app import build_dev_settings, create_dev_app
 from dev.clock import RunningClock
-from dev.databases import DEFAULT_DATABASE_URL, build_database_url
+from dev.databases import build_database_url, get_database_url
 from dev.demo_data import LOGINS, SCHOOL
 from dev.startup import prepare_dev_database, prepare_e2e_database
 from lunchbell.cli import exit_on_error
@@ -32,7 +31,7 @@ def serve_demo(
 
 
 def serve_development(port: int) -> None:
-    settings = build_dev_settings(os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL)
+    settings = build_dev_settings(get_database_url())
     start_time = asyncio.run(prepare_dev_database(settings, SystemClock().get_time()))
     print_instructions(port, start_time)
     # Every interface, so that a phone on the same network can connect.

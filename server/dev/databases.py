@@ -16,9 +16,13 @@ DEFAULT_DATABASE_URL = "postgresql:///lunchbell_dev"
 Snapshot = dict[Table, list[dict[str, object]]]
 
 
+def get_database_url() -> str:
+    return os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
+
+
 def build_database_url(database_name: str) -> str:
     """Return the address of `database_name` on the server that DATABASE_URL names."""
-    url = make_url(os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL)
+    url = make_url(get_database_url())
     return url.set(database=database_name).render_as_string(hide_password=False)
 
 

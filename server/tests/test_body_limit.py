@@ -1,5 +1,7 @@
 import pytest
 
+from tests.helpers import get_status_and_code
+
 KIB = 1024
 MIB = 1024 * KIB
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -22,7 +24,7 @@ class EndlessBody:
 
 
 def get_limit_message(response):
-    assert (response.status_code, response.json()["code"]) == (413, "payload_too_large")
+    assert get_status_and_code(response) == (413, "payload_too_large")
     return response.json()["message"]
 
 

@@ -1,7 +1,8 @@
 import codecs
 
 import pytest
-from hypothesis import given, strategies
+from hypothesis import given
+from hypothesis import strategies as st
 
 from lunchbell.csv_export import encode_csv, escape_formula, format_cents, unescape_formula
 
@@ -16,7 +17,7 @@ def test_ordinary_text_is_not_escaped(text):
     assert escape_formula(text) == text
 
 
-@given(strategies.text("'=+-@a "))
+@given(st.text("'=+-@a "))
 def test_unescape_reverses_escape(text):
     assert unescape_formula(escape_formula(text)) == text
 

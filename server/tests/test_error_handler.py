@@ -1,6 +1,6 @@
 import pytest
 
-from tests.orders.helpers import get_invalid_fields
+from tests.helpers import get_invalid_fields, get_status_and_code
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -8,13 +8,13 @@ JSON_HEADERS = {"Content-Type": "application/json"}
 async def test_unknown_path_is_not_found(client):
     response = await client.get("/unknown")
 
-    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert get_status_and_code(response) == (404, "not_found")
 
 
 async def test_unsupported_method_names_allowed_one(client):
     response = await client.delete("/availability")
 
-    assert (response.status_code, response.json()["code"]) == (405, "method_not_allowed")
+    assert get_status_and_code(response) == (405, "method_not_allowed")
     assert "GET" in response.headers["Allow"]
 
 

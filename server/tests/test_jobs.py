@@ -7,8 +7,9 @@ from lunchbell import jobs
 from lunchbell.accounts.models import SignInChallenge, UserSession
 from lunchbell.app import create_app
 from lunchbell.orders.models import Order, OrderLine
-from tests.accounts.helpers import list_rows, register_account, submit_incorrect_codes, verify_code
+from tests.accounts.helpers import register_account, submit_incorrect_codes, verify_code
 from tests.fakes import create_sequential_code_generator
+from tests.helpers import list_rows
 from tests.polling import wait_until
 
 

@@ -20,7 +20,7 @@ class RecordingHandler:
         self.logins = []
         self.reply = "250 OK"
 
-    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
+    async def handle_DATA(self, _server, _session, envelope):
         self.envelopes.append(envelope)
         return self.reply
 

@@ -22,7 +22,7 @@ class BodyLimit:
 
 def build_upload_limit(max_megabytes: int) -> BodyLimit:
     max_bytes = max_megabytes * uploads.MEGABYTE + MULTIPART_OVERHEAD_BYTES
-    return BodyLimit(max_bytes, f"This file is too large. The limit is {max_megabytes} MB.")
+    return BodyLimit(max_bytes, uploads.describe_size_limit(max_megabytes))
 
 
 JSON_LIMIT = BodyLimit(64 * 1024, "The request body is too large. The limit is 64 KB.")

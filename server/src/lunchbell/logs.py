@@ -41,7 +41,7 @@ def list_exception_chain(error: BaseException | None) -> list[BaseException]:
 class RedactingFormatter(logging.Formatter):
     """Formats a traceback as stack frames and exception types only."""
 
-    def formatException(self, exception_info: ExceptionInfo) -> str:  # noqa: N802
+    def formatException(self, exception_info: ExceptionInfo) -> str:
         return "\n".join(
             "".join([*traceback.format_tb(error.__traceback__), describe_exception(error)])
             for error in list_exception_chain(exception_info[1])

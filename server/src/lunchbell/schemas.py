@@ -52,7 +52,7 @@ def validate_time_of_day(time_of_day: time) -> time:
     return time_of_day.replace(microsecond=0)
 
 
-def validate_date_range(day: date) -> date:
+def validate_date_bounds(day: date) -> date:
     if not MIN_DATE <= day <= MAX_DATE:
         raise ValueError(f"date ({day}) must be between {MIN_DATE} and {MAX_DATE}")
     return day
@@ -67,7 +67,7 @@ PersonName = Annotated[
 ]
 PriceCents = Annotated[int, Field(ge=0, le=MAX_PRICE_CENTS, strict=True)]
 # Bounded so that date arithmetic cannot overflow.
-BoundedDate = Annotated[date, AfterValidator(validate_date_range)]
+BoundedDate = Annotated[date, AfterValidator(validate_date_bounds)]
 # Declared by a pattern, because JSON Schema's "time" format requires a UTC offset.
 TimeOfDay = Annotated[
     time,

@@ -1,4 +1,4 @@
-from sqlalchemy import select
+from tests.helpers import get_status_and_code
 
 EMAIL = "maya@westview.example"
 INCORRECT_CODE = "000000"
@@ -25,17 +25,12 @@ async def get_account(client):
     return (await client.get("/account")).json()
 
 
-async def list_rows(database, model):
-    async with database.begin_transaction() as session:
-        return (await session.scalars(select(model))).all()
-
-
 def get_rejection_reason(response):
-    assert (response.status_code, response.json()["code"]) == (401, "invalid_code")
+    assert get_status_and_code(response) == (401, "invalid_code")
     return response.json()["reason"]
 
 
 def get_retry_seconds(response):
-    assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
+    assert get_status_and_code(response) == (429, "rate_limited")
     assert int(response.headers["Retry-After"]) == response.json()["retryAfterSeconds"]
     return response.json()["retryAfterSeconds"]

@@ -14,7 +14,7 @@ from tests.accounts.helpers import (
     submit_incorrect_codes,
     verify_code,
 )
-from tests.orders.helpers import count_outcomes
+from tests.helpers import count_outcomes
 
 pytestmark = pytest.mark.usefixtures("student")
 

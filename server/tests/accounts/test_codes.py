@@ -17,7 +17,7 @@ from tests.accounts.helpers import (
     submit_incorrect_codes,
     verify_code,
 )
-from tests.orders.helpers import count_outcomes, get_invalid_fields
+from tests.helpers import count_outcomes, get_invalid_fields
 
 pytestmark = pytest.mark.usefixtures("student")
 

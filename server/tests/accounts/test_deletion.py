@@ -4,8 +4,9 @@ from uuid import uuid4
 from dev.databases import capture_snapshot
 from lunchbell.accounts.models import Role
 from lunchbell.orders.models import Order
-from tests.accounts.helpers import EMAIL, list_rows, register_account, request_code, verify_code
-from tests.orders.helpers import count_outcomes, create_order, get_conflict, list_my_orders
+from tests.accounts.helpers import EMAIL, register_account, request_code, verify_code
+from tests.helpers import count_outcomes, get_conflict, list_rows
+from tests.orders.helpers import create_order, list_my_orders
 
 
 async def test_deletion_revokes_every_session(student_client, create_client, student):

@@ -7,7 +7,8 @@ from lunchbell.mailer import EmailFailedError
 from tests.accounts.helpers import request_code, verify_code
 from tests.factories import build_settings
 from tests.fakes import RecordingMailer
-from tests.orders.helpers import count_outcomes, post_order
+from tests.helpers import count_outcomes, get_status_and_code
+from tests.orders.helpers import post_order
 
 pytestmark = pytest.mark.usefixtures("student")
 
@@ -42,7 +43,7 @@ async def test_failed_email_answers_503(client, mailer):
 
     response = await request_code(client)
 
-    assert (response.status_code, response.json()["code"]) == (503, "email_failed")
+    assert get_status_and_code(response) == (503, "email_failed")
 
 
 async def test_failed_emails_do_not_count_against_request_limits(client, mailer):

@@ -2,7 +2,7 @@ import pytest
 
 from lunchbell.accounts.models import Role
 from tests.accounts.helpers import EMAIL, get_account
-from tests.orders.helpers import get_conflict, get_invalid_fields
+from tests.helpers import get_conflict, get_invalid_fields
 
 
 async def add_member(manager_client, email="sam@caterer.example", **overrides):

@@ -1,8 +1,8 @@
 import pytest
 
 from lunchbell.accounts.models import Role, User
-from tests.accounts.helpers import EMAIL, list_rows, register_account, verify_code
-from tests.orders.helpers import get_invalid_fields
+from tests.accounts.helpers import EMAIL, register_account, verify_code
+from tests.helpers import get_invalid_fields, list_rows
 
 
 async def test_registration_sends_one_email(client, mailer):

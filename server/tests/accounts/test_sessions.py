@@ -3,6 +3,7 @@ from datetime import timedelta
 import jwt
 import pytest
 
+from tests.helpers import get_status_and_code
 from tests.orders.helpers import post_order
 
 
@@ -42,7 +43,7 @@ async def test_invalid_authorization_never_creates_guest_order(client, pizza, au
 
     response = await post_order(client, pizza)
 
-    assert (response.status_code, response.json()["code"]) == (401, "unauthorized")
+    assert get_status_and_code(response) == (401, "unauthorized")
 
 
 @pytest.mark.parametrize(

@@ -7,8 +7,9 @@ from dev.databases import build_database_url, create_temporary_database
 from lunchbell import cli
 from lunchbell.accounts.models import SignInChallenge, User
 from lunchbell.database import open_connection
-from tests.accounts.helpers import EMAIL, get_account, list_rows, register_account, verify_code
+from tests.accounts.helpers import EMAIL, get_account, register_account, verify_code
 from tests.factories import build_settings
+from tests.helpers import list_rows
 
 CREATE_MANAGER = ("create-manager", "Dana@Caterer.example", "Dana", "Brooks")
 

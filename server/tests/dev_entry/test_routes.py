@@ -8,7 +8,8 @@ from dev.demo_data import LOGINS, TODAYS_ORDERS
 from lunchbell.accounts.models import User
 from lunchbell.menu.models import MenuItem
 from lunchbell.orders.models import UNFINISHED_STATUSES, Order, OrderStatus
-from tests.accounts.helpers import list_rows, request_code, verify_code
+from tests.accounts.helpers import request_code, verify_code
+from tests.helpers import list_rows
 from tests.orders.helpers import create_order, get_availability, list_my_orders
 
 WEDNESDAY_MORNING = "2027-01-13T07:00:00-08:00"

@@ -9,8 +9,8 @@ from dev.startup import exit_on_database_error, prepare_dev_database
 from lunchbell.database import open_connection
 from lunchbell.menu.models import MenuItem, WeeklySpecial
 from lunchbell.orders.models import Order
-from tests.accounts.helpers import list_rows
 from tests.factories import build_settings
+from tests.helpers import list_rows
 
 WEDNESDAY_NIGHT = datetime.fromisoformat("2027-01-13T23:00:00-08:00")
 NEXT_MONDAY = datetime.fromisoformat("2027-01-18T03:00:00-08:00")

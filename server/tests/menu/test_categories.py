@@ -3,7 +3,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.factories import build_order_request
+from tests.helpers import get_conflict, get_status_and_code
+from tests.orders.helpers import post_order
 
 
 async def fetch_category_names(client):
@@ -25,7 +26,7 @@ async def test_equivalent_category_name_is_a_duplicate(manager_client, factory, 
 
     response = await manager_client.post("/staff/categories", json={"name": name})
 
-    assert (response.status_code, response.json()["code"]) == (409, "duplicate_name")
+    assert get_conflict(response) == {"code": "duplicate_name"}
 
 
 async def test_simultaneous_creations_of_one_name_have_one_winner(manager_client):
@@ -64,9 +65,9 @@ async def test_update_changes_only_the_sent_fields(manager_client, factory):
 async def test_item_in_a_hidden_category_cannot_be_ordered(manager_client, client, pizza):
     await manager_client.patch(f"/staff/categories/{pizza.category_id}", json={"active": False})
 
-    response = await client.post("/orders", json=build_order_request(pizza))
+    response = await post_order(client, pizza)
 
-    assert (response.status_code, response.json()["code"]) == (409, "sold_out")
+    assert get_status_and_code(response) == (409, "sold_out")
 
 
 async def test_empty_category_is_deleted(manager_client, factory):
@@ -83,7 +84,7 @@ async def test_category_with_a_hidden_item_cannot_be_deleted(manager_client, fac
 
     response = await manager_client.delete(f"/staff/categories/{item.category_id}")
 
-    assert (response.status_code, response.json()["code"]) == (409, "category_not_empty")
+    assert get_conflict(response) == {"code": "category_not_empty"}
 
 
 async def test_reorder_puts_listed_categories_first_and_ignores_unknown_ids(

@@ -4,6 +4,7 @@ import pytest
 from PIL import ExifTags, Image
 
 from lunchbell.menu.uploads import MEGABYTE
+from tests.helpers import get_status_and_code
 from tests.menu.helpers import build_image
 
 
@@ -92,7 +93,7 @@ async def test_common_formats_are_accepted(client, upload_photo, mode, image_for
 async def test_file_that_is_not_an_image_is_rejected(upload_photo, content):
     response = await upload_photo(content)
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_image")
+    assert get_status_and_code(response) == (422, "invalid_image")
 
 
 async def test_photo_with_damaged_metadata_is_rejected(upload_photo):
@@ -102,7 +103,7 @@ async def test_photo_with_damaged_metadata_is_rejected(upload_photo):
 
     response = await upload_photo(build_image(exif=exif).replace(text_tag, numeric_tag, 1))
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_image")
+    assert get_status_and_code(response) == (422, "invalid_image")
 
 
 @pytest.mark.parametrize("size", [(10_000, 5001), (14_000, 14_000)])

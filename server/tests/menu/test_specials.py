@@ -4,6 +4,8 @@ from uuid import uuid4
 
 import pytest
 
+from tests.helpers import get_invalid_fields
+
 WEEK_PATH = "/staff/specials/2027-01-11"
 
 
@@ -59,7 +61,7 @@ async def test_invalid_day_is_rejected(manager_client, pizza, path, expected_fie
         f"/staff/specials/{path}", json={"menuItemId": str(pizza.id)}
     )
 
-    assert [error["field"] for error in response.json()["fields"]] == [expected_field]
+    assert get_invalid_fields(response) == [expected_field]
 
 
 async def test_special_of_an_unknown_item_is_not_found(manager_client):

@@ -1,5 +1,3 @@
-from collections import Counter
-
 from tests.factories import build_order_request
 
 
@@ -46,22 +44,3 @@ async def get_remaining_stock(client, item):
 
 async def get_lunch_availability(client):
     return (await get_availability(client))["periods"][2]
-
-
-def get_conflict(response):
-    """Return the code and details of a 409 response."""
-    assert response.status_code == 409, response.text
-    return {key: value for key, value in response.json().items() if key != "message"}
-
-
-def get_invalid_fields(response):
-    assert response.status_code == 422, response.text
-    return [field["field"] for field in response.json()["fields"]]
-
-
-def count_outcomes(responses):
-    """Count successes by status code and errors by their `code`."""
-    return Counter(
-        response.status_code if response.is_success else response.json()["code"]
-        for response in responses
-    )

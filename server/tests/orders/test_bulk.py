@@ -1,6 +1,7 @@
 from uuid import uuid4
 
-from tests.orders.helpers import get_invalid_fields, get_remaining_stock, post_bulk_action
+from tests.helpers import get_invalid_fields
+from tests.orders.helpers import get_remaining_stock, post_bulk_action
 
 
 def get_statuses(orders):

@@ -4,9 +4,9 @@ from uuid import uuid4
 import pytest
 
 from tests.factories import build_order_line
+from tests.helpers import count_outcomes
 from tests.orders.helpers import (
     advance_order,
-    count_outcomes,
     create_order,
     get_remaining_stock,
     list_my_orders,

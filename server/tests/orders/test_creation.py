@@ -6,7 +6,8 @@ import pytest
 
 from lunchbell.menu.models import WeeklySpecial
 from tests.factories import build_order_line
-from tests.orders.helpers import create_order, get_conflict, list_my_orders, post_order
+from tests.helpers import get_conflict
+from tests.orders.helpers import create_order, list_my_orders, post_order
 
 
 async def test_created_order_is_returned_in_school_time(client, pizza):

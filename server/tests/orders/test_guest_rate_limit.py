@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.factories import build_settings
+from tests.helpers import get_status_and_code
 from tests.orders.helpers import create_order, list_my_orders, post_order
 
 
@@ -16,7 +17,7 @@ async def test_guest_order_past_address_limit_is_rejected(client, create_client,
 
     response = await post_order(client, pizza)
 
-    assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
+    assert get_status_and_code(response) == (429, "rate_limited")
     assert 0 < int(response.headers["Retry-After"]) <= 3600
 
 

@@ -3,7 +3,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.orders.helpers import create_order, get_conflict, list_my_orders, post_order
+from tests.helpers import get_conflict
+from tests.orders.helpers import create_order, list_my_orders, post_order
 
 KEY = uuid4()
 

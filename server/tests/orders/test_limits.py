@@ -2,7 +2,8 @@ from datetime import timedelta
 
 import pytest
 
-from tests.orders.helpers import create_order, get_conflict, post_order
+from tests.helpers import get_conflict
+from tests.orders.helpers import create_order, post_order
 
 
 async def test_guest_is_limited_to_two_open_orders(client, pizza):

@@ -1,7 +1,8 @@
 import pytest
 
 from tests.factories import build_order_line
-from tests.orders.helpers import create_order, get_conflict, get_invalid_fields, post_order
+from tests.helpers import get_conflict, get_invalid_fields
+from tests.orders.helpers import create_order, post_order
 
 
 @pytest.mark.parametrize("price_cents", [300, 400])

@@ -2,13 +2,8 @@ from datetime import time
 
 import pytest
 
-from tests.orders.helpers import (
-    create_order,
-    get_conflict,
-    get_lunch_availability,
-    list_my_orders,
-    post_order,
-)
+from tests.helpers import get_conflict
+from tests.orders.helpers import create_order, get_lunch_availability, list_my_orders, post_order
 
 
 @pytest.fixture(autouse=True)

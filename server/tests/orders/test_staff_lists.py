@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 
 from lunchbell.orders.models import OrderStatus
+from tests.helpers import get_status_and_code
 from tests.orders.helpers import create_order
 
 YESTERDAY = date(2027, 1, 12)
@@ -53,4 +54,4 @@ async def test_unfinished_list_has_unfinished_orders_of_earlier_dates(staff_clie
 async def test_unknown_order_is_not_found(staff_client):
     response = await staff_client.get(f"/staff/orders/{uuid4()}")
 
-    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert get_status_and_code(response) == (404, "not_found")

@@ -2,7 +2,8 @@ from datetime import timedelta
 
 import pytest
 
-from tests.orders.helpers import advance_order, create_order, get_conflict, list_my_orders
+from tests.helpers import get_conflict
+from tests.orders.helpers import advance_order, create_order, list_my_orders
 
 
 @pytest.mark.parametrize(

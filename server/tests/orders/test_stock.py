@@ -3,13 +3,8 @@ from datetime import timedelta
 import pytest
 
 from tests.factories import build_order_line
-from tests.orders.helpers import (
-    create_order,
-    get_availability,
-    get_conflict,
-    get_remaining_stock,
-    post_order,
-)
+from tests.helpers import get_conflict
+from tests.orders.helpers import create_order, get_availability, get_remaining_stock, post_order
 
 
 @pytest.fixture

@@ -3,7 +3,8 @@ import unicodedata
 import pytest
 
 from tests.factories import build_order_line
-from tests.orders.helpers import create_order, get_invalid_fields, post_order
+from tests.helpers import get_invalid_fields
+from tests.orders.helpers import create_order, post_order
 
 
 @pytest.mark.parametrize(

@@ -4,7 +4,8 @@ from datetime import date, datetime
 
 import pytest
 
-from tests.factories import build_order_line, build_order_request
+from tests.factories import build_order_line
+from tests.orders.helpers import post_order
 
 
 @pytest.fixture
@@ -63,7 +64,7 @@ async def test_unpaid_order_adds_nothing_to_the_paid_column(fetch_rows, factory,
 async def test_lines_are_listed_in_cart_order(fetch_rows, factory, client, pizza):
     milk = await factory.create_menu_item(name="Milk")
     lines = [build_order_line(pizza, 2), build_order_line(milk)]
-    await client.post("/orders", json=build_order_request(lines=lines))
+    await post_order(client, lines=lines)
 
     [row] = await fetch_rows()
 

@@ -2,7 +2,7 @@ from datetime import date, datetime, time
 
 import pytest
 
-from tests.factories import build_order_request
+from tests.orders.helpers import post_order
 
 
 def build_instant(time_of_day):
@@ -57,7 +57,7 @@ async def test_order_at_5_pm_in_los_angeles_counts_on_that_day(
         "lunch", order_cutoff=time(18), pickup_start=time(18), pickup_end=time(19)
     )
     clock.set_time("2027-01-13T17:00:00-08:00")
-    await client.post("/orders", json=build_order_request(pizza))
+    await post_order(client, pizza)
 
     report = await fetch_report("2027-01-13", "2027-01-14")
 

@@ -2,7 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.orders.helpers import get_availability, get_invalid_fields, post_order
+from tests.helpers import get_invalid_fields
+from tests.orders.helpers import get_availability, post_order
 
 
 async def post_closed_day(manager_client, start_date, end_date, reason="Snow day"):

@@ -1,6 +1,7 @@
 from datetime import timedelta
 
-from tests.orders.helpers import get_availability, get_conflict, post_order
+from tests.helpers import get_conflict
+from tests.orders.helpers import get_availability, post_order
 
 SETTINGS_PATH = "/staff/ordering-settings"
 

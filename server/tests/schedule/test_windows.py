@@ -1,6 +1,7 @@
 import pytest
 
-from tests.orders.helpers import get_invalid_fields, get_lunch_availability
+from tests.helpers import get_invalid_fields
+from tests.orders.helpers import get_lunch_availability
 
 WINDOW = {
     "orderOpen": "06:30:00",

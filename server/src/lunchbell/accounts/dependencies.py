@@ -53,7 +53,3 @@ async def require_manager(user: CurrentUser) -> AuthenticatedUser:
     if user.role is not Role.MANAGER:
         raise ForbiddenError(f"role ({user.role}) must be manager")
     return user
-
-
-StaffUser = Annotated[AuthenticatedUser, Depends(require_staff)]
-ManagerUser = Annotated[AuthenticatedUser, Depends(require_manager)]

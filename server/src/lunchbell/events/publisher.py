@@ -27,6 +27,8 @@ class Event:
 
 
 EVENT_ADAPTER = TypeAdapter(Event)
+MENU_EVENT = Event(type=EventType.MENU)
+AVAILABILITY_EVENT = Event(type=EventType.AVAILABILITY)
 
 
 def serialize_events(events: Iterable[Event]) -> list[str]:

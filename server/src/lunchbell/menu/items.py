@@ -5,8 +5,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lunchbell.errors import NotFoundError
-from lunchbell.events.publisher import Event, publish_events
-from lunchbell.events.schemas import EventType
+from lunchbell.events.publisher import AVAILABILITY_EVENT, publish_events
 from lunchbell.menu.categories import get_category
 from lunchbell.menu.models import MenuItem, Photo
 from lunchbell.menu.names import validate_unique_name
@@ -70,7 +69,7 @@ async def save_item(
         await validate_category_and_name(session, item)
     session.add(item)
     if item.daily_stock != previous_daily_stock:
-        await publish_events(session, Event(type=EventType.AVAILABILITY))
+        await publish_events(session, AVAILABILITY_EVENT)
 
 
 async def validate_category_and_name(session: AsyncSession, item: MenuItem) -> None:

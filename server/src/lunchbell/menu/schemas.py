@@ -22,7 +22,10 @@ EnumT = TypeVar("EnumT", bound=StrEnum)
 
 def normalize_members(members: list[EnumT]) -> list[EnumT]:
     """Deduplicate `members` and put them in declaration order, so that equal sets compare equal."""
-    return [member for member in type(members[0]) if member in members] if members else []
+    if not members:
+        return []
+    enum_class = type(members[0])
+    return [member for member in enum_class if member in members]
 
 
 def normalize_line_breaks(text: str) -> str:

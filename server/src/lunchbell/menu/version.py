@@ -5,8 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from lunchbell.events.publisher import Event, publish_events
-from lunchbell.events.schemas import EventType
+from lunchbell.events.publisher import MENU_EVENT, publish_events
 from lunchbell.menu.models import MenuVersion
 
 VERSION_QUERY = select(MenuVersion.version)
@@ -17,11 +16,11 @@ async def get_menu_version(session: AsyncSession) -> UUID:
 
 
 async def lock_menu_for_reading(session: AsyncSession) -> None:
-    """Hold off writers until the transaction ends, so that several queries see one menu."""
+    """Block writers until the transaction ends, so that several queries see one menu."""
     await session.execute(VERSION_QUERY.with_for_update(read=True))
 
 
 async def begin_menu_change(session: AsyncSession) -> None:
     """Exclude other writers until the transaction ends, and notify clients if it commits."""
     await session.execute(VERSION_QUERY.with_for_update())
-    await publish_events(session, Event(type=EventType.MENU))
+    await publish_events(session, MENU_EVENT)

@@ -44,9 +44,9 @@ async def create_order(session: AsyncSession, attempt: OrderAttempt) -> Creation
         if idempotency_key is not None and prior_order.idempotency_key == idempotency_key:
             return await replay_order(session, attempt, order_id=prior_order.id)
 
-    window = await check_schedule(session, attempt)
+    window = await require_open_window(session, attempt)
     rules.validate_order_limit(owner, request.meal_period, daily_orders=prior_orders)
-    items = await check_items(session, attempt)
+    items = await require_orderable_items(session, attempt)
     slot = await reserve_capacity(
         session, request=request, items=items, window=window, school_time=school_time
     )
@@ -70,7 +70,7 @@ async def replay_order(
     return CreationResult(order, is_replay=True)
 
 
-async def check_schedule(session: AsyncSession, attempt: OrderAttempt) -> MealWindow:
+async def require_open_window(session: AsyncSession, attempt: OrderAttempt) -> MealWindow:
     meal_period = attempt.request.meal_period
     schedule = await get_daily_schedule(session, service_date=attempt.school_time.service_date)
     if not is_period_open(schedule, meal_period, attempt.school_time):
@@ -80,7 +80,7 @@ async def check_schedule(session: AsyncSession, attempt: OrderAttempt) -> MealWi
     return schedule.windows[meal_period]
 
 
-async def check_items(
+async def require_orderable_items(
     session: AsyncSession, attempt: OrderAttempt
 ) -> dict[UUID, rules.OrderableItem]:
     item_ids = [line.menu_item_id for line in attempt.request.lines]

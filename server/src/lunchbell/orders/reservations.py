@@ -10,13 +10,13 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lunchbell.clock import SchoolTime
-from lunchbell.events.publisher import publish_events
+from lunchbell.events.publisher import AVAILABILITY_EVENT, publish_events
 from lunchbell.orders.capacity import get_remaining_stock, list_pickup_slots, lock_capacity
 from lunchbell.orders.models import Order
 from lunchbell.orders.rules import OrderableItem, get_quantities, select_pickup_slot, validate_stock
 from lunchbell.orders.schemas import OrderCreate
 from lunchbell.schedule.schemas import MealWindow, PickupSlot
-from lunchbell.schedule.service import AVAILABILITY_EVENT, get_daily_schedule
+from lunchbell.schedule.service import get_daily_schedule
 
 
 async def reserve_capacity(

@@ -7,14 +7,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from lunchbell.database import execute_core_statement
 from lunchbell.errors import InvalidRequestError, NotFoundError
-from lunchbell.events.publisher import Event, publish_events
-from lunchbell.events.schemas import EventType
+from lunchbell.events.publisher import AVAILABILITY_EVENT, MENU_EVENT, publish_events
 from lunchbell.schedule import schemas
 from lunchbell.schedule.models import ClosedDay, MealPeriod, MealWindow, OrderingSettings
 from lunchbell.schedule.rules import DailySchedule, get_closure, validate_window
 from lunchbell.schedule.schemas import ClosedDayCreate, MealWindowUpdate, OrderingSettingsUpdate
-
-AVAILABILITY_EVENT = Event(type=EventType.AVAILABILITY)
 
 CLOSED_DAY_REASON = (
     select(ClosedDay.reason)
@@ -56,7 +53,7 @@ async def update_window(
         .values(changes.model_dump(by_alias=False))
         .returning(MealWindow)
     )
-    await publish_events(session, AVAILABILITY_EVENT, Event(type=EventType.MENU))
+    await publish_events(session, AVAILABILITY_EVENT, MENU_EVENT)
     return windows.one()
 
 

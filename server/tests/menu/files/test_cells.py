@@ -1,5 +1,6 @@
 import pytest
-from hypothesis import given, strategies
+from hypothesis import given
+from hypothesis import strategies as st
 
 from lunchbell.csv_export import format_cents
 from lunchbell.menu.files import cells
@@ -21,7 +22,7 @@ def test_price_without_two_decimals_is_read(text, expected):
     assert cells.parse_price(text) == expected
 
 
-@given(strategies.integers(0, 99_999))
+@given(st.integers(0, 99_999))
 def test_every_price_is_read_exactly(cents):
     assert cells.parse_price(format_cents(cents)) == cents
 

@@ -43,7 +43,7 @@ def count_missing_columns(text: str, delimiter: str) -> int:
 
 
 def read_rows(text: str, delimiter: str, *, max_rows: int, strict: bool) -> list[Row]:
-    """Read non-blank rows. Without `strict`, an unclosed quote swallows the rows after it."""
+    """Read non-blank rows. Without `strict`, an unclosed quote extends to the end of `text`."""
     reader = csv.reader(
         io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=strict
     )

@@ -5,8 +5,7 @@ from datetime import datetime
 from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from lunchbell.events.publisher import Event, publish_events
-from lunchbell.events.schemas import EventType
+from lunchbell.events.publisher import AVAILABILITY_EVENT, publish_events
 from lunchbell.menu.categories import get_next_sort_order
 from lunchbell.menu.files.columns import FIELD_COLUMNS
 from lunchbell.menu.files.parser import ItemRow, MenuFile
@@ -33,7 +32,7 @@ async def import_menu_file(
     await add_categories(session, plan.new_category_names)
     await add_items(session, plan.new_rows, now=now)
     await update_items(session, plan.matched_rows, now=now)
-    await publish_events(session, Event(type=EventType.AVAILABILITY))
+    await publish_events(session, AVAILABILITY_EVENT)
     return result
 
 

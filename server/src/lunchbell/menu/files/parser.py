@@ -112,7 +112,9 @@ def validate_alignment(row: Row, header: Row, indexes: dict[Column, int]) -> Non
 
 def is_split_price(row: Row, price_index: int) -> bool:
     """Detect an unquoted 3,50, which becomes two cells and must not be imported as $3.00."""
-    dollars, cents, *_ = [*row.cells[price_index:], "", ""]
+    if price_index + 1 >= len(row.cells):
+        return False
+    dollars, cents = row.cells[price_index], row.cells[price_index + 1]
     return bool(DOLLARS_PATTERN.fullmatch(dollars) and CENTS_PATTERN.fullmatch(cents))
 
 
