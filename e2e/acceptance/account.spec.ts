@@ -4,7 +4,8 @@ import {
   submitLogIn,
   submitRegistration,
 } from '../support/accountActions';
-import { getVisibleText, openStaffTab, openTab, pressButton } from '../support/actions';
+import { openStaffTab, openTab, pressButton } from '../support/actions';
+import { expectText } from '../support/assertions';
 import { expect, test } from '../support/fixtures';
 import { disconnectServer } from '../support/network';
 
@@ -17,7 +18,7 @@ test('a student registers with a code and stays signed in', async ({ page, openA
     email: 'thao@westview.example',
   });
   await enterSignInCode(page);
-  await expect(getVisibleText(page, 'Westview High student')).toBeVisible();
+  await expectText(page, 'Westview High student');
   await page.reload();
   await openTab(page, 'Account');
 
@@ -56,7 +57,7 @@ test('a removed staff member leaves the staff area with no reload', async ({
 
   await server.callApi('manager', 'DELETE', `/staff/members/${user.id}`);
 
-  await expect(getVisibleText(page, /^You were signed out/)).toBeVisible();
+  await expectText(page, /^You were signed out/);
   await expect(page.getByRole('tab', { name: 'Prep', exact: true })).toBeHidden();
 });
 
@@ -64,15 +65,15 @@ test('the profile and orders open after an offline launch', async ({ page, openA
   await server.createOrder({ caller: 'student' });
   await openApp({ caller: 'student' });
   await openTab(page, 'Account');
-  await expect(getVisibleText(page, 'Today · Lunch')).toBeVisible();
-  await expect(getVisibleText(page, 'Westview High student')).toBeVisible();
+  await expectText(page, 'Today · Lunch');
+  await expectText(page, 'Westview High student');
 
   await disconnectServer(page, server.url);
   await page.reload();
   await openTab(page, 'Account');
 
-  await expect(getVisibleText(page, 'Today · Lunch')).toBeVisible();
-  await expect(getVisibleText(page, 'Westview High student')).toBeVisible();
+  await expectText(page, 'Today · Lunch');
+  await expectText(page, 'Westview High student');
 });
 
 for (const { action, confirmation } of [
@@ -91,7 +92,7 @@ for (const { action, confirmation } of [
 
     await pressButton(page.getByRole('dialog'), action);
 
-    await expect(getVisibleText(page, confirmation)).toBeVisible();
+    await expectText(page, confirmation);
     await expect(page.locator('body')).not.toContainText(/Maya|#1/);
     expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(
       new RegExp(`maya|token|${orderId}|${userId}`, 'i'),

@@ -1,17 +1,12 @@
-import { addItemToCart, openStaffTab, openTab, pressButton } from '../support/actions';
-import {
-  expectText,
-  expectTicket,
-  fillGuestForm,
-  getCartButton,
-  getSendButton,
-  listKitchenOrders,
-  storeCart,
-} from '../support/checkoutActions';
+import { buildSchoolInstant } from '../../test/schoolTime';
+import { openStaffTab, openTab, pressButton } from '../support/actions';
+import { expectText, expectTicket } from '../support/assertions';
+import { fillGuestForm, getCartButton, getSendButton } from '../support/checkoutActions';
 import { expect, test } from '../support/fixtures';
-import { disconnectServer } from '../support/network';
-import { muteLiveEvents } from '../support/orderFaults';
-import { buildSchoolInstant } from '../support/TestServer';
+import { getTextbox } from '../support/locators';
+import { addItemToCart } from '../support/menuActions';
+import { disconnectServer, muteLiveEvents } from '../support/network';
+import { storeCart, waitForStoredMenu } from '../support/storage';
 
 test('acceptance check 3: preview limit', async ({ page, openApp }) => {
   await openApp();
@@ -46,7 +41,7 @@ test('acceptance check 4: quantity and total', async ({ page, server, openApp })
   await expectText(page, 'Your cart is empty');
 });
 
-test.describe(() => {
+test.describe('with a stored cart', () => {
   test.beforeEach(({ page, server }) => storeCart(page, server));
 
   test('acceptance check 5: name required', async ({ page, server, openApp }) => {
@@ -56,8 +51,8 @@ test.describe(() => {
     await getSendButton(page).click();
 
     await expectText(page, 'Enter your last name');
-    await expect(page.getByRole('textbox', { name: 'Last name' })).toBeFocused();
-    expect(await listKitchenOrders(server)).toEqual([]);
+    await expect(getTextbox(page, 'Last name')).toBeFocused();
+    expect(await server.listOrders()).toEqual([]);
   });
 
   test('acceptance check 6: successful send', async ({ page, secondPage, server, openApp }) => {
@@ -74,7 +69,7 @@ test.describe(() => {
     await openStaffTab(secondPage, 'Orders');
     await expect(secondPage.getByRole('tab', { name: /^Received/, selected: true })).toBeVisible();
     await expect(secondPage.getByRole('button', { name: 'Start preparing order 1' })).toBeVisible();
-    expect(await listKitchenOrders(server)).toMatchObject([
+    expect(await server.listOrders()).toMatchObject([
       { status: 'received', paymentMethod: 'student_id', totalCents: 850 },
     ]);
   });
@@ -89,7 +84,7 @@ test.describe(() => {
     await getSendButton(page).click();
 
     await expectText(page, 'Ordering for lunch has closed');
-    expect(await listKitchenOrders(server)).toEqual([]);
+    expect(await server.listOrders()).toEqual([]);
   });
 
   test('acceptance check 8: sold out mid-order', async ({ page, secondPage, server, openApp }) => {
@@ -114,7 +109,7 @@ test.describe(() => {
 
   test('acceptance check 10: offline', async ({ page, server, openApp }) => {
     await openApp();
-    await page.waitForFunction(() => JSON.stringify(localStorage).includes('Chicken Katsu Curry'));
+    await waitForStoredMenu(page);
     await disconnectServer(page, server.url);
     await page.reload();
 
@@ -138,7 +133,7 @@ test.describe(() => {
       await getSendButton(page).click();
 
       await expectText(page, `${firstName} ${lastName}`);
-      expect(await listKitchenOrders(server)).toMatchObject([{ firstName, lastName }]);
+      expect(await server.listOrders()).toMatchObject([{ firstName, lastName }]);
     });
   }
 });

@@ -1,4 +1,5 @@
-import { getVisibleText, openStaffTab, openTab, pressButton } from '../support/actions';
+import { openStaffTab, openTab, pressButton } from '../support/actions';
+import { expectText } from '../support/assertions';
 import { expect, test } from '../support/fixtures';
 import { chooseFile, downloadFile } from '../support/managerActions';
 import { failRequests } from '../support/network';
@@ -36,5 +37,5 @@ test('a failed export gives its cause', async ({ page }) => {
 
   await pressButton(page, /^Export the menu/);
 
-  await expect(getVisibleText(page, /The cafeteria system is busy/)).toBeVisible();
+  await expectText(page, /The cafeteria system is busy/);
 });

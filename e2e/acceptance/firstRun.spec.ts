@@ -1,13 +1,10 @@
-import logins from '../../dev/demo-data/logins.json';
-import {
-  addItemToCart,
-  getVisibleText,
-  openStaffTab,
-  openTab,
-  pressButton,
-} from '../support/actions';
+import { enterSignInCode, submitLogIn } from '../support/accountActions';
+import { openStaffTab, openTab, pressButton } from '../support/actions';
+import { fillGuestForm, getSendButton } from '../support/checkoutActions';
 import { expect, test } from '../support/fixtures';
-import { chooseMenuFile, getTextbox, selectEditorItem } from '../support/managerActions';
+import { getRadio, getTextbox, getVisibleText } from '../support/locators';
+import { chooseMenuFile, selectEditorItem } from '../support/managerActions';
+import { addItemToCart } from '../support/menuActions';
 
 const STAFF_EMAIL = 'ana@caterer.example';
 
@@ -55,21 +52,15 @@ test('an empty database leads to a collected order in Sales', async ({
     await openApp({ page: secondPage });
     await secondPage.getByRole('button', { name: 'Wednesday, today: Lasagna' }).waitFor();
     await addItemToCart(secondPage, 'Lasagna');
-    await openTab(secondPage, 'Order');
-    await getTextbox(secondPage, 'First name').fill('Zoë');
-    await getTextbox(secondPage, 'Last name').fill('O’Brien');
-    await secondPage.getByRole('radio', { name: 'Cash' }).click();
-    await secondPage.getByRole('checkbox', { name: "I'm a student at" }).click();
-    await pressButton(secondPage, /^Send order/);
+    await fillGuestForm(secondPage, 'Zoë', 'O’Brien');
+    await getRadio(secondPage, 'Cash').click();
+    await getSendButton(secondPage).click();
     await pressButton(secondPage, 'Back to menu');
   });
 
   await test.step('the staff member logs in', async () => {
-    await openTab(secondPage, 'Account');
-    await pressButton(secondPage, 'Log in');
-    await getTextbox(secondPage, 'Email').fill(STAFF_EMAIL);
-    await pressButton(secondPage, 'Send code');
-    await getTextbox(secondPage, 'Sign-in code').fill(logins.signInCode);
+    await submitLogIn(secondPage, STAFF_EMAIL);
+    await enterSignInCode(secondPage);
     await getVisibleText(secondPage, 'Ana Ortiz').waitFor();
   });
 

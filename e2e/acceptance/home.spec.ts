@@ -1,7 +1,7 @@
-import { getVisibleText } from '../support/actions';
+import { buildSchoolInstant } from '../../test/schoolTime';
+import { expectText } from '../support/assertions';
 import { expect, test } from '../support/fixtures';
 import { stallRequests } from '../support/network';
-import { buildSchoolInstant } from '../support/TestServer';
 
 // At these school times it is already Thursday in Tokyo, and still Tuesday in Honolulu.
 const PHONE_TIME_ZONES = [
@@ -22,7 +22,7 @@ for (const { timezoneId, timeOfDay, greeting } of PHONE_TIME_ZONES) {
       await expect(page.getByRole('button', { name: ', today:' })).toHaveAccessibleName(
         'Wednesday, today: Chicken Katsu Curry',
       );
-      await expect(getVisibleText(page, greeting)).toBeVisible();
+      await expectText(page, greeting);
     });
   });
 }

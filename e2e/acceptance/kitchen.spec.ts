@@ -1,8 +1,9 @@
 import type { Page, Route } from '@playwright/test';
 
-import { getVisibleText, openStaffTab, openTab, pressButton } from '../support/actions';
+import { openStaffTab, openTab, pressButton } from '../support/actions';
+import { expectText } from '../support/assertions';
 import { expect, test } from '../support/fixtures';
-import { createLunchOrders, listStaffOrders, typeOrderNumber } from '../support/kitchen';
+import { createLunchOrders, typeOrderNumber } from '../support/kitchenActions';
 
 /** Returns a function that reads the number of taps since this call. */
 async function startCountingTaps(page: Page): Promise<() => Promise<number>> {
@@ -21,7 +22,7 @@ test("a guest's order arrives and is advanced to paid and collected", async ({
 }) => {
   await openApp({ caller: 'staff' });
   await openStaffTab(page, 'Orders');
-  await expect(getVisibleText(page, 'No orders waiting')).toBeVisible();
+  await expectText(page, 'No orders waiting');
   await server.createOrder({ paymentMethod: 'cash' });
 
   await pressButton(page, 'Start preparing order 1');
@@ -31,8 +32,8 @@ test("a guest's order arrives and is advanced to paid and collected", async ({
   await pressButton(page, 'Paid and collected order 1');
   await openTab(page, 'Done');
 
-  await expect(getVisibleText(page, 'Collected')).toBeVisible();
-  expect(await listStaffOrders(server)).toMatchObject([
+  await expectText(page, 'Collected');
+  expect(await server.listOrders()).toMatchObject([
     { status: 'collected', paid: true, paidMethod: 'cash' },
   ]);
 });
@@ -63,7 +64,7 @@ test('a double tap sends one request, for one order', async ({ page, server, ope
 
   await page.getByRole('button', { name: 'Start preparing order 1' }).dblclick();
 
-  await expect(getVisibleText(page, 'Pickup 12:00 · 1 order')).toBeVisible();
+  await expectText(page, 'Pickup 12:00 · 1 order');
   const requests = await page.requests();
   expect(requests.filter((request) => request.url().endsWith('/advance'))).toHaveLength(1);
 });
@@ -82,7 +83,7 @@ test('a scrolled list keeps its position when an order above leaves it', async (
   await button.hover();
   const initialBox = await button.boundingBox();
 
-  const orders = await listStaffOrders(server);
+  const orders = await server.listOrders();
   await server.advanceOrder(orders[0], 'preparing');
   // Order 13 is on screen, so its removal shows that the list has applied both changes.
   await server.advanceOrder(orders[12], 'preparing');
@@ -93,7 +94,7 @@ test('a scrolled list keeps its position when an order above leaves it', async (
 
 test('a hand-over is the number plus one tap', async ({ page, server, openApp }) => {
   await createLunchOrders(server, 300);
-  const orders = await listStaffOrders(server);
+  const orders = await server.listOrders();
   await server.advanceOrder(
     orders.find(({ orderNumber }) => orderNumber === 142)!,
     'ready',
@@ -105,8 +106,8 @@ test('a hand-over is the number plus one tap', async ({ page, server, openApp })
   await typeOrderNumber(page, 142);
   await pressButton(page, 'Paid and collected order 142');
 
-  await expect(getVisibleText(page, 'Order 142 collected')).toBeVisible();
-  await expect(getVisibleText(page, 'Order number')).toBeVisible();
+  await expectText(page, 'Order 142 collected');
+  await expectText(page, 'Order number');
   expect(await readTapCount()).toBe(4);
 });
 
@@ -129,7 +130,7 @@ test('of two counters collecting one order, the second is told', async ({
   await pressButton(secondPage, 'Paid and collected order 1');
   await expect.poll(() => heldRoutes.length).toBe(1);
   await pressButton(page, 'Paid and collected order 1');
-  await expect(getVisibleText(page, 'Order 1 collected')).toBeVisible();
+  await expectText(page, 'Order 1 collected');
   await heldRoutes[0].continue();
 
   await expect(secondPage.getByRole('alert')).toHaveText(/^Already collected at 9:4\d AM/);
@@ -156,6 +157,6 @@ test('a landscape tablet moves a whole column in two taps', async ({ page, serve
   await pressButton(page, 'Start all');
   await pressButton(page, 'Start 60 orders');
 
-  await expect(getVisibleText(page, 'No orders waiting')).toBeVisible();
+  await expectText(page, 'No orders waiting');
   await expect(page.getByRole('button', { name: 'Mark ready order 1', exact: true })).toBeVisible();
 });

@@ -1,7 +1,9 @@
-import { getVisibleText, openTab, pressButton } from '../support/actions';
+import { openTab, pressButton } from '../support/actions';
+import { expectText } from '../support/assertions';
 import { expect, test } from '../support/fixtures';
-import { getAddButton, selectDrawerEntry, waitForStoredMenu } from '../support/menuActions';
+import { getAddButton, selectDrawerEntry } from '../support/menuActions';
 import { stallRequests } from '../support/network';
+import { waitForStoredMenu } from '../support/storage';
 
 test('acceptance check 1: add to cart', async ({ page, openApp }) => {
   await openApp();
@@ -9,7 +11,7 @@ test('acceptance check 1: add to cart', async ({ page, openApp }) => {
 
   await getAddButton(page, 'Pepperoni Slice').click();
 
-  await expect(getVisibleText(page, 'Added to cart')).toBeVisible();
+  await expectText(page, 'Added to cart');
   await expect(page.getByRole('button', { name: 'Cart, 1 item' })).toContainText('1');
   await pressButton(page, 'Cart, 1 item');
   await expect(page.getByRole('dialog')).toContainText(/Pepperoni Slice.*Subtotal.*\$3\.50/);

@@ -1,15 +1,16 @@
-import { getVisibleText, openStaffTab, openTab, pressButton } from '../support/actions';
+import { openStaffTab, openTab, pressButton } from '../support/actions';
+import { expectText } from '../support/assertions';
 import { expect, test } from '../support/fixtures';
+import { getTextbox, getVisibleText } from '../support/locators';
 import {
   choosePhoto,
-  getTextbox,
   INVALID_PHOTO,
   openEditorSection,
   pickTime,
   selectEditorItem,
 } from '../support/managerActions';
 import { getSearchField } from '../support/menuActions';
-import { muteLiveEvents } from '../support/orderFaults';
+import { muteLiveEvents } from '../support/network';
 
 // The socket stays silent, so each change must reach the student's screens without an event.
 test.beforeEach(({ page }) => muteLiveEvents(page));
@@ -26,7 +27,7 @@ test('acceptance check 11: weekly specials', async ({ page, openApp, server }) =
   await pressButton(page, 'Back');
 
   await expect(page.getByRole('button', { name: 'Wednesday, today: Turkey Club' })).toBeVisible();
-  await expect(getVisibleText(page, /Check the cafeteria whiteboard/)).toBeVisible();
+  await expectText(page, /Check the cafeteria whiteboard/);
 });
 
 test("a new price shows on the student's menu", async ({ page, openApp }) => {
@@ -42,7 +43,7 @@ test("a new price shows on the student's menu", async ({ page, openApp }) => {
   await pressButton(page, 'Back');
 
   await expect(getSearchField(page)).toBeVisible();
-  await expect(getVisibleText(page, '$8.95')).toBeVisible();
+  await expectText(page, '$8.95');
 });
 
 test('a new cutoff shows on Home', async ({ page, openApp }) => {

@@ -5,30 +5,26 @@ import type { Category } from '@/services/generated';
 import { openTab, pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { extendMenu } from '../support/largeMenu';
+import { getHeading, getRadio } from '../support/locators';
 import {
   applyFilters,
   getAddButton,
-  getHeading,
   getSearchField,
   selectDrawerEntry,
 } from '../support/menuActions';
 
 const MAX_HEADER_DISTANCE = 12;
 
-function getCategoryChip(page: Page, name: string) {
-  return page.getByRole('radio', { name, exact: true });
-}
-
 async function measureHeaderDistance(page: Page, categoryName: string) {
-  const chipBox = (await getCategoryChip(page, categoryName).boundingBox())!;
+  const chipBox = (await getRadio(page, categoryName).boundingBox())!;
   const headerBox = await getHeading(page, categoryName).boundingBox();
   return Math.abs((headerBox?.y ?? Infinity) - (chipBox.y + chipBox.height));
 }
 
 /** The section's header is directly below the chips, and its chip is selected and in view. */
 async function expectScrolledTo(page: Page, categoryName: string) {
-  await expect(getCategoryChip(page, categoryName)).toBeChecked();
-  await expect(getCategoryChip(page, categoryName)).toBeInViewport({ ratio: 0.9 });
+  await expect(getRadio(page, categoryName)).toBeChecked();
+  await expect(getRadio(page, categoryName)).toBeInViewport({ ratio: 0.9 });
   await expect
     .poll(() => measureHeaderDistance(page, categoryName))
     .toBeLessThan(MAX_HEADER_DISTANCE);
@@ -116,7 +112,7 @@ for (const reducedMotion of ['reduce', 'no-preference'] as const) {
     await openTab(page, 'Menu');
 
     for (const categoryName of ['Pizza', 'Drinks', 'Salad', 'Breakfast']) {
-      await getCategoryChip(page, categoryName).click();
+      await getRadio(page, categoryName).click();
       await expectScrolledTo(page, categoryName);
     }
   });
@@ -129,7 +125,7 @@ test('the selected chip follows the scroll', async ({ page, openApp }) => {
 
   await page.mouse.wheel(0, 700);
 
-  await expect(getCategoryChip(page, 'Salad')).toBeChecked();
+  await expect(getRadio(page, 'Salad')).toBeChecked();
 });
 
 test('the side menu reaches sections in both directions among 1,000 items', async ({

@@ -1,21 +1,22 @@
-import { addItemToCart, openTab, pressButton } from '../support/actions';
+import { buildSchoolInstant } from '../../test/schoolTime';
+import { openTab, pressButton } from '../support/actions';
+import { expectSheet, expectText, expectTicket } from '../support/assertions';
 import {
-  expectSheet,
-  expectText,
-  expectTicket,
   fillFirstLunchSlot,
   fillGuestForm,
   fillUserForm,
   getCartButton,
   getSendButton,
-  listKitchenOrders,
-  storeCart,
-  updateItem,
 } from '../support/checkoutActions';
 import { expect, test } from '../support/fixtures';
-import { disconnectServer, failRequests } from '../support/network';
-import { dropNextOrderResponse, muteLiveEvents } from '../support/orderFaults';
-import { buildSchoolInstant } from '../support/TestServer';
+import { addItemToCart } from '../support/menuActions';
+import {
+  disconnectServer,
+  dropNextOrderResponse,
+  failRequests,
+  muteLiveEvents,
+} from '../support/network';
+import { storeCart } from '../support/storage';
 
 test('the cart survives a failed send and a restart', async ({ page, openApp }) => {
   await failRequests(page, '/orders');
@@ -42,7 +43,7 @@ test('a session that expires mid-order keeps the cart', async ({ page, server, o
 
   await expectText(page, /You were signed out/);
   await expect(getCartButton(page, '3 items')).toBeVisible();
-  expect(await listKitchenOrders(server)).toEqual([]);
+  expect(await server.listOrders()).toEqual([]);
 });
 
 test.describe('a guest with a filled form', () => {
@@ -72,7 +73,7 @@ test.describe('a guest with a filled form', () => {
 
     await expectText(page, /Your order hasn't reached the kitchen/);
     await expect(getSendButton(page)).toBeEnabled();
-    expect(await listKitchenOrders(server)).toEqual([]);
+    expect(await server.listOrders()).toEqual([]);
   });
 
   test('a response lost after commit ends with one order and an empty cart', async ({
@@ -87,7 +88,7 @@ test.describe('a guest with a filled form', () => {
     await expectTicket(page, 1);
     await pressButton(page, 'Done');
     await expectText(page, 'Your cart is empty');
-    expect(await listKitchenOrders(server)).toHaveLength(1);
+    expect(await server.listOrders()).toHaveLength(1);
   });
 
   test("yesterday's lost response is reported, and today's order can be sent", async ({
@@ -107,11 +108,11 @@ test.describe('a guest with a filled form', () => {
     await pressButton(page, 'Got it');
     await getSendButton(page).click();
     await expectText(page, 'Thank you, Maya!');
-    expect(await listKitchenOrders(server)).toMatchObject([{ serviceDate: '2027-01-14' }]);
+    expect(await server.listOrders()).toMatchObject([{ serviceDate: '2027-01-14' }]);
   });
 
   test('a confirmed price survives a pickup time that fills', async ({ page, server }) => {
-    await updateItem(server, 'Pepperoni Slice', { priceCents: 375 });
+    await server.updateItem('Pepperoni Slice', { priceCents: 375 });
     await fillFirstLunchSlot(server);
 
     await getSendButton(page).click();

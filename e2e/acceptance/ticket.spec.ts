@@ -1,21 +1,11 @@
-import {
-  addItemToCart,
-  getVisibleText,
-  openStaffTab,
-  openTab,
-  pressButton,
-} from '../support/actions';
-import {
-  expectText,
-  expectTicket,
-  fillGuestForm,
-  getSendButton,
-  listKitchenOrders,
-  openTicket,
-  storeCart,
-} from '../support/checkoutActions';
+import { openStaffTab, openTab, pressButton } from '../support/actions';
+import { expectText, expectTicket } from '../support/assertions';
+import { fillGuestForm, getSendButton, openTicket } from '../support/checkoutActions';
 import { expect, test } from '../support/fixtures';
+import { getVisibleText } from '../support/locators';
+import { addItemToCart } from '../support/menuActions';
 import { disconnectServer, stallRequests } from '../support/network';
+import { storeCart, waitForStoredText } from '../support/storage';
 
 test('acceptance check 9: order history', async ({ page, server, openApp }) => {
   await server.createOrder({ caller: 'student' });
@@ -29,7 +19,7 @@ test('acceptance check 9: order history', async ({ page, server, openApp }) => {
   await expectText(page, 'Order cancelled');
   await pressButton(page, 'Back');
   await expectText(page, 'Cancelled');
-  expect(await listKitchenOrders(server)).toMatchObject([{ status: 'cancelled' }]);
+  expect(await server.listOrders()).toMatchObject([{ status: 'cancelled' }]);
 });
 
 test('a ticket turns Ready with no reload', async ({ page, secondPage, server, openApp }) => {
@@ -68,10 +58,8 @@ test("a second order never shows the first one's number", async ({ page, server,
 test('a ticket opens after a cold start offline', async ({ page, server, openApp }) => {
   const { id } = await server.createOrder({ caller: 'student' });
   await openApp({ caller: 'student' });
-  await page.waitForFunction(
-    (values) => values.every((value) => JSON.stringify(localStorage).includes(value)),
-    [id, 'serverTime'],
-  );
+  await waitForStoredText(page, id);
+  await waitForStoredText(page, 'serverTime');
   await disconnectServer(page, server.url);
   await page.reload();
 

@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
 import { enterSignInCode, pressAccountButton, submitRegistration } from '../support/accountActions';
-import { getVisibleText, openTab, pressButton } from '../support/actions';
+import { openTab, pressButton } from '../support/actions';
+import { expectText } from '../support/assertions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { getVisibleText } from '../support/locators';
 import { disconnectServer, failRequests, stallRequests } from '../support/network';
 
 test('account signed out', { tag: '@screen' }, async ({ page, openApp }) => {
   await openApp();
   await openTab(page, 'Account');
-  await expect(getVisibleText(page, 'Lunch in two taps')).toBeVisible();
+  await expectText(page, 'Lunch in two taps');
   await captureScreen(page);
 });
 
@@ -18,7 +20,7 @@ test('account guest orders', async ({ page, openApp, server }) => {
   await server.createOrder({ deviceId });
   await openApp({ deviceId });
   await openTab(page, 'Account');
-  await expect(getVisibleText(page, "Today's orders")).toBeVisible();
+  await expectText(page, "Today's orders");
   await getVisibleText(page, 'Allergens I avoid').scrollIntoViewIfNeeded();
   await captureScreen(page);
 });
@@ -28,14 +30,14 @@ test('account signed in', { tag: '@screen' }, async ({ page, openApp, server }) 
   await server.createOrder({ caller: 'student', items: { 'Pepperoni Slice': 2, Milk: 1 } });
   await openApp({ caller: 'student' });
   await openTab(page, 'Account');
-  await expect(getVisibleText(page, 'See all')).toBeVisible();
+  await expectText(page, 'See all');
   await captureScreen(page);
 });
 
 test('account manager', async ({ page, openApp }) => {
   await openApp({ caller: 'manager' });
   await openTab(page, 'Account');
-  await expect(getVisibleText(page, 'Dana Brooks')).toBeVisible();
+  await expectText(page, 'Dana Brooks');
   await captureScreen(page);
 });
 
@@ -47,7 +49,7 @@ test('account longest names', { tag: '@screen' }, async ({ page, openApp }) => {
     email: 'alexandria.wolfeschlegelsteinhausenbergerdorffinger@westview.example',
   });
   await enterSignInCode(page);
-  await expect(getVisibleText(page, 'Westview High student')).toBeVisible();
+  await expectText(page, 'Westview High student');
   await expect(page.getByRole('progressbar')).toBeHidden();
   await captureScreen(page);
 });
@@ -57,7 +59,7 @@ test('account loading', async ({ page, openApp }) => {
   await stallRequests(page, '/orders/mine');
   await openApp({ caller: 'student' });
   await openTab(page, 'Account');
-  await expect(getVisibleText(page, 'Sign out')).toBeVisible();
+  await expectText(page, 'Sign out');
   await captureScreen(page);
 });
 
@@ -66,7 +68,7 @@ test('account error', async ({ page, openApp }) => {
   await failRequests(page, '/orders/mine');
   await openApp({ caller: 'student' });
   await openTab(page, 'Account');
-  await expect(getVisibleText(page, "Couldn't load your profile")).toBeVisible();
+  await expectText(page, "Couldn't load your profile");
   await captureScreen(page);
 });
 
@@ -74,9 +76,9 @@ test('account offline', async ({ page, openApp, server }) => {
   await server.createOrder({ caller: 'student' });
   await openApp({ caller: 'student' });
   await openTab(page, 'Account');
-  await expect(getVisibleText(page, 'Today · Lunch')).toBeVisible();
+  await expectText(page, 'Today · Lunch');
   await disconnectServer(page, server.url);
-  await expect(getVisibleText(page, /^No connection/)).toBeVisible();
+  await expectText(page, /^No connection/);
   await captureScreen(page);
 });
 

@@ -1,15 +1,10 @@
+import { buildSchoolInstant } from '../../test/schoolTime';
 import { openTab, pressButton } from '../support/actions';
+import { expectSheet, expectText } from '../support/assertions';
 import { captureScreen } from '../support/captureScreen';
-import {
-  expectSheet,
-  expectText,
-  storeCart,
-  storeSlice,
-  updateItem,
-} from '../support/checkoutActions';
 import { test } from '../support/fixtures';
 import { applyLongestNames, LONGEST_ITEM_NAME } from '../support/longestNames';
-import { buildSchoolInstant } from '../support/TestServer';
+import { storeCart, storeSlice } from '../support/storage';
 
 const FULL_CART = {
   [LONGEST_ITEM_NAME]: 10,
@@ -40,7 +35,7 @@ test('cart preview empty', async ({ page, openApp }) => {
   await captureScreen(page);
 });
 
-test.describe(() => {
+test.describe('with a full cart', () => {
   test.beforeEach(async ({ page, server, openApp }) => {
     await applyLongestNames(server);
     await storeCart(page, server, FULL_CART);
@@ -83,7 +78,7 @@ test('order line notes', async ({ page, server, openApp }) => {
     lastPaymentMethod: null,
     lastPickupSlotStarts: {},
   });
-  await updateItem(server, 'Milk', { priceCents: 125 });
+  await server.updateItem('Milk', { priceCents: 125 });
   await openApp();
   await openTab(page, 'Order');
   await expectText(page, 'Contains sesame');

@@ -1,17 +1,17 @@
+import { buildSchoolInstant } from '../../test/schoolTime';
 import { openTab } from '../support/actions';
+import { expectText } from '../support/assertions';
 import { captureScreen } from '../support/captureScreen';
 import {
-  expectText,
   fillFirstLunchSlot,
   fillGuestForm,
   fillUserForm,
-  getRadio,
   getSendButton,
-  storeCart,
 } from '../support/checkoutActions';
 import { expect, test } from '../support/fixtures';
+import { getRadio } from '../support/locators';
 import { disconnectServer, failRequests, stallRequests } from '../support/network';
-import { buildSchoolInstant } from '../support/TestServer';
+import { storeCart } from '../support/storage';
 
 test.beforeEach(({ page, server }) => storeCart(page, server));
 

@@ -1,12 +1,9 @@
-import { getVisibleText, pressButton } from '../support/actions';
+import { pressButton } from '../support/actions';
+import { expectText } from '../support/assertions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import {
-  getSheet,
-  getTextbox,
-  openManageScreen,
-  pressCalendarDay,
-} from '../support/managerActions';
+import { getSheet, getTextbox } from '../support/locators';
+import { openManageScreen, pressCalendarDay } from '../support/managerActions';
 
 const CLOSED_DAYS = [
   { startDate: '2027-01-13', endDate: '2027-01-13', reason: 'Snow day' },
@@ -28,7 +25,7 @@ test.describe('with closed days', () => {
   });
 
   test('closed days', { tag: ['@screen', '@tablet'] }, async ({ page }) => {
-    await expect(getVisibleText(page, 'Winter break')).toBeVisible();
+    await expectText(page, 'Winter break');
     await captureScreen(page);
   });
 
@@ -47,7 +44,7 @@ test.describe('without closed days', () => {
   });
 
   test('closed days empty', async ({ page }) => {
-    await expect(getVisibleText(page, 'No closed days coming up')).toBeVisible();
+    await expectText(page, 'No closed days coming up');
     await captureScreen(page);
   });
 

@@ -1,15 +1,15 @@
-import { getVisibleText } from '../support/actions';
+import { buildSchoolInstant } from '../../test/schoolTime';
+import { expectText } from '../support/assertions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { applyLongestNames } from '../support/longestNames';
 import { disconnectServer, failRequests, stallRequests } from '../support/network';
-import { buildSchoolInstant } from '../support/TestServer';
 
 test('home signed in', { tag: '@screen' }, async ({ page, server, openApp }) => {
   await server.resetData('demo');
   await openApp({ caller: 'student' });
-  await expect(getVisibleText(page, 'Order again')).toBeVisible();
-  await expect(getVisibleText(page, "Today's special")).toBeVisible();
+  await expectText(page, 'Order again');
+  await expectText(page, "Today's special");
   await captureScreen(page);
 });
 
@@ -23,7 +23,7 @@ for (const { state, now, message } of CLOSED_STATES) {
   test(`home ${state}`, async ({ page, server, openApp }) => {
     await server.setTime(now);
     await openApp();
-    await expect(getVisibleText(page, message)).toBeVisible();
+    await expectText(page, message);
     await captureScreen(page);
   });
 }
@@ -35,7 +35,7 @@ test('home closed day', async ({ page, server, openApp }) => {
     reason: 'Teacher training',
   });
   await openApp();
-  await expect(getVisibleText(page, /Teacher training/)).toBeVisible();
+  await expectText(page, /Teacher training/);
   await captureScreen(page);
 });
 
@@ -51,7 +51,7 @@ test('home sold out special and a day without one', async ({ page, server, openA
 test('home empty', async ({ page, server, openApp }) => {
   await server.resetData('empty');
   await openApp();
-  await expect(getVisibleText(page, 'No specials posted this week')).toBeVisible();
+  await expectText(page, 'No specials posted this week');
   await captureScreen(page);
 });
 
@@ -66,21 +66,21 @@ test('home error', async ({ page, openApp }) => {
   await failRequests(page, '/menu');
   await failRequests(page, '/availability');
   await openApp();
-  await expect(getVisibleText(page, "Couldn't load the specials")).toBeVisible();
+  await expectText(page, "Couldn't load the specials");
   await captureScreen(page);
 });
 
 test('home offline', async ({ page, server, openApp }) => {
   await openApp();
-  await expect(getVisibleText(page, "Today's special")).toBeVisible();
+  await expectText(page, "Today's special");
   await disconnectServer(page, server.url);
-  await expect(getVisibleText(page, /^No connection/)).toBeVisible();
+  await expectText(page, /^No connection/);
   await captureScreen(page);
 });
 
 test('home longest names', async ({ page, server, openApp }) => {
   await applyLongestNames(server);
   await openApp();
-  await expect(getVisibleText(page, '$999.99')).toBeVisible();
+  await expectText(page, '$999.99');
   await captureScreen(page);
 });

@@ -1,8 +1,7 @@
-import { addItemToCart } from '../support/actions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { applyLongestNames, LONGEST_ITEM_NAME } from '../support/longestNames';
-import { applyFilters, openItemDetail } from '../support/menuActions';
+import { addItemToCart, applyFilters, openItemDetail } from '../support/menuActions';
 
 test('item detail avoided allergen', { tag: '@screen' }, async ({ page, server, openApp }) => {
   await server.resetData('demo');

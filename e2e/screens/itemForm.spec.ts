@@ -1,13 +1,9 @@
-import { getVisibleText, openStaffTab, pressButton } from '../support/actions';
+import { openStaffTab, pressButton } from '../support/actions';
+import { expectText } from '../support/assertions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import {
-  choosePhoto,
-  getSheet,
-  getTextbox,
-  INVALID_PHOTO,
-  selectEditorItem,
-} from '../support/managerActions';
+import { getSheet, getTextbox } from '../support/locators';
+import { choosePhoto, INVALID_PHOTO, selectEditorItem } from '../support/managerActions';
 import { disconnectServer } from '../support/network';
 
 test.beforeEach(async ({ page, openApp }) => {
@@ -79,7 +75,7 @@ test.describe('for an existing item', () => {
     await getTextbox(page, 'Price').fill('7');
     await disconnectServer(page, server.url);
     await pressButton(page, 'Save changes');
-    await expect(getVisibleText(page, /Check your Wi-Fi/)).toBeVisible();
+    await expectText(page, /Check your Wi-Fi/);
     await captureScreen(page);
   });
 

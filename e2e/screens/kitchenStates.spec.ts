@@ -1,8 +1,9 @@
-import { getVisibleText, openStaffTab, pressButton } from '../support/actions';
+import { buildSchoolInstant } from '../../test/schoolTime';
+import { openStaffTab, pressButton } from '../support/actions';
+import { expectText } from '../support/assertions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { disconnectServer, failRequests, stallRequests } from '../support/network';
-import { buildSchoolInstant } from '../support/TestServer';
 
 const SCREENS = [
   { name: 'staff orders', tab: 'Orders', emptyText: 'No orders waiting', loadedText: 'Maya Núñez' },
@@ -30,7 +31,7 @@ for (const { name, tab, emptyText, loadedText } of SCREENS) {
   test(`${name} empty`, async ({ page, openApp }) => {
     await openApp({ caller: 'staff' });
     await openStaffTab(page, tab);
-    await expect(getVisibleText(page, emptyText)).toBeVisible();
+    await expectText(page, emptyText);
     await captureScreen(page);
   });
 
@@ -38,9 +39,9 @@ for (const { name, tab, emptyText, loadedText } of SCREENS) {
     await server.createOrder();
     await openApp({ caller: 'staff' });
     await openStaffTab(page, tab);
-    await expect(getVisibleText(page, loadedText)).toBeVisible();
+    await expectText(page, loadedText);
     await disconnectServer(page, server.url);
-    await expect(getVisibleText(page, /^No connection. Updated/)).toBeVisible();
+    await expectText(page, /^No connection. Updated/);
     await captureScreen(page);
   });
 }
@@ -58,13 +59,13 @@ test.describe('on the day after an order was left', () => {
   });
 
   test('staff orders with unfinished orders', async ({ page }) => {
-    await expect(getVisibleText(page, '2 orders left from earlier days')).toBeVisible();
+    await expectText(page, '2 orders left from earlier days');
     await captureScreen(page);
   });
 
   test('unfinished orders list', { tag: ['@screen', '@tablet'] }, async ({ page }) => {
     await pressButton(page, 'Review');
-    await expect(getVisibleText(page, 'Jordan Lee')).toBeVisible();
+    await expectText(page, 'Jordan Lee');
     await captureScreen(page);
   });
 
@@ -72,10 +73,10 @@ test.describe('on the day after an order was left', () => {
     await pressButton(page, 'Review');
     await pressButton(page, 'Start preparing order 1');
     await pressButton(page, 'Mark ready order 1');
-    await expect(getVisibleText(page, 'Jan 13 · Ready · 2 orders')).toBeVisible();
+    await expectText(page, 'Jan 13 · Ready · 2 orders');
     await pressButton(page, /^Mark all no-show/);
     await pressButton(page, 'Mark 2 orders no-show');
-    await expect(getVisibleText(page, 'All caught up')).toBeVisible();
+    await expectText(page, 'All caught up');
     await captureScreen(page);
   });
 });

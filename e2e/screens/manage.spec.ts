@@ -1,9 +1,8 @@
-import { getVisibleText, openStaffTab, openTab, pressButton } from '../support/actions';
+import { openStaffTab, openTab, pressButton } from '../support/actions';
+import { expectText } from '../support/assertions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { openManageScreen } from '../support/managerActions';
-
-const tag = ['@screen', '@tablet'];
 
 test.describe('with a month of orders', () => {
   test.beforeEach(async ({ page, openApp, server }) => {
@@ -12,14 +11,14 @@ test.describe('with a month of orders', () => {
     await openStaffTab(page, 'Manage');
   });
 
-  test('manage', { tag }, async ({ page }) => {
-    await expect(getVisibleText(page, /still open$/)).toBeVisible();
+  test('manage', { tag: ['@screen', '@tablet'] }, async ({ page }) => {
+    await expectText(page, /still open$/);
     await captureScreen(page);
   });
 
   test('manage paused', async ({ page }) => {
     await page.getByRole('switch', { name: 'Taking orders' }).click();
-    await expect(getVisibleText(page, /has paused ordering/)).toBeVisible();
+    await expectText(page, /has paused ordering/);
     await captureScreen(page);
   });
 
@@ -29,7 +28,7 @@ test.describe('with a month of orders', () => {
     await captureScreen(page);
   });
 
-  test('sales week', { tag }, async ({ page }) => {
+  test('sales week', { tag: ['@screen', '@tablet'] }, async ({ page }) => {
     await pressButton(page, /Sales$/);
     await openTab(page, 'Week');
     await pressButton(page, 'Previous week');
@@ -68,7 +67,7 @@ test.describe('with an empty database', () => {
 
   test('sales empty', async ({ page }) => {
     await openManageScreen(page, /Sales$/);
-    await expect(getVisibleText(page, 'No orders for this day')).toBeVisible();
+    await expectText(page, 'No orders for this day');
     await captureScreen(page);
   });
 });

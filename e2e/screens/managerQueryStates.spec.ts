@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { getVisibleText, openStaffTab } from '../support/actions';
+import { openStaffTab } from '../support/actions';
+import { expectText } from '../support/assertions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { openEditorSection, openManageScreen } from '../support/managerActions';
@@ -39,7 +40,7 @@ for (const [name, path, openScreen] of SCREENS) {
       openScreen(page),
     ]);
     await disconnectServer(page, server.url);
-    await expect(getVisibleText(page, 'No connection. This may be out of date.')).toBeVisible();
+    await expectText(page, 'No connection. This may be out of date.');
     await captureScreen(page);
   });
 }

@@ -1,35 +1,37 @@
-import { addItemToCart, getVisibleText, openTab, pressButton } from '../support/actions';
+import { buildSchoolInstant } from '../../test/schoolTime';
+import { openTab, pressButton } from '../support/actions';
+import { expectText } from '../support/assertions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { getHeading, getVisibleText } from '../support/locators';
 import {
   applyLongestNames,
   LONGEST_CATEGORY_NAME,
   LONGEST_ITEM_NAME,
 } from '../support/longestNames';
 import {
+  addItemToCart,
   applyFilters,
   getAddButton,
-  getHeading,
   getSearchField,
   selectDrawerEntry,
   selectFilters,
 } from '../support/menuActions';
 import { disconnectServer, failRequests, stallRequests } from '../support/network';
-import { buildSchoolInstant } from '../support/TestServer';
 
 test('menu after an add', { tag: '@screen' }, async ({ page, server, openApp }) => {
   await server.resetData('demo');
   await openApp();
   await selectDrawerEntry(page, 'Bento Bowls');
   await getAddButton(page, 'California Roll Box').click();
-  await expect(getVisibleText(page, 'Added to cart')).toBeVisible();
+  await expectText(page, 'Added to cart');
   await captureScreen(page);
 });
 
 test('menu first category', async ({ page, openApp }) => {
   await openApp();
   await openTab(page, 'Menu');
-  await expect(getVisibleText(page, 'Served Monday')).toBeVisible();
+  await expectText(page, 'Served Monday');
   await captureScreen(page);
 });
 
@@ -69,7 +71,7 @@ test('menu offline', async ({ page, server, openApp }) => {
   await openApp();
   await selectDrawerEntry(page, 'Drinks');
   await disconnectServer(page, server.url);
-  await expect(getVisibleText(page, /This menu may be out of date/)).toBeVisible();
+  await expectText(page, /This menu may be out of date/);
   await captureScreen(page);
 });
 
@@ -77,7 +79,7 @@ test('menu weekend', async ({ page, server, openApp }) => {
   await server.setTime(buildSchoolInstant('10:00', '2027-01-16'));
   await openApp();
   await selectDrawerEntry(page, 'Pizza');
-  await expect(getVisibleText(page, /closed for the weekend/)).toBeVisible();
+  await expectText(page, /closed for the weekend/);
   await captureScreen(page);
 });
 
@@ -119,7 +121,7 @@ test('menu stock limit', async ({ page, server, openApp }) => {
   await openApp();
   await addItemToCart(page, 'Teriyaki Chicken Bento');
   await addItemToCart(page, 'Teriyaki Chicken Bento');
-  await expect(getVisibleText(page, /^Only 1 left today/)).toBeVisible();
+  await expectText(page, /^Only 1 left today/);
   await captureScreen(page);
 });
 
@@ -128,7 +130,7 @@ test('menu meal period conflict', async ({ page, server, openApp }) => {
   await openApp();
   await addItemToCart(page, 'Bagel & Cream Cheese');
   await addItemToCart(page, 'Tomato Soup');
-  await expect(getVisibleText(page, /for a different meal/)).toBeVisible();
+  await expectText(page, /for a different meal/);
   await captureScreen(page);
 });
 

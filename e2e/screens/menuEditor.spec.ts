@@ -1,29 +1,23 @@
-import { getVisibleText, openStaffTab, pressButton } from '../support/actions';
+import { openStaffTab, pressButton } from '../support/actions';
+import { expectText } from '../support/assertions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { getSheet, getTextbox } from '../support/locators';
 import {
   applyLongestNames,
   LONGEST_CATEGORY_NAME,
   LONGEST_ITEM_NAME,
 } from '../support/longestNames';
-import { getSheet, getTextbox, openEditorSection, pickTime } from '../support/managerActions';
+import { openEditorSection, pickTime } from '../support/managerActions';
 
-const tag = ['@screen', '@tablet'];
-
-test('editor items', { tag }, async ({ page, openApp, server }) => {
-  const changesByItemName = {
-    'Chicken Katsu Curry': { dailyStock: 20 },
-    'Meatball Pasta': { soldOut: true },
-    'Miso Ramen': { active: false },
-  };
-  for (const [name, changes] of Object.entries(changesByItemName)) {
-    const { id } = await server.findItem(name);
-    await server.callApi('manager', 'PATCH', `/staff/items/${id}`, changes);
-  }
+test('editor items', { tag: ['@screen', '@tablet'] }, async ({ page, openApp, server }) => {
+  await server.updateItem('Chicken Katsu Curry', { dailyStock: 20 });
+  await server.updateItem('Meatball Pasta', { soldOut: true });
+  await server.updateItem('Miso Ramen', { active: false });
   await server.createOrder({ items: { 'Chicken Katsu Curry': 6 } });
   await openApp({ caller: 'manager' });
   await openStaffTab(page, 'Menu');
-  await expect(getVisibleText(page, /14 of 20 left/)).toBeVisible();
+  await expectText(page, /14 of 20 left/);
   await captureScreen(page);
 });
 
@@ -38,7 +32,7 @@ test('editor items without a match', async ({ page, openApp }) => {
   await openApp({ caller: 'manager' });
   await openStaffTab(page, 'Menu');
   await page.getByRole('searchbox', { name: 'Search items' }).fill('lobster');
-  await expect(getVisibleText(page, 'No items match')).toBeVisible();
+  await expectText(page, 'No items match');
   await captureScreen(page);
 });
 
@@ -61,7 +55,7 @@ for (const [section, expectedText] of [
     await applyLongestNames(server);
     await openApp({ caller: 'manager' });
     await openEditorSection(page, section);
-    await expect(getVisibleText(page, expectedText)).toBeVisible();
+    await expectText(page, expectedText);
     await captureScreen(page);
   });
 }
@@ -74,7 +68,7 @@ test.describe('categories', () => {
     await openEditorSection(page, 'Categories');
   });
 
-  test('editor categories', { tag }, async ({ page }) => {
+  test('editor categories', { tag: ['@screen', '@tablet'] }, async ({ page }) => {
     await expect(page.getByRole('button', { name: 'Move Breakfast up' })).toBeVisible();
     await captureScreen(page);
   });
@@ -107,7 +101,7 @@ test.describe('hours', () => {
     await openEditorSection(page, 'Hours');
   });
 
-  test('editor hours', { tag }, async ({ page }) => {
+  test('editor hours', { tag: ['@screen', '@tablet'] }, async ({ page }) => {
     await expect(page.getByText('50 orders every 5 min')).toBeVisible();
     await captureScreen(page);
   });

@@ -1,4 +1,5 @@
-import { getVisibleText, openTab, pressButton } from '../support/actions';
+import { openTab, pressButton } from '../support/actions';
+import { expectText } from '../support/assertions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { LONGEST_ITEM_NAME } from '../support/longestNames';
@@ -22,13 +23,13 @@ test.beforeEach(async ({ page, openApp }) => {
 });
 
 test('import', { tag: '@screen' }, async ({ page }) => {
-  await expect(getVisibleText(page, 'Bring in your spreadsheet')).toBeVisible();
+  await expectText(page, 'Bring in your spreadsheet');
   await captureScreen(page);
 });
 
 test('import preview', { tag: ['@screen', '@tablet'] }, async ({ page }) => {
   await chooseMenuFile(page, CSV_LINES);
-  await expect(getVisibleText(page, 'Chocolate Chip Cookie')).toBeVisible();
+  await expectText(page, 'Chocolate Chip Cookie');
   await captureScreen(page);
 });
 
@@ -42,20 +43,20 @@ test('import preview changed', async ({ page }) => {
 test('import preview skipped', async ({ page }) => {
   await chooseMenuFile(page, CSV_LINES);
   await openTab(page, 'Skipped 2');
-  await expect(getVisibleText(page, 'Row 8')).toBeVisible();
+  await expectText(page, 'Row 8');
   await captureScreen(page);
 });
 
 test('import preview without changes', async ({ page }) => {
   await chooseMenuFile(page, ['Name,Category,Price', 'Milk,Drinks,1.00']);
-  await expect(getVisibleText(page, 'Milk')).toBeVisible();
+  await expectText(page, 'Milk');
   await captureScreen(page);
 });
 
 test('import preview of 2,000 rows', async ({ page }) => {
   const rows = Array.from({ length: 2000 }, (_, index) => `Dish ${index},Station ${index % 40},4`);
   await chooseMenuFile(page, ['Name,Category,Price', ...rows]);
-  await expect(getVisibleText(page, 'Dish 0')).toBeVisible();
+  await expectText(page, 'Dish 0');
   expect(await page.getByText(/^Dish \d+$/).count()).toBeLessThan(50);
   await captureScreen(page);
 });
@@ -76,6 +77,6 @@ test('import offline', async ({ page, server }) => {
 test('import finished', async ({ page }) => {
   await chooseMenuFile(page, CSV_LINES);
   await pressButton(page, 'Import 4 items');
-  await expect(getVisibleText(page, 'Menu imported')).toBeVisible();
+  await expectText(page, 'Menu imported');
   await captureScreen(page);
 });

@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { buildSchoolInstant } from '../../test/schoolTime';
 import { openTab, pressButton } from '../support/actions';
+import { expectSheet, expectText } from '../support/assertions';
 import { captureScreen } from '../support/captureScreen';
-import { expectSheet, expectText, storeCart, updateItem } from '../support/checkoutActions';
 import { expect, test } from '../support/fixtures';
 import { disconnectServer, failRequests } from '../support/network';
-import { buildSchoolInstant } from '../support/TestServer';
+import { storeCart } from '../support/storage';
 
 async function openHistory(page: Page) {
   await openTab(page, 'Account');
@@ -61,7 +62,7 @@ test('order again replacing the cart', async ({ page, server, openApp }) => {
 });
 
 test('order again with omitted lines', async ({ page, server, openApp }) => {
-  await updateItem(server, 'Apple Juice', { soldOut: true });
+  await server.updateItem('Apple Juice', { soldOut: true });
   await openApp({ caller: 'student' });
   await pressButton(page, /^Order again/);
   await expectText(page, 'Left out: 1 × Apple Juice (Sold out).');

@@ -1,20 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
+import { buildSchoolInstant } from '../../test/schoolTime';
+import { expectSheet, expectText } from '../support/assertions';
 import { captureScreen } from '../support/captureScreen';
-import {
-  expectSheet,
-  expectText,
-  fillFirstLunchSlot,
-  fillGuestForm,
-  getRadio,
-  getSendButton,
-  storeCart,
-  updateItem,
-} from '../support/checkoutActions';
+import { fillFirstLunchSlot, fillGuestForm, getSendButton } from '../support/checkoutActions';
 import { expect, test } from '../support/fixtures';
-import { disconnectServer, failRequests } from '../support/network';
-import { dropNextOrderResponse, muteLiveEvents } from '../support/orderFaults';
-import { buildSchoolInstant } from '../support/TestServer';
+import { getRadio } from '../support/locators';
+import {
+  disconnectServer,
+  dropNextOrderResponse,
+  failRequests,
+  muteLiveEvents,
+} from '../support/network';
+import { storeCart } from '../support/storage';
 
 const deviceId = randomUUID();
 
@@ -39,7 +37,7 @@ for (const [state, update, message] of [
   ['insufficient stock', { dailyStock: 1 }, 'Only 1 left'],
 ] as const) {
   test(`order rejected ${state}`, async ({ page, server }) => {
-    await updateItem(server, 'Pepperoni Slice', update);
+    await server.updateItem('Pepperoni Slice', update);
     await getSendButton(page).click();
     await expect(page.getByRole('alert').getByText(message)).toBeInViewport({ ratio: 1 });
     await captureScreen(page);
@@ -47,7 +45,7 @@ for (const [state, update, message] of [
 }
 
 test('order rejected price changed', { tag: '@screen' }, async ({ page, server }) => {
-  await updateItem(server, 'Pepperoni Slice', { priceCents: 375 });
+  await server.updateItem('Pepperoni Slice', { priceCents: 375 });
   await getSendButton(page).click();
   await expectSheet(page, 'A price has changed');
   await captureScreen(page);

@@ -1,8 +1,9 @@
-import { getVisibleText, openStaffTab, pressButton } from '../support/actions';
+import { buildSchoolInstant } from '../../test/schoolTime';
+import { openStaffTab, pressButton } from '../support/actions';
+import { expectText } from '../support/assertions';
 import { captureScreen } from '../support/captureScreen';
-import { expect, test } from '../support/fixtures';
-import { selectPeriod } from '../support/kitchen';
-import { buildSchoolInstant } from '../support/TestServer';
+import { test } from '../support/fixtures';
+import { selectPeriod } from '../support/kitchenActions';
 
 test.beforeEach(async ({ page, server, openApp }) => {
   await server.resetData('demo', buildSchoolInstant('10:30'));
@@ -12,7 +13,7 @@ test.beforeEach(async ({ page, server, openApp }) => {
 });
 
 test('prep totals lunch', { tag: ['@screen', '@tablet'] }, async ({ page }) => {
-  await expect(getVisibleText(page, '2 orders have a special request')).toBeVisible();
+  await expectText(page, '2 orders have a special request');
   await captureScreen(page);
 });
 
@@ -23,6 +24,6 @@ test('prep totals one pickup time', async ({ page }) => {
 
 test('prep totals special requests', async ({ page }) => {
   await pressButton(page, 'View');
-  await expect(getVisibleText(page, 'Extra crispy')).toBeVisible();
+  await expectText(page, 'Extra crispy');
   await captureScreen(page);
 });

@@ -1,7 +1,7 @@
 import { openStaffTab, pressButton } from '../support/actions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { LARGEST_ORDER, selectPeriod } from '../support/kitchen';
+import { LARGEST_ORDER, selectPeriod } from '../support/kitchenActions';
 
 /** US Letter less half-inch margins, in CSS pixels. */
 const PRINTABLE_AREA = { width: 720, height: 960 };

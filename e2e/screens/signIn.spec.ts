@@ -1,20 +1,21 @@
+import { buildSchoolInstant } from '../../test/schoolTime';
 import {
   enterSignInCode,
   pressAccountButton,
   submitLogIn,
   submitRegistration,
 } from '../support/accountActions';
-import { getVisibleText, pressButton } from '../support/actions';
+import { pressButton } from '../support/actions';
+import { expectText } from '../support/assertions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { disconnectServer, failRequests, stallRequests } from '../support/network';
-import { buildSchoolInstant } from '../support/TestServer';
 
 test.beforeEach(({ openApp }) => openApp());
 
 test('log in empty', { tag: '@screen' }, async ({ page }) => {
   await pressAccountButton(page, 'Log in');
-  await expect(getVisibleText(page, 'Welcome back')).toBeVisible();
+  await expectText(page, 'Welcome back');
   await captureScreen(page);
 });
 
@@ -47,7 +48,7 @@ test('log in offline', async ({ page, server }) => {
 
 test('register empty', { tag: '@screen' }, async ({ page }) => {
   await pressAccountButton(page, 'Register');
-  await expect(getVisibleText(page, /ending in @westview.example/)).toBeVisible();
+  await expectText(page, /ending in @westview.example/);
   await captureScreen(page);
 });
 
@@ -81,7 +82,7 @@ test('sign-in code incorrect', async ({ page }) => {
 
 test('sign-in code expired', async ({ page, server }) => {
   await submitLogIn(page);
-  await expect(getVisibleText(page, 'Check your email')).toBeVisible();
+  await expectText(page, 'Check your email');
   await server.setTime(buildSchoolInstant('10:00'));
   await enterSignInCode(page);
   await expect(page.getByRole('alert')).toContainText('That code has expired');
@@ -104,6 +105,6 @@ test('sign-in code resent', async ({ page }) => {
   await pressButton(page, 'I already have a code');
   await page.unrouteAll();
   await pressButton(page, 'Send a new code');
-  await expect(getVisibleText(page, /^We sent a new code/)).toBeVisible();
+  await expectText(page, /^We sent a new code/);
   await captureScreen(page);
 });

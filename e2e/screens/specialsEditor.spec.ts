@@ -1,8 +1,10 @@
-import { getVisibleText, pressButton } from '../support/actions';
+import { buildSchoolInstant } from '../../test/schoolTime';
+import { pressButton } from '../support/actions';
+import { expectText } from '../support/assertions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { getSheet, openEditorSection } from '../support/managerActions';
-import { buildSchoolInstant } from '../support/TestServer';
+import { getSheet } from '../support/locators';
+import { openEditorSection } from '../support/managerActions';
 
 test('editor specials weekend', async ({ page, openApp, server }) => {
   await server.setTime(buildSchoolInstant('10:00', '2027-01-16'));
@@ -20,7 +22,7 @@ test.describe('with an empty Friday', () => {
   });
 
   test('editor specials', { tag: ['@screen', '@tablet'] }, async ({ page }) => {
-    await expect(getVisibleText(page, 'Choose a special')).toBeVisible();
+    await expectText(page, 'Choose a special');
     await captureScreen(page);
   });
 

@@ -1,13 +1,15 @@
-import { getVisibleText, pressButton } from '../support/actions';
+import { pressButton } from '../support/actions';
+import { expectText } from '../support/assertions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { getSheet, getTextbox, openManageScreen } from '../support/managerActions';
+import { getSheet, getTextbox } from '../support/locators';
+import { openManageScreen } from '../support/managerActions';
 
 test('team first run', async ({ page, openApp, server }) => {
   await server.resetData('empty');
   await openApp({ caller: 'manager' });
   await openManageScreen(page, /^Team/);
-  await expect(getVisibleText(page, 'Add your kitchen staff')).toBeVisible();
+  await expectText(page, 'Add your kitchen staff');
   await captureScreen(page);
 });
 
@@ -24,7 +26,7 @@ test.describe('with kitchen staff', () => {
   });
 
   test('team', { tag: ['@screen', '@tablet'] }, async ({ page }) => {
-    await expect(getVisibleText(page, 'Sam Rivera')).toBeVisible();
+    await expectText(page, 'Sam Rivera');
     await captureScreen(page);
   });
 

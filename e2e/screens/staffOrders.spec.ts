@@ -1,9 +1,11 @@
-import { getVisibleText, openStaffTab, openTab, pressButton } from '../support/actions';
+import { buildSchoolInstant } from '../../test/schoolTime';
+import { openStaffTab, openTab, pressButton } from '../support/actions';
+import { expectText } from '../support/assertions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { LARGEST_ORDER, listStaffOrders, selectPeriod } from '../support/kitchen';
+import { LARGEST_ORDER, selectPeriod } from '../support/kitchenActions';
+import { getVisibleText } from '../support/locators';
 import { failRequests } from '../support/network';
-import { buildSchoolInstant } from '../support/TestServer';
 
 test.beforeEach(async ({ page, server, openApp }) => {
   await server.resetData('demo', buildSchoolInstant('10:30'));
@@ -13,45 +15,45 @@ test.beforeEach(async ({ page, server, openApp }) => {
 });
 
 test('staff orders received', { tag: ['@screen', '@tablet'] }, async ({ page }) => {
-  await expect(getVisibleText(page, 'Jordan Lee')).toBeVisible();
+  await expectText(page, 'Jordan Lee');
   await captureScreen(page);
 });
 
 test('staff orders preparing', async ({ page }) => {
   await openTab(page, /^Preparing/);
-  await expect(getVisibleText(page, 'Zoë Martin')).toBeVisible();
+  await expectText(page, 'Zoë Martin');
   await captureScreen(page);
 });
 
 test('staff orders ready', async ({ page }) => {
   await openTab(page, /^Ready/);
-  await expect(getVisibleText(page, 'Priya Shah')).toBeVisible();
+  await expectText(page, 'Priya Shah');
   await captureScreen(page);
 });
 
 test('staff orders done', async ({ page }) => {
   await selectPeriod(page, 'Breakfast');
   await openTab(page, /^Done/);
-  await expect(getVisibleText(page, 'Ethan Park')).toBeVisible();
+  await expectText(page, 'Ethan Park');
   await captureScreen(page);
 });
 
 test('staff orders cancelled', async ({ page }) => {
   await openTab(page, /^Done/);
-  await expect(getVisibleText(page, 'Isabella Rossi')).toBeVisible();
+  await expectText(page, 'Isabella Rossi');
   await captureScreen(page);
 });
 
 test('staff orders late', async ({ page }) => {
   await selectPeriod(page, 'Breakfast');
-  await expect(getVisibleText(page, 'Late')).toBeVisible();
+  await expectText(page, 'Late');
   await captureScreen(page);
 });
 
 test('staff orders new order with longest names', { tag: '@screen' }, async ({ page, server }) => {
-  await expect(getVisibleText(page, 'Jordan Lee')).toBeVisible();
+  await expectText(page, 'Jordan Lee');
   await server.createOrder(LARGEST_ORDER);
-  await expect(getVisibleText(page, '1 new lunch order')).toBeVisible();
+  await expectText(page, '1 new lunch order');
   await getVisibleText(page, 'New').scrollIntoViewIfNeeded();
   await captureScreen(page);
 });
@@ -66,33 +68,33 @@ test('staff orders search', async ({ page }) => {
 test('staff orders search without matches', async ({ page }) => {
   await pressButton(page, 'Search orders');
   await page.getByRole('searchbox', { name: 'Number or name' }).fill('999');
-  await expect(getVisibleText(page, 'No matching orders')).toBeVisible();
+  await expectText(page, 'No matching orders');
   await captureScreen(page);
 });
 
 test('staff orders calendar', async ({ page }) => {
   await pressButton(page, 'Today, change date');
-  await expect(getVisibleText(page, 'Choose a day')).toBeVisible();
+  await expectText(page, 'Choose a day');
   await captureScreen(page);
 });
 
 test('staff orders print', async ({ page }) => {
-  await expect(getVisibleText(page, 'Jordan Lee')).toBeVisible();
+  await expectText(page, 'Jordan Lee');
   await pressButton(page, 'Print');
-  await expect(getVisibleText(page, 'Print pickup list')).toBeVisible();
+  await expectText(page, 'Print pickup list');
   await captureScreen(page);
 });
 
 test('staff orders received order menu', async ({ page }) => {
   await pressButton(page, 'More for order 17');
-  await expect(getVisibleText(page, 'Cancel order')).toBeVisible();
+  await expectText(page, 'Cancel order');
   await captureScreen(page);
 });
 
 test('staff orders ready order menu', { tag: '@screen' }, async ({ page }) => {
   await openTab(page, /^Ready/);
   await pressButton(page, 'More for order 12');
-  await expect(getVisibleText(page, 'Available once pickup ends at 12:35 PM')).toBeVisible();
+  await expectText(page, 'Available once pickup ends at 12:35 PM');
   await captureScreen(page);
 });
 
@@ -100,7 +102,7 @@ test('staff orders payment', async ({ page }) => {
   await openTab(page, /^Ready/);
   await pressButton(page, 'More for order 12');
   await pressButton(page, /^Mark paid/);
-  await expect(getVisibleText(page, 'Payment for order 12')).toBeVisible();
+  await expectText(page, 'Payment for order 12');
   await captureScreen(page);
 });
 
@@ -108,7 +110,7 @@ test('staff orders collection without payment', async ({ page }) => {
   await openTab(page, /^Ready/);
   await pressButton(page, 'More for order 12');
   await pressButton(page, /^Collected without payment/);
-  await expect(getVisibleText(page, 'Hand over order 12 unpaid?')).toBeVisible();
+  await expectText(page, 'Hand over order 12 unpaid?');
   await captureScreen(page);
 });
 
@@ -117,7 +119,7 @@ test('staff orders no-show', async ({ page }) => {
   await openTab(page, /^Ready/);
   await pressButton(page, 'More for order 6');
   await pressButton(page, /^Mark no-show/);
-  await expect(getVisibleText(page, 'Mark order 6 no-show?')).toBeVisible();
+  await expectText(page, 'Mark order 6 no-show?');
   await captureScreen(page);
 });
 
@@ -125,7 +127,7 @@ test('staff orders cancellation without a reason', { tag: '@screen' }, async ({ 
   await pressButton(page, 'More for order 17');
   await pressButton(page, /^Cancel order/);
   await pressButton(page, 'Cancel order');
-  await expect(getVisibleText(page, 'Choose or type a reason')).toBeVisible();
+  await expectText(page, 'Choose or type a reason');
   await captureScreen(page);
 });
 
@@ -134,7 +136,7 @@ test('staff orders group menu', async ({ page }) => {
     .getByRole('button', { name: /^More for Pickup/ })
     .first()
     .click();
-  await expect(getVisibleText(page, 'Cancel all')).toBeVisible();
+  await expectText(page, 'Cancel all');
   await captureScreen(page);
 });
 
@@ -143,12 +145,12 @@ test('staff orders group confirmation', async ({ page }) => {
     .getByRole('button', { name: /^Start all/ })
     .first()
     .click();
-  await expect(getVisibleText(page, /^Include other pickup times/)).toBeVisible();
+  await expectText(page, /^Include other pickup times/);
   await captureScreen(page);
 });
 
 test('staff orders skipped orders', async ({ page, server }) => {
-  const orders = await listStaffOrders(server);
+  const orders = await server.listOrders();
   await page
     .getByRole('button', { name: /^Start all/ })
     .first()
@@ -159,17 +161,17 @@ test('staff orders skipped orders', async ({ page, server }) => {
     'preparing',
   );
   await pressButton(page, 'Start 4 orders');
-  await expect(getVisibleText(page, 'Order 17 was already started.')).toBeVisible();
+  await expectText(page, 'Order 17 was already started.');
   await captureScreen(page);
 });
 
 test('staff orders status conflict', async ({ page, server }) => {
-  const order = (await listStaffOrders(server)).find(({ orderNumber }) => orderNumber === 18)!;
+  const order = (await server.listOrders()).find(({ orderNumber }) => orderNumber === 18)!;
   await failRequests(page, `/staff/orders/${order.id}/advance`, 409, {
     code: 'status_conflict',
     status: 'cancelled',
   });
   await pressButton(page, 'Start preparing order 18');
-  await expect(getVisibleText(page, /^Order 18 was cancelled/)).toBeVisible();
+  await expectText(page, /^Order 18 was cancelled/);
   await captureScreen(page);
 });

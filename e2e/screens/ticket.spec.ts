@@ -1,16 +1,12 @@
 import type { Order } from '@/services/generated';
 
+import { buildSchoolInstant } from '../../test/schoolTime';
+import { expectText } from '../support/assertions';
 import { captureScreen } from '../support/captureScreen';
-import {
-  expectText,
-  fillGuestForm,
-  getSendButton,
-  openTicket,
-  storeCart,
-} from '../support/checkoutActions';
+import { fillGuestForm, getSendButton, openTicket } from '../support/checkoutActions';
 import { test } from '../support/fixtures';
 import { applyLongestNames, LONGEST_ITEM_NAME } from '../support/longestNames';
-import { buildSchoolInstant } from '../support/TestServer';
+import { storeCart } from '../support/storage';
 
 test('thank-you received', { tag: '@screen' }, async ({ page, server, openApp }) => {
   await server.resetData('demo');
@@ -34,7 +30,7 @@ test('thank-you longest names', async ({ page, server, openApp }) => {
   await captureScreen(page);
 });
 
-test.describe(() => {
+test.describe('with an order', () => {
   let order: Order;
 
   test.beforeEach(async ({ server }) => {

@@ -1,8 +1,9 @@
 import type { Order } from '@/services/generated';
 
 import { pressButton } from '../support/actions';
+import { expectSheet, expectText } from '../support/assertions';
 import { captureScreen } from '../support/captureScreen';
-import { expectSheet, expectText, openTicket } from '../support/checkoutActions';
+import { openTicket } from '../support/checkoutActions';
 import { expect, test } from '../support/fixtures';
 import { disconnectServer, failRequests, stallRequests } from '../support/network';
 
@@ -25,7 +26,7 @@ for (const [permissions, message] of [
   });
 }
 
-test.describe(() => {
+test.describe('with an open ticket', () => {
   test.beforeEach(async ({ page, openApp }) => {
     await openApp({ caller: 'student' });
     await openTicket(page, 1);

@@ -3,15 +3,17 @@ import { randomUUID } from 'node:crypto';
 import type {
   Menu,
   MenuItem,
+  MenuItemUpdate,
   Order,
   OrderCreate,
   OrderStatus,
   Role,
   SignInResult,
+  StaffOrderList,
 } from '@/services/generated';
 
 import logins from '../../dev/demo-data/logins.json';
-import { buildSchoolInstant, DEFAULT_NOW } from '../../test/schoolTime';
+import { DEFAULT_NOW } from '../../test/schoolTime';
 
 export type Caller = Role | 'guest';
 
@@ -24,8 +26,6 @@ type OrderOptions = Partial<Omit<OrderCreate, 'lines'>> & {
   /** Maps item names to quantities. */
   items?: Record<string, number>;
 };
-
-export { buildSchoolInstant };
 
 /** Arranges and reads the real server's state through its HTTP API. */
 export class TestServer {
@@ -76,6 +76,17 @@ export class TestServer {
     const item = items.find((candidate) => candidate.name === name);
     if (!item) throw new Error(`The menu has no item named "${name}"`);
     return item;
+  }
+
+  async updateItem(name: string, changes: MenuItemUpdate): Promise<void> {
+    const { id } = await this.findItem(name);
+    await this.callApi('manager', 'PATCH', `/staff/items/${id}`, changes);
+  }
+
+  /** Lists today's orders as staff see them. */
+  async listOrders(): Promise<Order[]> {
+    const { orders } = await this.callApi<StaffOrderList>('staff', 'GET', '/staff/orders');
+    return orders;
   }
 
   /** Defaults to one Pepperoni Slice for lunch, from a new guest device. */

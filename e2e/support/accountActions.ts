@@ -1,13 +1,10 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { RegistrationRequest } from '@/services/generated';
 
 import { openTab, pressButton } from './actions';
+import { getTextbox } from './locators';
 import logins from '../../dev/demo-data/logins.json';
-
-function getField(page: Page, name: string): Locator {
-  return page.getByRole('textbox', { name, exact: true });
-}
 
 export async function pressAccountButton(page: Page, name: string): Promise<void> {
   await openTab(page, 'Account');
@@ -16,7 +13,7 @@ export async function pressAccountButton(page: Page, name: string): Promise<void
 
 export async function submitLogIn(page: Page, email = 'maya@westview.example'): Promise<void> {
   await pressAccountButton(page, 'Log in');
-  await getField(page, 'Email').fill(email);
+  await getTextbox(page, 'Email').fill(email);
   await pressButton(page, 'Send code');
 }
 
@@ -25,12 +22,12 @@ export async function submitRegistration(
   registration: RegistrationRequest,
 ): Promise<void> {
   await pressAccountButton(page, 'Register');
-  await getField(page, 'First name').fill(registration.firstName);
-  await getField(page, 'Last name').fill(registration.lastName);
-  await getField(page, 'Email').fill(registration.email);
+  await getTextbox(page, 'First name').fill(registration.firstName);
+  await getTextbox(page, 'Last name').fill(registration.lastName);
+  await getTextbox(page, 'Email').fill(registration.email);
   await pressButton(page, 'Send code');
 }
 
 export async function enterSignInCode(page: Page, code = logins.signInCode): Promise<void> {
-  await getField(page, 'Sign-in code').pressSequentially(code);
+  await getTextbox(page, 'Sign-in code').pressSequentially(code);
 }

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { Order, OrderCreate, StaffOrderList } from '@/services/generated';
+import type { OrderCreate } from '@/services/generated';
 
 import { pressButton } from './actions';
 import type { TestServer } from './TestServer';
@@ -31,10 +31,6 @@ export async function createLunchOrders(server: TestServer, orderCount: number):
       Array.from({ length }, () => server.callApi('guest', 'POST', '/orders', request)),
     );
   }
-}
-
-export async function listStaffOrders(server: TestServer): Promise<Order[]> {
-  return (await server.callApi<StaffOrderList>('staff', 'GET', '/staff/orders')).orders;
 }
 
 export async function selectPeriod(page: Page, label: string): Promise<void> {

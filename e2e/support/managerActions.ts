@@ -1,20 +1,13 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { openStaffTab, openTab, pressButton } from './actions';
+import { getSheet } from './locators';
 
 type ChosenFile = string | { name: string; mimeType: string; buffer: Buffer };
 
 const PHOTO_PATH = 'assets/icon.png';
-
-export function getSheet(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('dialog', { name, exact: true });
-}
-
-export function getTextbox(page: Page, name: string): Locator {
-  return page.getByRole('textbox', { name, exact: true });
-}
 
 export async function openEditorSection(page: Page, section: string): Promise<void> {
   await openStaffTab(page, 'Menu');

@@ -1,7 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { openTab, pressButton } from './actions';
+import { expectSheet } from './assertions';
 import { expect } from './fixtures';
+import { getSheet } from './locators';
 
 export function getSearchField(page: Page): Locator {
   return page.getByRole('searchbox', { name: 'Search the menu' });
@@ -11,8 +13,10 @@ export function getAddButton(page: Page, itemName: string): Locator {
   return page.getByRole('button', { name: `Add ${itemName} to cart` });
 }
 
-export function getHeading(page: Page, name: string): Locator {
-  return page.getByRole('heading', { name, exact: true });
+export async function addItemToCart(page: Page, itemName: string): Promise<void> {
+  await openTab(page, 'Menu');
+  await getSearchField(page).fill(itemName);
+  await getAddButton(page, itemName).click();
 }
 
 export async function selectDrawerEntry(page: Page, name: string): Promise<void> {
@@ -28,9 +32,8 @@ export async function openItemDetail(page: Page, itemName: string): Promise<Loca
     .getByRole('button')
     .filter({ has: page.getByText(itemName, { exact: true }) })
     .click();
-  const sheet = page.getByRole('dialog', { name: itemName });
-  await expect(sheet).toBeInViewport({ ratio: 0.99 });
-  return sheet;
+  await expectSheet(page, itemName);
+  return getSheet(page, itemName);
 }
 
 /** Selects the filter sheet's chips and switches named in `labels`, and leaves the sheet open. */
@@ -48,10 +51,4 @@ export async function selectFilters(page: Page, labels: string[]): Promise<void>
 export async function applyFilters(page: Page, labels: string[]): Promise<void> {
   await selectFilters(page, labels);
   await pressButton(page, /^Show [\d,]+ items?$/);
-}
-
-export async function waitForStoredMenu(page: Page): Promise<void> {
-  await page.waitForFunction(() =>
-    Object.values(localStorage).some((json) => json.includes('"schoolName"')),
-  );
 }
