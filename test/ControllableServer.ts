@@ -2,9 +2,9 @@ import { AxiosError } from 'axios';
 
 import type { Connectivity, Credentials, EventSocket, EventSocketHandlers } from '@/platform/types';
 import { EVENT_COALESCING_INTERVAL_MS } from '@/services/eventInvalidation';
-import type { EventType, MenuItem, Role } from '@/services/generated';
+import type { Availability, EventType, MenuItem, Role } from '@/services/generated';
 
-import { buildUser, DEFAULT_ORDER_FIELDS } from './factories';
+import { buildAvailability, buildUser, DEFAULT_ORDER_FIELDS } from './factories';
 import { DEFAULT_NOW } from './schoolTime';
 import { advanceTime, flushUpdates } from './timers';
 import { createSession } from '../dev/in-memory-server/accountRoutes';
@@ -96,6 +96,10 @@ export class ControllableServer extends InMemoryServer {
     details: ErrorDetails = { code: 'database_unavailable' },
   ): void {
     this.stubRoute(route, () => new HttpError(status, details).buildResponse());
+  }
+
+  stubAvailability(fields: Partial<Availability>): void {
+    this.stubResponse('GET /availability', buildAvailability(fields));
   }
 
   stallRequests(route: string): void {

@@ -1,15 +1,13 @@
-import { fireEvent, screen, type UserEventInstance } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ControllableServer } from './ControllableServer';
 import { buildCartLine, buildUser } from './factories';
-import { renderApp } from './renderApp';
-import { flushUpdates } from './timers';
+import { fillField, pressButton, pressControl } from './formActions';
+import { renderApp, type RenderAppOptions } from './renderApp';
 import type { StoredOrder } from '../dev/in-memory-server/types';
 
-type RenderOptions = Parameters<typeof renderApp>[0];
-
 /** Opens Order for the signed-in student, with one Pepperoni Slice and a form that is valid. */
-export function renderCheckout(options: RenderOptions = {}) {
+export function renderCheckout(options: RenderAppOptions = {}) {
   return renderApp({
     route: 'Order',
     role: 'student',
@@ -20,12 +18,15 @@ export function renderCheckout(options: RenderOptions = {}) {
 }
 
 /** Opens Order for a first-time guest, with one Pepperoni Slice. */
-export function renderGuestCheckout(options: RenderOptions = {}) {
+export function renderGuestCheckout(options: RenderAppOptions = {}) {
   return renderCheckout({ role: undefined, preferences: {}, ...options });
 }
 
 /** Opens the detail of an order that belongs to the signed-in student. */
-export async function renderTicket(fields: Partial<StoredOrder> = {}, options: RenderOptions = {}) {
+export async function renderTicket(
+  fields: Partial<StoredOrder> = {},
+  options: RenderAppOptions = {},
+) {
   const server = options.server ?? new ControllableServer();
   const order = server.addOrder({ userId: buildUser().id, ...fields });
   const params = options.route ? undefined : { orderId: order.id };
@@ -39,23 +40,17 @@ export async function renderTicket(fields: Partial<StoredOrder> = {}, options: R
   return { ...app, order };
 }
 
-export async function fillGuestForm(user: UserEventInstance) {
-  fireEvent.changeText(screen.getByLabelText('First name'), 'Zoë');
-  fireEvent.changeText(screen.getByLabelText('Last name'), 'O’Brien');
-  await user.press(screen.getByRole('radio', { name: 'Credit card' }));
-  await user.press(screen.getByRole('checkbox', { name: "I'm a student at Westview High" }));
+export async function fillGuestForm() {
+  await fillField('First name', 'Zoë');
+  await fillField('Last name', 'O’Brien');
+  await pressControl('radio', 'Credit card');
+  await pressControl('checkbox', "I'm a student at Westview High");
 }
 
 export function getSendButton() {
   return screen.getByRole('button', { name: /^Send order/ });
 }
 
-/** Presses a button, and waits for the requests that follow. */
-export async function pressAndFlush(user: UserEventInstance, name: string | RegExp) {
-  await user.press(screen.getByRole('button', { name }));
-  await flushUpdates();
-}
-
-export function sendOrder(user: UserEventInstance) {
-  return pressAndFlush(user, /^Send order/);
+export function submitOrder() {
+  return pressButton(/^Send order/);
 }

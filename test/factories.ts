@@ -11,7 +11,7 @@ import type {
   User,
 } from '@/services/generated';
 
-import { DEFAULT_NOW } from './schoolTime';
+import { buildSchoolInstant, DEFAULT_NOW } from './schoolTime';
 import {
   buildDemoCategories,
   buildDemoItems,
@@ -98,4 +98,8 @@ export function buildAvailability(fields: Partial<Availability> = {}): Availabil
 export function buildSchedule(fields: Partial<Availability> = {}): Schedule {
   const availability = buildAvailability(fields);
   return { ...availability, nowMs: Date.parse(availability.serverTime) };
+}
+
+export function buildScheduleAt(timeOfDay: string): Schedule {
+  return buildSchedule({ serverTime: buildSchoolInstant(timeOfDay) });
 }

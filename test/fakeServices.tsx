@@ -57,7 +57,7 @@ export function createFakeServices(server: ControllableServer): FakeServices {
     scanner: { requestPermission: jest.fn(async () => true), ScannerView: FakeScannerView },
     files: {
       pickMenuFile: jest.fn(async () => null),
-      pickPhoto: jest.fn(async () => ({ status: 'cancelled' })),
+      pickPhoto: jest.fn(async () => ({ status: 'cancelled' as const })),
       shareCsvFile: jest.fn(async () => undefined),
     },
     haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },

@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { fillField } from './formActions';
 import { flushUpdates } from './timers';
 
 export async function searchMenu(query: string) {
-  await flushUpdates(() => fireEvent.changeText(screen.getByLabelText('Search the menu'), query));
+  await fillField('Search the menu', query);
 }
 
 export function getAddButton(itemName: string) {

@@ -3,12 +3,15 @@ import type { PickupSlot } from '@/services/generated';
 import type { ControllableServer } from './ControllableServer';
 import { buildAvailability } from './factories';
 
+function formatNoonOffset(minutes: number) {
+  return `12:${String(minutes).padStart(2, '0')}:00`;
+}
+
 /** Builds five-minute slots from 12:00, one for each of `remainingCapacities`. */
 export function buildSlots(remainingCapacities: number[]): PickupSlot[] {
-  const formatMinute = (minute: number) => `12:${String(minute).padStart(2, '0')}:00`;
   return remainingCapacities.map((remainingCapacity, index) => ({
-    start: formatMinute(index * 5),
-    end: formatMinute(index * 5 + 5),
+    start: formatNoonOffset(index * 5),
+    end: formatNoonOffset(index * 5 + 5),
     remainingCapacity,
   }));
 }
@@ -17,5 +20,5 @@ export function stubLunchSlots(server: ControllableServer, remainingCapacities: 
   const periods = buildAvailability().periods.map((entry) =>
     entry.period === 'lunch' ? { ...entry, slots: buildSlots(remainingCapacities) } : entry,
   );
-  server.stubResponse('GET /availability', buildAvailability({ periods }));
+  server.stubAvailability({ periods });
 }

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { ACCOUNT_QUERY_KEY } from '@/hooks/useAccount';
@@ -22,7 +22,7 @@ import { flushUpdates } from './timers';
 
 type LaunchOptions = { route?: RouteName; params?: object };
 
-type RenderAppOptions = LaunchOptions & {
+export type RenderAppOptions = LaunchOptions & {
   /** Starts signed in as the demo login that has this role. The default is a guest. */
   role?: Role;
   cartLines?: CartLine[];
@@ -84,5 +84,5 @@ export async function renderApp({
     await launchApp(services, options);
   }
 
-  return { user: userEvent.setup(), server, services, restartApp };
+  return { server, services, restartApp };
 }

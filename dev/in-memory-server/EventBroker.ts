@@ -1,10 +1,10 @@
 import type { EventSocket, EventSocketHandlers } from '@/platform/types';
+import { UNAUTHORIZED_CLOSE_CODE } from '@/services/events';
 import type { EventType, ServerEvent, User } from '@/services/generated';
 
 import type { Caller } from './types';
 
 const NORMAL_CLOSE_CODE = 1000;
-const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 type SocketCredentials = { token: string | null; deviceId: string };
 

@@ -24,7 +24,7 @@ it('closes the staff screens when the user becomes a student', async () => {
   await server.emitEvent('account');
 
   expect(screen.getByRole('tab', { name: 'Account' })).toBeSelected();
-  expect(screen.queryByRole('button', { name: 'Staff area' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Staff area' })).not.toBeOnTheScreen();
 });
 
 it("never stores other students' orders on a staff phone", async () => {

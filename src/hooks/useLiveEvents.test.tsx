@@ -1,5 +1,7 @@
 import { renderHook, screen } from '@testing-library/react-native';
 
+import { UNAUTHORIZED_CLOSE_CODE } from '@/services/events';
+
 import { useIsLive } from './useLiveEvents';
 import { setAppState } from '../../test/appState';
 import { ControllableServer } from '../../test/ControllableServer';
@@ -32,14 +34,22 @@ it('shows a change that was missed while the socket was closed', async () => {
   expect(screen.getByText('Preparing')).toBeOnTheScreen();
 });
 
-it('opens a new socket and refetches on foreground', async () => {
-  const { services, order } = await renderGuestOrder();
+it('opens a new socket on foreground', async () => {
+  const { services } = await renderGuestOrder();
+  await setAppState('background');
+
+  await setAppState('active');
+
+  expect(services.openEventSocket).toHaveBeenCalledTimes(2);
+});
+
+it('refetches on foreground', async () => {
+  const { order } = await renderGuestOrder();
   await setAppState('background');
   order.status = 'preparing';
 
   await setAppState('active');
 
-  expect(services.openEventSocket).toHaveBeenCalledTimes(2);
   expect(screen.getByText('Preparing')).toBeOnTheScreen();
 });
 
@@ -65,7 +75,7 @@ it('is live again without a backoff delay when connectivity returns', async () =
 it('signs out when the server closes the socket with 4401', async () => {
   const { server } = await renderApp({ route: 'Account', role: 'student' });
 
-  await server.closeSockets(4401);
+  await server.closeSockets(UNAUTHORIZED_CLOSE_CODE);
 
   expect(screen.getByRole('button', { name: 'Log in' })).toBeOnTheScreen();
 });

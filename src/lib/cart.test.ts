@@ -44,6 +44,6 @@ it.each([
   ['another quantity', [{ ...pizza, quantity: 4 }, milk], false],
   ['a missing line', [pizza], false],
   ['an extra line', [pizza, milk, buildCartLine({ name: 'Apple Juice' })], false],
-])('hasSameQuantities with %s', (_title, lines, expected) => {
+])('hasSameQuantities with %s', (_description, lines, expected) => {
   expect(hasSameQuantities(lines, [pizza, milk])).toBe(expected);
 });

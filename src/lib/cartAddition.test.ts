@@ -1,7 +1,6 @@
 import type { CartLine } from './cart';
 import { describeExceededLimit, describePeriodConflict, getAddableQuantity } from './cartAddition';
-import { buildCartLine, buildMenuItem, buildSchedule } from '../../test/factories';
-import { buildSchoolInstant } from '../../test/schoolTime';
+import { buildCartLine, buildMenuItem, buildSchedule, buildScheduleAt } from '../../test/factories';
 
 const milk = buildMenuItem({ name: 'Milk' });
 
@@ -50,7 +49,7 @@ describe('describePeriodConflict', () => {
   });
 
   it('warns once the shared period has closed', () => {
-    const schedule = buildSchedule({ serverTime: buildSchoolInstant('09:45') });
+    const schedule = buildScheduleAt('09:45');
 
     expect(describePeriodConflict(pizza, [muffin], schedule)).toBe(
       'Added to cart, but no open meal serves everything in your cart.',

@@ -1,6 +1,5 @@
 import { getNextGroupAction } from './groupActions';
-import { buildOrder, buildSchedule } from '../../test/factories';
-import { buildSchoolInstant } from '../../test/schoolTime';
+import { buildOrder, buildScheduleAt } from '../../test/factories';
 
 it.each([
   ['received', '11:00', 'start'],
@@ -11,7 +10,7 @@ it.each([
 ] as const)(
   'the next action for %s lunch orders at %s is %s',
   (status, timeOfDay, expectedAction) => {
-    const schedule = buildSchedule({ serverTime: buildSchoolInstant(timeOfDay) });
+    const schedule = buildScheduleAt(timeOfDay);
 
     expect(getNextGroupAction(buildOrder({ status }), schedule)).toBe(expectedAction);
   },

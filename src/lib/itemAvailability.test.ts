@@ -1,8 +1,6 @@
-import type { WeeklySpecial } from '@/services/generated';
-
 import { describeLowStock, getItemRestriction } from './itemAvailability';
-import { buildMenuItem, buildSchedule } from '../../test/factories';
-import { buildSchoolInstant } from '../../test/schoolTime';
+import { buildMenuItem, buildSchedule, buildScheduleAt } from '../../test/factories';
+import { buildSpecial } from '../../test/managerFactories';
 
 describe('getItemRestriction', () => {
   const item = buildMenuItem({ mealPeriods: ['breakfast', 'snack'] });
@@ -15,7 +13,7 @@ describe('getItemRestriction', () => {
     ['05:59', 'Not open yet'],
     ['09:45', 'Ordering closed'],
   ])('at %s says "%s"', (timeOfDay, label) => {
-    const schedule = buildSchedule({ serverTime: buildSchoolInstant(timeOfDay) });
+    const schedule = buildScheduleAt(timeOfDay);
 
     expect(getItemRestriction(item, [], schedule)).toEqual({ kind: 'closed', label });
   });
@@ -38,16 +36,12 @@ describe('getItemRestriction', () => {
 describe('getItemRestriction for a special-only item on a Wednesday', () => {
   const item = buildMenuItem({ specialOnly: true });
 
-  function buildSpecial(weekday: number, weekStart = '2027-01-11'): WeeklySpecial {
-    return { id: `special-${weekday}`, weekStart, weekday, menuItemId: item.id, note: '' };
-  }
-
   it("allows Wednesday's special", () => {
-    expect(getItemRestriction(item, [buildSpecial(3)], buildSchedule())).toBeNull();
+    expect(getItemRestriction(item, [buildSpecial({ weekday: 3 })], buildSchedule())).toBeNull();
   });
 
   it('names its other days in order', () => {
-    const specials = [buildSpecial(5), buildSpecial(1)];
+    const specials = [buildSpecial({ weekday: 5 }), buildSpecial({ weekday: 1 })];
 
     expect(getItemRestriction(item, specials, buildSchedule())?.label).toBe(
       'Served Monday and Friday',
@@ -55,7 +49,7 @@ describe('getItemRestriction for a special-only item on a Wednesday', () => {
   });
 
   it("ignores last week's special", () => {
-    const specials = [buildSpecial(3, '2027-01-04')];
+    const specials = [buildSpecial({ weekday: 3, weekStart: '2027-01-04' })];
 
     expect(getItemRestriction(item, specials, buildSchedule())?.label).toBe('Not served this week');
   });

@@ -6,12 +6,8 @@ import {
   isOrderNew,
   selectWorkingPeriod,
 } from './kitchenSchedule';
-import { buildOrder, buildSchedule } from '../../test/factories';
+import { buildOrder, buildScheduleAt } from '../../test/factories';
 import { buildSchoolInstant, SERVICE_DATE } from '../../test/schoolTime';
-
-function buildScheduleAt(timeOfDay: string) {
-  return buildSchedule({ serverTime: buildSchoolInstant(timeOfDay) });
-}
 
 describe('selectWorkingPeriod', () => {
   const lunchOrder = buildOrder();

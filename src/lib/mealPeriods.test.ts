@@ -3,15 +3,10 @@ import {
   describeOrderingHours,
   getDefaultMealPeriod,
 } from './mealPeriods';
-import { buildMenuItem, buildSchedule } from '../../test/factories';
-import { buildSchoolInstant } from '../../test/schoolTime';
+import { buildMenuItem, buildScheduleAt } from '../../test/factories';
 
 const ALL_DAY = ['breakfast', 'snack', 'lunch'];
 const MORNING = ['breakfast', 'snack'];
-
-function buildScheduleAt(timeOfDay: string) {
-  return buildSchedule({ serverTime: buildSchoolInstant(timeOfDay) });
-}
 
 it.each([
   ['the latest open period', '07:00', [ALL_DAY], null, 'lunch'],
@@ -33,7 +28,7 @@ it.each([
     null,
     'snack',
   ],
-])('defaults to %s', (_title, timeOfDay, itemPeriods, preferredPeriod, expected) => {
+])('defaults to %s', (_description, timeOfDay, itemPeriods, preferredPeriod, expected) => {
   const items = itemPeriods.map((mealPeriods) => buildMenuItem({ mealPeriods }));
 
   expect(getDefaultMealPeriod(items, buildScheduleAt(timeOfDay), preferredPeriod)).toBe(expected);

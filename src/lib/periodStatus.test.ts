@@ -1,6 +1,5 @@
 import { getPeriodStatus } from './periodStatus';
-import { buildSchedule } from '../../test/factories';
-import { buildSchoolInstant } from '../../test/schoolTime';
+import { buildScheduleAt } from '../../test/factories';
 
 it.each([
   ['05:59', 'upcoming', 'Opens at 6:00'],
@@ -9,7 +8,7 @@ it.each([
   ['11:14', 'closing', 'Closes in 1 min'],
   ['11:15', 'closed', 'Closed'],
 ])('at %s lunch is %s: "%s"', (timeOfDay, kind, label) => {
-  const schedule = buildSchedule({ serverTime: buildSchoolInstant(timeOfDay) });
+  const schedule = buildScheduleAt(timeOfDay);
   const lunch = schedule.periods.find(({ period }) => period === 'lunch')!;
 
   expect(getPeriodStatus(schedule, lunch)).toEqual({ kind, label });

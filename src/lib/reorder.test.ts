@@ -1,6 +1,12 @@
 import { buildReorder, describeOmittedLines, findOrderToRepeat } from './reorder';
-import { buildMenu, buildOrder, buildOrderLine, buildSchedule } from '../../test/factories';
-import { buildSchoolInstant, SERVICE_DATE } from '../../test/schoolTime';
+import {
+  buildMenu,
+  buildOrder,
+  buildOrderLine,
+  buildSchedule,
+  buildScheduleAt,
+} from '../../test/factories';
+import { SERVICE_DATE } from '../../test/schoolTime';
 
 function reorderLine(line, schedule = buildSchedule()) {
   return buildReorder(buildOrder({ lines: [line] }), buildMenu(), schedule);
@@ -52,7 +58,7 @@ describe('findOrderToRepeat', () => {
   const snack = buildOrder({ status: 'collected', mealPeriod: 'snack' });
 
   function findOrderAt(timeOfDay: string, orders) {
-    const schedule = buildSchedule({ serverTime: buildSchoolInstant(timeOfDay) });
+    const schedule = buildScheduleAt(timeOfDay);
     return findOrderToRepeat(orders, { menu: buildMenu(), schedule, today: SERVICE_DATE });
   }
 

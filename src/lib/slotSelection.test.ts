@@ -8,7 +8,7 @@ it.each([
   ['the earliest if the last time no longer exists', [1, 1], '12:03:00', '12:00:00'],
   ['the earliest for a first order', [1, 1], undefined, '12:00:00'],
   ['none if all are full', [0, 0], '12:00:00', null],
-])('defaults to %s', (_title, remainingCapacities, lastSlotStart, expected) => {
+])('defaults to %s', (_description, remainingCapacities, lastSlotStart, expected) => {
   expect(getDefaultSlotStart(buildSlots(remainingCapacities), lastSlotStart)).toBe(expected);
 });
 

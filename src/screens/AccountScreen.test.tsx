@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { ControllableServer } from '../../test/ControllableServer';
-import { buildAvailability, DEVICE_ID } from '../../test/factories';
+import { DEVICE_ID } from '../../test/factories';
+import { pressButton } from '../../test/formActions';
 import { renderApp } from '../../test/renderApp';
 
 describe('for a guest', () => {
@@ -10,7 +11,7 @@ describe('for a guest', () => {
 
     expect(screen.getByRole('button', { name: 'Log in' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Register' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /Sign out|Delete account/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /Sign out|Delete account/ })).not.toBeOnTheScreen();
   });
 
   it("lists today's orders of this device", async () => {
@@ -24,7 +25,7 @@ describe('for a guest', () => {
 
   it('says when ordering needs an account', async () => {
     const server = new ControllableServer();
-    server.stubResponse('GET /availability', buildAvailability({ guestOrdersAllowed: false }));
+    server.stubAvailability({ guestOrdersAllowed: false });
 
     await renderApp({ route: 'Account', server });
 
@@ -41,12 +42,12 @@ describe('for a guest', () => {
   });
 
   it('opens the avoided allergens sheet', async () => {
-    const { user } = await renderApp({
+    await renderApp({
       route: 'Account',
       preferences: { avoidedAllergens: ['soy'] },
     });
 
-    await user.press(screen.getByRole('button', { name: /Allergens I avoid/ }));
+    await pressButton(/Allergens I avoid/);
 
     expect(await screen.findByRole('checkbox', { name: 'Soy' })).toBeChecked();
   });
@@ -73,13 +74,13 @@ describe('for a user', () => {
   it('hides the staff area from a student', async () => {
     await renderApp({ route: 'Account', role: 'student' });
 
-    expect(screen.queryByRole('button', { name: 'Staff area' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Staff area' })).not.toBeOnTheScreen();
   });
 
   it('opens the staff area for staff', async () => {
-    const { user } = await renderApp({ route: 'Account', role: 'staff' });
+    await renderApp({ route: 'Account', role: 'staff' });
 
-    await user.press(screen.getByRole('button', { name: 'Staff area' }));
+    await pressButton('Staff area');
 
     expect(await screen.findByRole('tab', { name: 'Orders' })).toBeSelected();
   });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { ControllableServer } from '../../test/ControllableServer';
 import { buildMenu } from '../../test/factories';
+import { pressButton } from '../../test/formActions';
 import { renderApp } from '../../test/renderApp';
 import { buildSchoolInstant } from '../../test/schoolTime';
 import { advanceTime } from '../../test/timers';
@@ -29,9 +30,9 @@ it("features today's special with its note and price", async () => {
 });
 
 it('opens the item of a pressed special', async () => {
-  const { user } = await renderApp();
+  await renderApp();
 
-  await user.press(screen.getByRole('button', { name: 'Friday: Smash Burger' }));
+  await pressButton('Friday: Smash Burger');
 
   expect(await screen.findByRole('heading', { name: 'Smash Burger' })).toBeOnTheScreen();
 });

@@ -1,14 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { ControllableServer } from '../../test/ControllableServer';
+import { fillField, pressButton } from '../../test/formActions';
 import { renderApp } from '../../test/renderApp';
-import { flushUpdates } from '../../test/timers';
 
 async function submitEmail(email: string, server = new ControllableServer()) {
   const app = await renderApp({ route: 'LogIn', server });
-  await app.user.paste(screen.getByLabelText('Email'), email);
-  await app.user.press(screen.getByRole('button', { name: 'Send code' }));
-  await flushUpdates();
+  await fillField('Email', email);
+  await pressButton('Send code');
   return app;
 }
 
@@ -52,9 +51,9 @@ describe('when the email cannot be sent', () => {
   });
 
   it('opens the code screen for a code that the user already has', async () => {
-    const { user } = await submitToFailingMailer();
+    await submitToFailingMailer();
 
-    await user.press(screen.getByRole('button', { name: 'I already have a code' }));
+    await pressButton('I already have a code');
 
     expect(await screen.findByRole('heading', { name: 'Enter your code' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Send a new code' })).toBeEnabled();

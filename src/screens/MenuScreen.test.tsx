@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { ControllableServer } from '../../test/ControllableServer';
 import { buildMenu } from '../../test/factories';
+import { pressButton } from '../../test/formActions';
 import { getAddButton, getItemRow, searchMenu } from '../../test/menuActions';
 import { renderApp } from '../../test/renderApp';
 import { buildSchoolInstant } from '../../test/schoolTime';
@@ -73,10 +74,10 @@ describe('loading', () => {
   it('recovers from an error on Retry', async () => {
     const server = new ControllableServer();
     server.stubError('GET /menu');
-    const { user } = await renderApp({ server, route: 'Menu' });
+    await renderApp({ server, route: 'Menu' });
     server.removeStub('GET /menu');
 
-    await user.press(screen.getByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     expect(await screen.findByText(FIRST_ITEM_NAME)).toBeOnTheScreen();
   });

@@ -1,26 +1,26 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import logins from '../../dev/demo-data/logins.json';
 import { ControllableServer } from '../../test/ControllableServer';
+import { fillField, pressButton } from '../../test/formActions';
 import { renderApp } from '../../test/renderApp';
-import { advanceTime, flushUpdates } from '../../test/timers';
+import { advanceTime } from '../../test/timers';
 
 const ZOE = { firstName: 'Zoë', lastName: 'O’Brien', email: 'zoe@westview.example' };
 
 async function submitRegistration(values = ZOE, server = new ControllableServer()) {
   const app = await renderApp({ route: 'Register', server });
-  await app.user.paste(screen.getByLabelText('First name'), values.firstName);
-  await app.user.paste(screen.getByLabelText('Last name'), values.lastName);
-  await app.user.paste(screen.getByLabelText('Email'), values.email);
-  await app.user.press(screen.getByRole('button', { name: 'Send code' }));
-  await flushUpdates();
+  await fillField('First name', values.firstName);
+  await fillField('Last name', values.lastName);
+  await fillField('Email', values.email);
+  await pressButton('Send code');
   return app;
 }
 
 it('creates the account once the code is verified', async () => {
   await submitRegistration();
 
-  fireEvent.changeText(screen.getByLabelText('Sign-in code'), logins.signInCode);
+  await fillField('Sign-in code', logins.signInCode);
 
   expect(await screen.findByRole('heading', { name: 'Zoë O’Brien' })).toBeOnTheScreen();
 });
@@ -50,10 +50,10 @@ it("shows the server's rejection of the domain when the menu has not loaded", as
 });
 
 it('repeats the registration for a new code', async () => {
-  const { user, server } = await submitRegistration();
+  const { server } = await submitRegistration();
   await advanceTime(30_000);
 
-  await user.press(screen.getByRole('button', { name: 'Send a new code' }));
+  await pressButton('Send a new code');
 
   await screen.findByText(/We sent a new code/);
   expect(server.listRequests('POST /auth/register')).toMatchObject([{ body: ZOE }, { body: ZOE }]);

@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import logins from '../../dev/demo-data/logins.json';
 import { ControllableServer } from '../../test/ControllableServer';
 import { buildUser, DEVICE_ID } from '../../test/factories';
+import { fillField, pressButton } from '../../test/formActions';
 import { renderApp } from '../../test/renderApp';
-import { advanceTime, flushUpdates } from '../../test/timers';
+import { advanceTime } from '../../test/timers';
 
 const { email } = buildUser('student');
 
@@ -17,7 +18,7 @@ function renderCodeScreen() {
 
 /** Sets the whole text at once, as autofill does. */
 function enterCode(code = logins.signInCode) {
-  return flushUpdates(() => fireEvent.changeText(screen.getByLabelText('Sign-in code'), code));
+  return fillField('Sign-in code', code);
 }
 
 it('submits a complete code by itself and returns to Account', async () => {
@@ -70,13 +71,13 @@ it.each([
 });
 
 it('keeps the code for Continue after a connection failure', async () => {
-  const { user, server } = await renderCodeScreen();
+  const { server } = await renderCodeScreen();
   await server.setOnline(false);
   await enterCode();
   expect(screen.getByRole('alert')).toHaveTextContent(/^No connection/);
   await server.setOnline(true);
 
-  await user.press(screen.getByRole('button', { name: 'Continue' }));
+  await pressButton('Continue');
 
   expect(await screen.findByRole('heading', { name: 'Maya Núñez' })).toBeOnTheScreen();
 });
@@ -87,39 +88,39 @@ it('counts down before it offers a new code', async () => {
   await advanceTime(6000);
 
   expect(screen.getByText('Send a new code in 0:24')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Send a new code' })).not.toBeOnTheScreen();
 });
 
 it('restarts the countdown after sending a new code', async () => {
-  const { user, server } = await renderCodeScreen();
+  const { server } = await renderCodeScreen();
   await advanceTime(30_000);
 
-  await user.press(screen.getByRole('button', { name: 'Send a new code' }));
+  await pressButton('Send a new code');
 
   expect(await screen.findByText('Send a new code in 0:30')).toBeOnTheScreen();
   expect(server.listRequests('POST /auth/code')).toHaveLength(1);
 });
 
 it('reports a new code that could not be sent', async () => {
-  const { user, server } = await renderCodeScreen();
+  const { server } = await renderCodeScreen();
   server.stubError('POST /auth/code', 503, { code: 'email_failed' });
   await advanceTime(30_000);
 
-  await user.press(screen.getByRole('button', { name: 'Send a new code' }));
+  await pressButton('Send a new code');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/We couldn't send the email/);
 });
 
 it('returns to Account as a guest on Cancel', async () => {
-  const { user } = await renderCodeScreen();
+  await renderCodeScreen();
 
-  await user.press(screen.getByRole('button', { name: 'Cancel' }));
+  await pressButton('Cancel');
 
   expect(await screen.findByText('You can also order as a guest.')).toBeOnTheScreen();
 });
 
 it('stays a guest when the code is accepted after Cancel', async () => {
-  const { user, server } = await renderCodeScreen();
+  const { server } = await renderCodeScreen();
   const body = { token: server.createCredentials('student').token, user: buildUser('student') };
   server.stubRoute(
     'POST /auth/verify',
@@ -127,7 +128,7 @@ it('stays a guest when the code is accepted after Cancel', async () => {
   );
   await enterCode();
 
-  await user.press(screen.getByRole('button', { name: 'Cancel' }));
+  await pressButton('Cancel');
   await advanceTime(5000);
 
   expect(screen.getByRole('button', { name: 'Log in' })).toBeOnTheScreen();

@@ -30,14 +30,20 @@ it('resolves to the parsed body', async () => {
 it.each([
   ['token-1', 'Bearer token-1'],
   [null, undefined],
-])('sends the device id, and for token %s the authorization %s', async (token, expected) => {
+])('sends token %s as the authorization %s', async (token, expected) => {
   const adapter = createAdapter(204, '');
 
   await createClient(adapter, token).api.request({ url: '/health' });
 
-  const headers = adapter.mock.calls[0]![0].headers.toJSON();
-  expect(headers['X-Device-Id']).toBe('device-1');
-  expect(headers.Authorization).toBe(expected);
+  expect(adapter.mock.lastCall![0].headers.toJSON().Authorization).toBe(expected);
+});
+
+it('sends the device id', async () => {
+  const adapter = createAdapter(204, '');
+
+  await createClient(adapter).api.request({ url: '/health' });
+
+  expect(adapter.mock.lastCall![0].headers['X-Device-Id']).toBe('device-1');
 });
 
 it('rejects with the body of an API error', async () => {

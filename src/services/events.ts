@@ -3,7 +3,7 @@ import type { EventSocket, NetworkServices, Unsubscribe } from '@/platform/types
 
 import type { EventType, ServerEvent } from './generated';
 
-const UNAUTHORIZED_CLOSE_CODE = 4401;
+export const UNAUTHORIZED_CLOSE_CODE = 4401;
 const HANDSHAKE_TIMEOUT_MS = 10_000;
 
 type EventSubscriptionOptions = Pick<NetworkServices, 'openEventSocket'> & {

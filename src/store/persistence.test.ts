@@ -30,7 +30,7 @@ it.each([
   ['no version', '{"state":[]}'],
   ['a state of another shape', '{"version":3,"state":[1]}'],
   ['a state on which a migration throws', '{"version":1,"state":null}'],
-])('loads nothing from %s', async (_title, json) => {
+])('loads nothing from %s', async (_description, json) => {
   await AsyncStorage.setItem('steps', json);
 
   expect(await storage.loadState()).toBeUndefined();

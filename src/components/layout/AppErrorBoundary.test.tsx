@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildCartLine, buildUser } from '../../../test/factories';
+import { pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
 
 async function crashApp() {
@@ -21,9 +22,9 @@ it('reports a render error', async () => {
 });
 
 it('restarts with the session and the cart', async () => {
-  const { user } = await crashApp();
+  await crashApp();
 
-  await user.press(screen.getByRole('button', { name: 'Restart Lunchbell' }));
+  await pressButton('Restart Lunchbell');
 
   expect(await screen.findByRole('heading', { name: 'Maya Núñez' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Cart, 2 items' })).toBeOnTheScreen();

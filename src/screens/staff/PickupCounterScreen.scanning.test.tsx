@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton, pressControl } from '../../../test/formActions';
 import { renderKitchen } from '../../../test/renderKitchen';
 import { advanceTime, flushUpdates } from '../../../test/timers';
 
@@ -7,7 +8,7 @@ const UNKNOWN_ORDER_ID = 'ffffffff-0000-4000-8000-000000000000';
 
 async function startScanning() {
   const kitchen = await renderKitchen('PickupCounter', [{ status: 'ready' }, { status: 'ready' }]);
-  await kitchen.pressButton('Scan ticket');
+  await pressButton('Scan ticket');
   return kitchen;
 }
 
@@ -27,7 +28,7 @@ it("keeps a scanned order on screen when the next student's ticket comes into vi
 
 describe('after a scanned hand-over', () => {
   async function collectFirstOrder() {
-    const { orders, pressButton } = await startScanning();
+    const { orders } = await startScanning();
     await scanCode(orders[0].id);
     await advanceTime(5000);
     await pressButton('Paid and collected order 1');
@@ -52,7 +53,7 @@ describe('after a scanned hand-over', () => {
 });
 
 it('ignores a ticket that stays in view through its hand-over', async () => {
-  const { orders, pressButton } = await startScanning();
+  const { orders } = await startScanning();
   await scanCode(orders[0].id);
   await pressButton('Paid and collected order 1');
 
@@ -67,7 +68,7 @@ it("does not mistake another day's ticket for today's order of the same number",
   await scanCode(server.addOrder({ serviceDate: '2027-01-12', status: 'ready' }).id);
 
   expect(screen.getByText(/^This is order 1 from Tuesday, January 12/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /^Paid and collected/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Paid and collected/ })).not.toBeOnTheScreen();
 });
 
 it.each(['unfinished', UNKNOWN_ORDER_ID])('rejects the unknown code %j', async (code) => {
@@ -88,15 +89,15 @@ it('does not call a ticket unknown when the server cannot be asked', async () =>
 });
 
 it('stops the camera on another tab', async () => {
-  const { user } = await startScanning();
+  await startScanning();
 
-  await user.press(screen.getByRole('tab', { name: 'Prep' }));
+  await pressControl('tab', 'Prep');
 
-  expect(screen.queryByTestId('scanner', { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByTestId('scanner', { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
 
 it('offers the system settings when camera permission is denied', async () => {
-  const { services, pressButton } = await renderKitchen('PickupCounter', []);
+  const { services } = await renderKitchen('PickupCounter', []);
   services.scanner.requestPermission.mockResolvedValue(false);
 
   await pressButton('Scan ticket');

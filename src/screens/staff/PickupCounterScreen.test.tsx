@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { DOUBLE_TAP_GUARD_MS } from '@/hooks/useTouchDeferredValue';
 
+import { fillField, pressButton, pressControl } from '../../../test/formActions';
 import { renderKitchen } from '../../../test/renderKitchen';
 import { buildSchoolInstant } from '../../../test/schoolTime';
 import { advanceTime } from '../../../test/timers';
@@ -10,12 +11,12 @@ const ADVANCE_ROUTE = 'POST /staff/orders/{id}/advance';
 
 async function showReadyOrder() {
   const kitchen = await renderKitchen('PickupCounter', [{ status: 'ready' }, { status: 'ready' }]);
-  await kitchen.pressButton('1');
+  await pressButton('1');
   return kitchen;
 }
 
 it('marks the typed order paid and collected in one tap', async () => {
-  const { orders, pressButton } = await showReadyOrder();
+  const { orders } = await showReadyOrder();
 
   await pressButton('Paid and collected order 1');
 
@@ -24,10 +25,10 @@ it('marks the typed order paid and collected in one tap', async () => {
 });
 
 it('applies a changed payment method to that order alone', async () => {
-  const { user, orders, pressButton } = await showReadyOrder();
+  const { orders } = await showReadyOrder();
 
   await pressButton('Charge student ID $3.50, change payment method');
-  await user.press(screen.getByRole('radio', { name: 'Cash' }));
+  await pressControl('radio', 'Cash');
   await advanceTime(DOUBLE_TAP_GUARD_MS);
   await pressButton('Paid and collected order 1');
   await pressButton('2');
@@ -37,9 +38,7 @@ it('applies a changed payment method to that order alone', async () => {
 });
 
 it('does not ask for payment of an order that is already paid', async () => {
-  const { pressButton } = await renderKitchen('PickupCounter', [
-    { status: 'ready', paid: true, paidMethod: 'card' },
-  ]);
+  await renderKitchen('PickupCounter', [{ status: 'ready', paid: true, paidMethod: 'card' }]);
 
   await pressButton('1');
 
@@ -48,7 +47,7 @@ it('does not ask for payment of an order that is already paid', async () => {
 });
 
 it('says when another counter collected the order first', async () => {
-  const { orders, pressButton } = await showReadyOrder();
+  const { orders } = await showReadyOrder();
   Object.assign(orders[0], { status: 'collected', collectedAt: buildSchoolInstant('12:06') });
 
   await pressButton('Paid and collected order 1');
@@ -57,7 +56,7 @@ it('says when another counter collected the order first', async () => {
 });
 
 it('keeps the order on screen when the hand-over fails', async () => {
-  const { server, pressButton } = await showReadyOrder();
+  const { server } = await showReadyOrder();
   server.stubError(ADVANCE_ROUTE);
 
   await pressButton('Paid and collected order 1');
@@ -67,7 +66,7 @@ it('keeps the order on screen when the hand-over fails', async () => {
 });
 
 it('does not report its own hand-over as already collected', async () => {
-  const { server, orders, pressButton } = await showReadyOrder();
+  const { server, orders } = await showReadyOrder();
   server.stallRequests(ADVANCE_ROUTE);
   await pressButton('Paid and collected order 1');
 
@@ -78,7 +77,7 @@ it('does not report its own hand-over as already collected', async () => {
 });
 
 it('offers the hand-over once a preparing order is marked ready', async () => {
-  const { pressButton } = await renderKitchen('PickupCounter', [{ status: 'preparing' }]);
+  await renderKitchen('PickupCounter', [{ status: 'preparing' }]);
   await pressButton('1');
 
   await pressButton('Mark ready');
@@ -87,7 +86,7 @@ it('offers the hand-over once a preparing order is marked ready', async () => {
 });
 
 it('says that no order has the typed number', async () => {
-  const { pressButton } = await showReadyOrder();
+  await showReadyOrder();
 
   await pressButton('9');
 
@@ -95,7 +94,7 @@ it('says that no order has the typed number', async () => {
 });
 
 it.each(['Delete digit', 'Clear'])('empties a one-digit number with "%s"', async (buttonName) => {
-  const { pressButton } = await showReadyOrder();
+  await showReadyOrder();
 
   await pressButton(buttonName);
 
@@ -103,20 +102,20 @@ it.each(['Delete digit', 'Clear'])('empties a one-digit number with "%s"', async
 });
 
 it('finds an order by name', async () => {
-  const { user, pressButton } = await renderKitchen('PickupCounter', [
+  await renderKitchen('PickupCounter', [
     {},
     { firstName: 'Zoë', lastName: 'O’Brien', status: 'ready' },
   ]);
 
   await pressButton('Search by name');
-  await user.paste(screen.getByRole('searchbox', { name: 'First or last name' }), 'zoe');
+  await fillField('First or last name', 'zoe');
   await pressButton(/Pepperoni Slice/);
 
   expect(screen.getByRole('button', { name: 'Paid and collected order 2' })).toBeOnTheScreen();
 });
 
 it('does not hand over on a double tap on a search result', async () => {
-  const { orders, pressButton } = await renderKitchen('PickupCounter', [{ status: 'ready' }]);
+  const { orders } = await renderKitchen('PickupCounter', [{ status: 'ready' }]);
   await pressButton('Search by name');
 
   await pressButton(/Maya Núñez/);
@@ -126,7 +125,7 @@ it('does not hand over on a double tap on a search result', async () => {
 });
 
 it('does not hand over on a double tap on "Mark ready"', async () => {
-  const { orders, pressButton } = await renderKitchen('PickupCounter', [{ status: 'preparing' }]);
+  const { orders } = await renderKitchen('PickupCounter', [{ status: 'preparing' }]);
   await pressButton('1');
 
   await pressButton('Mark ready');

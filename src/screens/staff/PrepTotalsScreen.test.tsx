@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton, pressControl } from '../../../test/formActions';
 import { renderKitchen } from '../../../test/renderKitchen';
 import { buildSchoolInstant } from '../../../test/schoolTime';
 
@@ -13,19 +14,15 @@ it('counts down as orders become ready', async () => {
 });
 
 it('totals one pickup time', async () => {
-  const { user } = await renderKitchen('PrepTotals', [
-    {},
-    {},
-    { pickupStartsAt: buildSchoolInstant('12:05') },
-  ]);
+  await renderKitchen('PrepTotals', [{}, {}, { pickupStartsAt: buildSchoolInstant('12:05') }]);
 
-  await user.press(screen.getByRole('radio', { name: '12:05' }));
+  await pressControl('radio', '12:05');
 
   expect(screen.getByLabelText('Pepperoni Slice, 1 to make, 0 of 1 made')).toBeOnTheScreen();
 });
 
 it('lists the special requests of the orders still to make', async () => {
-  const { pressButton } = await renderKitchen('PrepTotals', [
+  await renderKitchen('PrepTotals', [
     { specialRequest: 'Extra crispy' },
     { specialRequest: 'No salsa', status: 'ready' },
   ]);
@@ -33,5 +30,5 @@ it('lists the special requests of the orders still to make', async () => {
   await pressButton('View');
 
   expect(screen.getByText('Extra crispy')).toBeOnTheScreen();
-  expect(screen.queryByText('No salsa')).toBeNull();
+  expect(screen.queryByText('No salsa')).not.toBeOnTheScreen();
 });

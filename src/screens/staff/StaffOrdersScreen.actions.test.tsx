@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { fillField, pressButton, pressControl } from '../../../test/formActions';
 import { renderKitchen } from '../../../test/renderKitchen';
 import { buildSchoolInstant } from '../../../test/schoolTime';
 
@@ -8,8 +9,8 @@ it.each([
   ['preparing', 'Preparing 1', 'Mark ready order 1', { status: 'ready', paid: false }],
   ['ready', 'Ready 1', 'Paid and collected order 1', { status: 'collected', paid: true }],
 ] as const)('advances a %s order', async (status, tabName, buttonName, expectedFields) => {
-  const { user, orders, pressButton } = await renderKitchen('StaffOrders', [{ status }]);
-  await user.press(screen.getByRole('tab', { name: tabName }));
+  const { orders } = await renderKitchen('StaffOrders', [{ status }]);
+  await pressControl('tab', tabName);
 
   await pressButton(buttonName);
 
@@ -17,7 +18,7 @@ it.each([
 });
 
 it('says what happened to an order that changed before it was advanced', async () => {
-  const { orders, pressButton } = await renderKitchen('StaffOrders', [{}]);
+  const { orders } = await renderKitchen('StaffOrders', [{}]);
   orders[0].status = 'cancelled';
 
   await pressButton('Start preparing order 1');
@@ -28,13 +29,13 @@ it('says what happened to an order that changed before it was advanced', async (
 describe('cancelling an order', () => {
   async function openCancellationSheet() {
     const kitchen = await renderKitchen('StaffOrders', [{}]);
-    await kitchen.pressButton('More for order 1');
-    await kitchen.pressButton(/Cancel order/);
+    await pressButton('More for order 1');
+    await pressButton(/Cancel order/);
     return kitchen;
   }
 
   it('requires a reason', async () => {
-    const { orders, pressButton } = await openCancellationSheet();
+    const { orders } = await openCancellationSheet();
 
     await pressButton('Cancel order');
 
@@ -43,19 +44,19 @@ describe('cancelling an order', () => {
   });
 
   it('sends the chosen reason', async () => {
-    const { user, orders, pressButton } = await openCancellationSheet();
+    const { orders } = await openCancellationSheet();
 
-    await user.press(screen.getByRole('radio', { name: 'We ran out' }));
+    await pressControl('radio', 'We ran out');
     await pressButton('Cancel order');
 
     expect(orders[0]).toMatchObject({ status: 'cancelled', cancellationReason: 'We ran out' });
   });
 
   it('keeps the typed reason when the request fails', async () => {
-    const { user, server, pressButton } = await openCancellationSheet();
+    const { server } = await openCancellationSheet();
     server.stubError('POST /staff/orders/{id}/cancel');
 
-    await user.paste(screen.getByLabelText('Reason'), 'The oven broke');
+    await fillField('Reason', 'The oven broke');
     await pressButton('Cancel order');
 
     expect(screen.getByRole('alert', { name: /system is busy/ })).toBeOnTheScreen();
@@ -70,8 +71,8 @@ describe('a ready order', () => {
       [{ status: 'ready' }],
       buildSchoolInstant(timeOfDay),
     );
-    await kitchen.user.press(screen.getByRole('tab', { name: 'Ready 1' }));
-    await kitchen.pressButton('More for order 1');
+    await pressControl('tab', 'Ready 1');
+    await pressButton('More for order 1');
     return kitchen;
   }
 
@@ -83,7 +84,7 @@ describe('a ready order', () => {
   });
 
   it('can be marked no-show once pickup has ended', async () => {
-    const { orders, pressButton } = await openOrderMenu('12:35');
+    const { orders } = await openOrderMenu('12:35');
 
     await pressButton(/Mark no-show/);
     await pressButton('Mark no-show');
@@ -92,7 +93,7 @@ describe('a ready order', () => {
   });
 
   it('can be marked paid before it is collected', async () => {
-    const { orders, pressButton } = await openOrderMenu();
+    const { orders } = await openOrderMenu();
 
     await pressButton(/Mark paid/);
     await pressButton('Mark paid');
@@ -101,7 +102,7 @@ describe('a ready order', () => {
   });
 
   it('can be collected without payment', async () => {
-    const { orders, pressButton } = await openOrderMenu();
+    const { orders } = await openOrderMenu();
 
     await pressButton(/Collected without payment/);
     await pressButton('Collected without payment');
@@ -111,14 +112,14 @@ describe('a ready order', () => {
 });
 
 it('corrects the payment method of a collected order', async () => {
-  const { user, orders, pressButton } = await renderKitchen('StaffOrders', [
+  const { orders } = await renderKitchen('StaffOrders', [
     { status: 'collected', paid: true, paidMethod: 'cash' },
   ]);
-  await user.press(screen.getByRole('tab', { name: 'Done' }));
+  await pressControl('tab', 'Done');
   await pressButton('More for order 1');
 
   await pressButton(/Change payment method/);
-  await user.press(screen.getByRole('radio', { name: 'Credit card' }));
+  await pressControl('radio', 'Credit card');
   await pressButton('Save payment method');
 
   expect(orders[0].paidMethod).toBe('card');

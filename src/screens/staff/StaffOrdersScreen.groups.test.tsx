@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton, pressControl } from '../../../test/formActions';
 import { renderKitchen } from '../../../test/renderKitchen';
 import { buildSchoolInstant } from '../../../test/schoolTime';
 
 const TWO_PICKUP_TIMES = [{}, {}, { pickupStartsAt: buildSchoolInstant('12:05') }];
 
 it("starts one pickup time's orders in one request", async () => {
-  const { server, orders, pressButton } = await renderKitchen('StaffOrders', TWO_PICKUP_TIMES);
+  const { server, orders } = await renderKitchen('StaffOrders', TWO_PICKUP_TIMES);
 
   await pressButton('Start all, Pickup 12:00');
   await pressButton('Start 2 orders');
@@ -23,7 +24,7 @@ it("starts one pickup time's orders in one request", async () => {
 });
 
 it('starts nothing when staff go back', async () => {
-  const { server, pressButton } = await renderKitchen('StaffOrders', TWO_PICKUP_TIMES);
+  const { server } = await renderKitchen('StaffOrders', TWO_PICKUP_TIMES);
 
   await pressButton('Start all, Pickup 12:00');
   await pressButton('Go back');
@@ -32,17 +33,17 @@ it('starts nothing when staff go back', async () => {
 });
 
 it('extends the action to the other pickup times on request', async () => {
-  const { user, orders, pressButton } = await renderKitchen('StaffOrders', TWO_PICKUP_TIMES);
+  const { orders } = await renderKitchen('StaffOrders', TWO_PICKUP_TIMES);
   await pressButton('Start all, Pickup 12:00');
 
-  await user.press(screen.getByRole('checkbox', { name: 'Include other pickup times (1 more)' }));
+  await pressControl('checkbox', 'Include other pickup times (1 more)');
   await pressButton('Start 3 orders');
 
   expect(orders.map(({ status }) => status)).toEqual(['preparing', 'preparing', 'preparing']);
 });
 
 it('leaves out an order that arrives while the question is open', async () => {
-  const { server, pressButton } = await renderKitchen('StaffOrders', TWO_PICKUP_TIMES);
+  const { server } = await renderKitchen('StaffOrders', TWO_PICKUP_TIMES);
   await pressButton('Start all, Pickup 12:00');
   const newOrder = server.addOrder();
   await server.emitEvent('staff_orders');
@@ -53,7 +54,7 @@ it('leaves out an order that arrives while the question is open', async () => {
 });
 
 it('reports an order that another tablet started, and does not advance it again', async () => {
-  const { server, orders, pressButton } = await renderKitchen('StaffOrders', TWO_PICKUP_TIMES);
+  const { server, orders } = await renderKitchen('StaffOrders', TWO_PICKUP_TIMES);
   await pressButton('Start all, Pickup 12:00');
   orders[1].status = 'preparing';
   await server.emitEvent('staff_orders');
@@ -66,11 +67,11 @@ it('reports an order that another tablet started, and does not advance it again'
 });
 
 it('cancels a group with one reason', async () => {
-  const { user, orders, pressButton } = await renderKitchen('StaffOrders', TWO_PICKUP_TIMES);
+  const { orders } = await renderKitchen('StaffOrders', TWO_PICKUP_TIMES);
   await pressButton('More for Pickup 12:00');
 
   await pressButton(/Cancel all/);
-  await user.press(screen.getByRole('radio', { name: 'Kitchen closed' }));
+  await pressControl('radio', 'Kitchen closed');
   await pressButton('Cancel 2 orders');
 
   expect(orders.map((order) => order.cancellationReason)).toEqual([
@@ -81,12 +82,12 @@ it('cancels a group with one reason', async () => {
 });
 
 it('marks a group no-show once pickup has ended', async () => {
-  const { user, orders, pressButton } = await renderKitchen(
+  const { orders } = await renderKitchen(
     'StaffOrders',
     [{ status: 'ready' }, { status: 'ready' }],
     buildSchoolInstant('12:35'),
   );
-  await user.press(screen.getByRole('tab', { name: 'Ready 2' }));
+  await pressControl('tab', 'Ready 2');
 
   await pressButton('Mark all no-show, Pickup 12:00');
   await pressButton('Mark 2 orders no-show');
@@ -97,7 +98,7 @@ it('marks a group no-show once pickup has ended', async () => {
 it.each([/Print 1 bag label/, /Print pickup list/])(
   '%s prints only open orders',
   async (buttonName) => {
-    const { services, pressButton } = await renderKitchen('StaffOrders', [
+    const { services } = await renderKitchen('StaffOrders', [
       { lastName: 'Adams' },
       { lastName: 'Zhang', status: 'cancelled' },
     ]);
@@ -112,7 +113,7 @@ it.each([/Print 1 bag label/, /Print pickup list/])(
 );
 
 it('reports a print failure', async () => {
-  const { services, pressButton } = await renderKitchen('StaffOrders', [{}]);
+  const { services } = await renderKitchen('StaffOrders', [{}]);
   services.printHtml.mockRejectedValue(new Error('No print service'));
 
   await pressButton('Print');

@@ -4,6 +4,7 @@ import { OrderContents } from '@/components/features/kitchen/OrderContents';
 import { DOUBLE_TAP_GUARD_MS } from '@/hooks/useTouchDeferredValue';
 import { POLL_INTERVAL_MS } from '@/services/queryCache';
 
+import { pressButton } from '../../../test/formActions';
 import { renderKitchen } from '../../../test/renderKitchen';
 import { advanceTime } from '../../../test/timers';
 
@@ -39,7 +40,7 @@ describe('with 500 orders', () => {
   });
 
   it('re-renders only the card that staff advance', async () => {
-    const { pressButton, mountedNumbers } = await renderLongList();
+    const { mountedNumbers } = await renderLongList();
 
     await pressButton('Start preparing order 2');
     await advanceTime(2 * DOUBLE_TAP_GUARD_MS);
@@ -70,7 +71,7 @@ describe('with 500 orders', () => {
 });
 
 it('keeps an advanced order in its row, disabled, for longer than a double tap', async () => {
-  const { pressButton } = await renderKitchen('StaffOrders', [{}, {}]);
+  await renderKitchen('StaffOrders', [{}, {}]);
 
   await pressButton('Start preparing order 1');
   await advanceTime(400);
@@ -96,7 +97,7 @@ it('moves no row until the finger has left the list', async () => {
 });
 
 it("ignores the second tap of a double tap on a sheet's button", async () => {
-  const { orders, pressButton } = await renderKitchen('StaffOrders', [{}]);
+  const { orders } = await renderKitchen('StaffOrders', [{}]);
   await pressButton('Start all, Pickup 12:00');
 
   await pressButton('Go back');

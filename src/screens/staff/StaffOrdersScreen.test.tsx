@@ -3,14 +3,20 @@ import { screen } from '@testing-library/react-native';
 import { POLL_INTERVAL_MS } from '@/services/queryCache';
 
 import { buildUser } from '../../../test/factories';
+import { fillField, pressButton, pressControl } from '../../../test/formActions';
 import { renderKitchen } from '../../../test/renderKitchen';
 import { buildSchoolInstant } from '../../../test/schoolTime';
 import { advanceTime } from '../../../test/timers';
 
-it('opens on the period with open orders and counts each status', async () => {
+it('opens on the period with open orders', async () => {
   await renderKitchen('StaffOrders', [{}, {}, { status: 'ready' }, { status: 'cancelled' }]);
 
   expect(screen.getByRole('radio', { name: 'Lunch, 3 open orders' })).toBeChecked();
+});
+
+it('counts the orders of each status', async () => {
+  await renderKitchen('StaffOrders', [{}, {}, { status: 'ready' }]);
+
   expect(screen.getByRole('tab', { name: 'Received 2' })).toBeSelected();
   expect(screen.getByRole('tab', { name: 'Ready 1' })).toBeOnTheScreen();
 });
@@ -23,7 +29,7 @@ it("marks a guest's order, but not a registered student's", async () => {
 
 it('marks an order late when its pickup begins', async () => {
   await renderKitchen('StaffOrders', [{}], buildSchoolInstant('11:59'));
-  expect(screen.queryByText('Late')).toBeNull();
+  expect(screen.queryByText('Late')).not.toBeOnTheScreen();
 
   await advanceTime(61_000);
 
@@ -31,20 +37,20 @@ it('marks an order late when its pickup begins', async () => {
 });
 
 it('searches every period and status of the day', async () => {
-  const { user, pressButton } = await renderKitchen('StaffOrders', [
+  await renderKitchen('StaffOrders', [
     {},
     { firstName: 'Thảo', lastName: 'Nguyễn', mealPeriod: 'breakfast', status: 'ready' },
   ]);
 
   await pressButton('Search orders');
-  await user.paste(screen.getByRole('searchbox', { name: 'Number or name' }), 'thao');
+  await fillField('Number or name', 'thao');
 
   expect(screen.getByText('Thảo Nguyễn')).toBeOnTheScreen();
-  expect(screen.queryByText('Maya Núñez')).toBeNull();
+  expect(screen.queryByText('Maya Núñez')).not.toBeOnTheScreen();
 });
 
 it('shows the orders of a chosen date', async () => {
-  const { pressButton } = await renderKitchen('StaffOrders', [
+  await renderKitchen('StaffOrders', [
     {},
     { serviceDate: '2027-01-12', firstName: 'Jordan', lastName: 'Lee' },
   ]);
@@ -67,14 +73,14 @@ it('announces a new order of another period without leaving the current one', as
 });
 
 it('opens a new order from its notice', async () => {
-  const { server, pressButton } = await renderKitchen('StaffOrders', [{}]);
+  const { server } = await renderKitchen('StaffOrders', [{}]);
   server.addOrder({ mealPeriod: 'snack' });
   await server.emitEvent('staff_orders');
 
   await pressButton('View');
 
   expect(screen.getByRole('button', { name: 'Start preparing order 2' })).toBeOnTheScreen();
-  expect(screen.queryByText('1 new snack order')).toBeNull();
+  expect(screen.queryByText('1 new snack order')).not.toBeOnTheScreen();
 });
 
 it('finds an order by polling when its event is lost', async () => {
@@ -97,9 +103,7 @@ it('keeps the list and gives its age when the connection is lost', async () => {
 });
 
 it('opens the unfinished orders of earlier days in one tap', async () => {
-  const { pressButton } = await renderKitchen('StaffOrders', [
-    { serviceDate: '2027-01-12', status: 'ready' },
-  ]);
+  await renderKitchen('StaffOrders', [{ serviceDate: '2027-01-12', status: 'ready' }]);
 
   await pressButton('Review');
 
@@ -107,11 +111,11 @@ it('opens the unfinished orders of earlier days in one tap', async () => {
 });
 
 it('keeps the screen awake until staff leave the kitchen screens', async () => {
-  const { user, services } = await renderKitchen('StaffOrders', []);
+  const { services } = await renderKitchen('StaffOrders', []);
   const releaseWakeLock = services.keepScreenAwake.mock.results[0].value;
   expect(releaseWakeLock).not.toHaveBeenCalled();
 
-  await user.press(screen.getByRole('tab', { name: 'Menu' }));
+  await pressControl('tab', 'Menu');
 
   expect(releaseWakeLock).toHaveBeenCalledTimes(1);
 });

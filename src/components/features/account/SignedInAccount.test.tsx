@@ -2,42 +2,38 @@ import { screen } from '@testing-library/react-native';
 
 import { ControllableServer } from '../../../../test/ControllableServer';
 import { buildUser, DEVICE_ID } from '../../../../test/factories';
+import { pressButton, pressControl } from '../../../../test/formActions';
 import { renderApp } from '../../../../test/renderApp';
 import { dumpStorage } from '../../../../test/storage';
-import { flushUpdates } from '../../../../test/timers';
 
 const { id: userId } = buildUser('student');
 
-async function renderAccount(server = new ControllableServer()) {
+function renderAccount(server = new ControllableServer()) {
   server.addOrder({ userId, orderNumber: 142 });
-  const app = await renderApp({ route: 'Account', role: 'student', server });
+  return renderApp({ route: 'Account', role: 'student', server });
+}
 
-  async function pressButton(name: string) {
-    await app.user.press(screen.getByRole('button', { name }));
-    await flushUpdates();
-  }
-
-  async function confirmAction(name: string) {
-    await pressButton(name);
-    await pressButton(name);
-  }
-
-  return { ...app, pressButton, confirmAction };
+/** The row and the button of its confirmation sheet have the same `name`. */
+async function confirmAction(name: string) {
+  await pressButton(name);
+  await pressButton(name);
 }
 
 describe.each(['Sign out', 'Delete account'])('%s', (action) => {
   it('leaves nothing of the account on any screen', async () => {
-    const { user, confirmAction } = await renderAccount();
-    await user.press(screen.getByRole('tab', { name: 'Home' }));
-    await user.press(screen.getByRole('tab', { name: 'Account' }));
+    await renderAccount();
+    await pressControl('tab', 'Home');
+    await pressControl('tab', 'Account');
 
     await confirmAction(action);
 
-    expect(screen.queryByText(/Maya|Núñez|142/, { includeHiddenElements: true })).toBeNull();
+    expect(
+      screen.queryByText(/Maya|Núñez|142/, { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen();
   });
 
   it('leaves nothing of the account in storage', async () => {
-    const { services, confirmAction } = await renderAccount();
+    const { services } = await renderAccount();
     expect(await dumpStorage()).toContain('Maya');
 
     await confirmAction(action);
@@ -47,7 +43,7 @@ describe.each(['Sign out', 'Delete account'])('%s', (action) => {
   });
 
   it('ends the session on the server', async () => {
-    const { server, confirmAction } = await renderAccount();
+    const { server } = await renderAccount();
 
     await confirmAction(action);
 
@@ -59,7 +55,7 @@ describe.each(['Sign out', 'Delete account'])('%s', (action) => {
     server.addOrder({ userId, orderNumber: 18, mealPeriod: 'snack', status: 'ready' });
     server.addOrder({ userId, orderNumber: 3, mealPeriod: 'breakfast', status: 'collected' });
     server.addOrder({ deviceId: DEVICE_ID, orderNumber: 77 });
-    const { pressButton } = await renderAccount(server);
+    await renderAccount(server);
 
     await pressButton(action);
 
@@ -68,7 +64,7 @@ describe.each(['Sign out', 'Delete account'])('%s', (action) => {
 });
 
 it('signs out offline, and stays signed out after a relaunch', async () => {
-  const { server, confirmAction, restartApp } = await renderAccount();
+  const { server, restartApp } = await renderAccount();
   await server.setOnline(false);
 
   await confirmAction('Sign out');
@@ -78,7 +74,7 @@ it('signs out offline, and stays signed out after a relaunch', async () => {
 });
 
 it('deletes nothing when the confirmation is declined', async () => {
-  const { server, pressButton } = await renderAccount();
+  const { server } = await renderAccount();
   await pressButton('Delete account');
 
   await pressButton('Keep my account');
@@ -88,7 +84,7 @@ it('deletes nothing when the confirmation is declined', async () => {
 });
 
 it('keeps the session when deletion fails offline', async () => {
-  const { server, services, confirmAction } = await renderAccount();
+  const { server, services } = await renderAccount();
   await server.setOnline(false);
 
   await confirmAction('Delete account');
@@ -98,7 +94,7 @@ it('keeps the session when deletion fails offline', async () => {
 });
 
 it('tells the last manager to appoint another before deleting', async () => {
-  const { server, confirmAction } = await renderAccount();
+  const { server } = await renderAccount();
   server.stubError('DELETE /account', 409, { code: 'last_manager' });
 
   await confirmAction('Delete account');

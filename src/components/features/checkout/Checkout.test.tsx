@@ -3,20 +3,24 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   fillGuestForm,
   getSendButton,
-  pressAndFlush,
   renderCheckout,
   renderGuestCheckout,
-  sendOrder,
+  submitOrder,
 } from '../../../../test/checkoutActions';
-import {
-  buildAvailability,
-  buildCartLine,
-  buildOrder,
-  buildUser,
-} from '../../../../test/factories';
+import { buildCartLine, buildOrder, buildUser } from '../../../../test/factories';
+import { pressButton, pressControl } from '../../../../test/formActions';
 import { flushUpdates } from '../../../../test/timers';
 
 const { menuItemId: pizzaId } = buildCartLine();
+
+it('confirms a created order', async () => {
+  const { services } = await renderCheckout();
+
+  await submitOrder();
+
+  expect(screen.getByRole('heading', { name: 'Thank you, Maya!' })).toBeOnTheScreen();
+  expect(services.haptics.playSuccess).toHaveBeenCalledTimes(1);
+});
 
 it('sends one request for a double tap', async () => {
   const { server } = await renderCheckout();
@@ -31,51 +35,51 @@ it('sends one request for a double tap', async () => {
 });
 
 it('blocks Send after sold_out until the line is removed', async () => {
-  const { user, server } = await renderCheckout({
+  const { server } = await renderCheckout({
     cartLines: [buildCartLine(), buildCartLine({ name: 'Milk' })],
   });
   server.findItem('Milk').soldOut = true;
 
-  await sendOrder(user);
+  await submitOrder();
   expect(screen.getByText('No longer available')).toBeOnTheScreen();
   expect(getSendButton()).toBeDisabled();
 
-  await pressAndFlush(user, 'Remove Milk');
+  await pressButton('Remove Milk');
   expect(getSendButton()).toBeEnabled();
 });
 
 it('asks again when the price changes a second time', async () => {
-  const { user, server } = await renderCheckout();
+  const { server } = await renderCheckout();
   server.findItem('Pepperoni Slice').priceCents = 375;
-  await sendOrder(user);
+  await submitOrder();
   expect(screen.getByLabelText('New total $3.75')).toBeOnTheScreen();
 
   server.findItem('Pepperoni Slice').priceCents = 400;
-  await pressAndFlush(user, 'Confirm and send');
+  await pressButton('Confirm and send');
   expect(screen.getByLabelText('New total $4.00')).toBeOnTheScreen();
 
-  await pressAndFlush(user, 'Confirm and send');
+  await pressButton('Confirm and send');
   expect(server.orders).toMatchObject([{ totalCents: 400 }]);
 });
 
 it('creates no order when a price change is declined', async () => {
-  const { user, server } = await renderCheckout();
+  const { server } = await renderCheckout();
   server.findItem('Pepperoni Slice').priceCents = 375;
-  await sendOrder(user);
+  await submitOrder();
 
-  await pressAndFlush(user, 'Back to my order');
+  await pressButton('Back to my order');
 
   expect(getSendButton()).toBeEnabled();
   expect(server.orders).toEqual([]);
 });
 
 it('leads from the limit message to the open order', async () => {
-  const { user, server } = await renderCheckout();
+  const { server } = await renderCheckout();
   server.addOrder({ userId: buildUser().id });
-  await sendOrder(user);
+  await submitOrder();
   expect(screen.getByText(/You already have a lunch order/)).toBeOnTheScreen();
 
-  await pressAndFlush(user, 'View');
+  await pressButton('View');
 
   expect(screen.getByRole('button', { name: /^Order 1, Order received/ })).toBeOnTheScreen();
 });
@@ -87,20 +91,20 @@ it.each([
   [429, { code: 'rate_limited', retryAfterSeconds: 30 }, /Try again in 30 seconds/],
   [503, { code: 'database_unavailable' }, /The cafeteria system is busy/],
 ])('explains %i %j and keeps the cart', async (status, details, expectedMessage) => {
-  const { user, server } = await renderCheckout({ cartLines: [buildCartLine({ quantity: 2 })] });
+  const { server } = await renderCheckout({ cartLines: [buildCartLine({ quantity: 2 })] });
   server.stubError('POST /orders', status, details);
 
-  await sendOrder(user);
+  await submitOrder();
 
   expect(screen.getByRole('alert', { name: expectedMessage })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Cart, 2 items' })).toBeOnTheScreen();
 });
 
 it('signs out and keeps the cart when the session has expired', async () => {
-  const { user, server } = await renderCheckout();
+  const { server } = await renderCheckout();
   server.usersByToken.clear();
 
-  await sendOrder(user);
+  await submitOrder();
 
   expect(screen.getByText(/Log in again, or send it as a guest/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Cart, 1 item' })).toBeOnTheScreen();
@@ -108,10 +112,10 @@ it('signs out and keeps the cart when the session has expired', async () => {
 });
 
 it('does not show an order whose user signed out before the response', async () => {
-  const { user, server } = await renderCheckout();
+  const { server } = await renderCheckout();
   let resolveResponse;
   server.stubRoute('POST /orders', () => new Promise((resolve) => (resolveResponse = resolve)));
-  await sendOrder(user);
+  await submitOrder();
   server.usersByToken.clear();
   await server.emitEvent('my_orders');
   server.stallRequests('GET /orders/mine');
@@ -124,26 +128,26 @@ it('does not show an order whose user signed out before the response', async () 
 });
 
 it('says that the send failed to a student who has left the tab', async () => {
-  const { user, server } = await renderCheckout();
+  const { server } = await renderCheckout();
   let resolveResponse;
   server.stubRoute('POST /orders', () => new Promise((resolve) => (resolveResponse = resolve)));
-  await sendOrder(user);
-  await user.press(screen.getByRole('tab', { name: 'Account' }));
+  await submitOrder();
+  await pressControl('tab', 'Account');
 
   await flushUpdates(() => resolveResponse({ status: 409, body: { code: 'limit', message: '' } }));
 
   expect(screen.getByText("Your order isn't confirmed")).toBeOnTheScreen();
-  await pressAndFlush(user, 'View');
+  await pressButton('View');
   expect(screen.getByText(/You already have a lunch order/)).toBeOnTheScreen();
 });
 
 it('leads a guest from sign_in_required to Log in', async () => {
-  const { user, server } = await renderGuestCheckout();
+  const { server } = await renderGuestCheckout();
   server.stubError('POST /orders', 409, { code: 'sign_in_required' });
-  await fillGuestForm(user);
-  await sendOrder(user);
+  await fillGuestForm();
+  await submitOrder();
 
-  await pressAndFlush(user, 'Log in');
+  await pressButton('Log in');
 
   expect(screen.getByLabelText('Email')).toBeOnTheScreen();
 });
@@ -151,20 +155,27 @@ it('leads a guest from sign_in_required to Log in', async () => {
 it('tells a guest before they fill in the form that sign-in is required', async () => {
   const { server } = await renderGuestCheckout();
 
-  server.stubResponse('GET /availability', buildAvailability({ guestOrdersAllowed: false }));
+  server.stubAvailability({ guestOrdersAllowed: false });
   await server.emitEvent('availability');
 
   expect(screen.getByText(/isn't taking guest orders/)).toBeOnTheScreen();
   expect(getSendButton()).toBeDisabled();
 });
 
-it('disables Send while offline, and enables it on reconnect', async () => {
+it('disables Send while offline', async () => {
   const { server } = await renderCheckout();
 
   await server.setOnline(false);
+
   expect(screen.getByText('No connection')).toBeOnTheScreen();
   expect(getSendButton()).toBeDisabled();
+});
+
+it('enables Send on reconnect', async () => {
+  const { server } = await renderCheckout();
+  await server.setOnline(false);
 
   await server.setOnline(true);
+
   expect(getSendButton()).toBeEnabled();
 });

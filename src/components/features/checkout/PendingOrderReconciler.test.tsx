@@ -5,11 +5,12 @@ import { pendingOrderStorage } from '@/store/pendingOrderSlice';
 
 import {
   fillGuestForm,
-  pressAndFlush,
+  getSendButton,
   renderCheckout,
   renderGuestCheckout,
-  sendOrder,
+  submitOrder,
 } from '../../../../test/checkoutActions';
+import { pressButton, pressControl } from '../../../../test/formActions';
 import { buildSchoolInstant } from '../../../../test/schoolTime';
 import { advanceTime } from '../../../../test/timers';
 
@@ -18,7 +19,7 @@ async function renderLostResponse() {
   const app = await renderCheckout();
   app.server.stubError('GET /orders/mine');
   app.server.dropNextResponse('POST /orders');
-  await sendOrder(app.user);
+  await submitOrder();
 
   async function restoreOrderList() {
     app.server.removeStub('GET /orders/mine');
@@ -28,12 +29,12 @@ async function renderLostResponse() {
 }
 
 it('does not send until the key is stored', async () => {
-  const { user, server } = await renderCheckout();
+  const { server } = await renderCheckout();
   const saveState = jest
     .spyOn(pendingOrderStorage, 'saveState')
     .mockRejectedValue(new Error('Disk full'));
 
-  await sendOrder(user);
+  await submitOrder();
   saveState.mockRestore();
 
   expect(screen.getByRole('alert', { name: /Something went wrong/ })).toBeOnTheScreen();
@@ -41,13 +42,13 @@ it('does not send until the key is stored', async () => {
 });
 
 it('never resends an unanswered order by itself', async () => {
-  const { user, server, restartApp } = await renderCheckout();
+  const { server, restartApp } = await renderCheckout();
   server.stubRoute('POST /orders', () => ({
     status: 502,
     body: 'Bad Gateway',
     contentType: 'text/html',
   }));
-  await sendOrder(user);
+  await submitOrder();
   await server.setOnline(false);
 
   await server.setOnline(true);
@@ -59,85 +60,85 @@ it('never resends an unanswered order by itself', async () => {
 });
 
 it('finds the order after a restart on another screen, and clears the cart', async () => {
-  const { user, server, restartApp } = await renderLostResponse();
+  const { server, restartApp } = await renderLostResponse();
   server.removeStub('GET /orders/mine');
 
   await restartApp({ route: 'Account' });
 
   expect(screen.getByRole('heading', { name: 'Your order went through' })).toBeOnTheScreen();
-  await pressAndFlush(user, 'Got it');
+  await pressButton('Got it');
   expect(screen.getByRole('button', { name: 'Cart, 0 items' })).toBeOnTheScreen();
   expect(server.orders).toHaveLength(1);
 });
 
 it('keeps a cart that was edited before the order was found', async () => {
-  const { user, restoreOrderList } = await renderLostResponse();
-  await pressAndFlush(user, 'Increase Pepperoni Slice');
+  const { restoreOrderList } = await renderLostResponse();
+  await pressButton('Increase Pepperoni Slice');
 
   await restoreOrderList();
 
   expect(screen.getByText(/What's in your cart now has not been sent/)).toBeOnTheScreen();
-  await pressAndFlush(user, 'Got it');
+  await pressButton('Got it');
   expect(screen.getByRole('button', { name: 'Cart, 2 items' })).toBeOnTheScreen();
 });
 
 it('gets the first order from a retry after a restart, even past the cutoff', async () => {
-  const { user, server, restartApp } = await renderLostResponse();
+  const { server, restartApp } = await renderLostResponse();
   server.setTime(buildSchoolInstant('11:20'));
   await restartApp();
 
-  await sendOrder(user);
+  await submitOrder();
 
   expect(screen.getByLabelText('Order number 1')).toBeOnTheScreen();
   expect(server.orders).toHaveLength(1);
 });
 
 it('shows the first order when an edited cart is sent with its key', async () => {
-  const { user, server } = await renderLostResponse();
-  await pressAndFlush(user, 'Increase Pepperoni Slice');
+  const { server } = await renderLostResponse();
+  await pressButton('Increase Pepperoni Slice');
 
-  await sendOrder(user);
+  await submitOrder();
 
   expect(
     screen.getByRole('heading', { name: 'Your earlier order went through' }),
   ).toBeOnTheScreen();
-  await pressAndFlush(user, 'View ticket');
+  await pressButton('View ticket');
   expect(screen.getByText('1 × Pepperoni Slice')).toBeOnTheScreen();
   expect(server.orders).toHaveLength(1);
 });
 
 it('uses a new key once the first order has been seen', async () => {
-  const { user, server } = await renderLostResponse();
-  await user.press(screen.getByRole('radio', { name: 'Snack' }));
-  await sendOrder(user);
-  await pressAndFlush(user, 'Got it');
+  const { server } = await renderLostResponse();
+  await pressControl('radio', 'Snack');
+  await submitOrder();
+  await pressButton('Got it');
 
-  await sendOrder(user);
+  await submitOrder();
 
   expect(server.orders.map(({ mealPeriod }) => mealPeriod)).toEqual(['lunch', 'snack']);
 });
 
 it("gets a guest's first order from a retry after sign-in", async () => {
-  const { user, server, services, restartApp } = await renderGuestCheckout();
+  const { server, services, restartApp } = await renderGuestCheckout();
   server.stubError('GET /orders/mine');
   server.dropNextResponse('POST /orders');
-  await fillGuestForm(user);
-  await sendOrder(user);
+  await fillGuestForm();
+  await submitOrder();
   await services.tokenStorage.saveCredentials(server.createCredentials('student'));
   await restartApp();
-  await user.press(screen.getByRole('radio', { name: 'Cash' }));
+  await pressControl('radio', 'Cash');
 
-  await sendOrder(user);
+  await submitOrder();
 
   expect(screen.getByText('Your earlier order went through')).toBeOnTheScreen();
   expect(server.orders).toHaveLength(1);
 });
 
 it("warns after a sign-out that the user's order may have gone through", async () => {
-  const { user, server } = await renderLostResponse();
+  const { server } = await renderLostResponse();
   server.usersByToken.clear();
 
-  await sendOrder(user);
+  await submitOrder();
 
   expect(screen.getByText(/may have gone through. Log in to check/)).toBeOnTheScreen();
   expect((await pendingOrderStorage.loadState()).idempotencyKey).toBe(
@@ -146,9 +147,9 @@ it("warns after a sign-out that the user's order may have gone through", async (
 });
 
 it('keeps looking for the order when a retry gets 503', async () => {
-  const { user, server, restoreOrderList } = await renderLostResponse();
+  const { server, restoreOrderList } = await renderLostResponse();
   server.stubError('POST /orders');
-  await sendOrder(user);
+  await submitOrder();
   await advanceTime(POLL_INTERVAL_MS);
 
   await restoreOrderList();
@@ -167,13 +168,13 @@ it("says that an order found on the next day is not today's", async () => {
 });
 
 it('waits for the response when a live event delivers the order first', async () => {
-  const { user, server } = await renderCheckout();
+  const { server } = await renderCheckout();
   server.stallRequests('POST /orders');
-  await sendOrder(user);
+  await submitOrder();
 
   const [{ idempotencyKey, deviceId }] = server.listRequests('POST /orders');
   server.addOrder({ idempotencyKey, deviceId });
   await server.emitEvent('my_orders');
 
-  expect(screen.getByRole('button', { name: /^Send order/ })).toBeBusy();
+  expect(getSendButton()).toBeBusy();
 });

@@ -1,13 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  getSendButton,
-  pressAndFlush,
-  renderCheckout,
-  sendOrder,
-} from '../../../../test/checkoutActions';
+import { getSendButton, renderCheckout, submitOrder } from '../../../../test/checkoutActions';
 import { ControllableServer } from '../../../../test/ControllableServer';
 import { buildCartLine } from '../../../../test/factories';
+import { pressButton, pressControl } from '../../../../test/formActions';
 import { stubLunchSlots } from '../../../../test/pickupSlots';
 import { buildSchoolInstant } from '../../../../test/schoolTime';
 import { advanceTime } from '../../../../test/timers';
@@ -20,18 +16,18 @@ describe('meal period', () => {
   it('offers the open periods only, and preselects the latest', async () => {
     await renderCheckout();
 
-    expect(screen.queryByRole('radio', { name: 'Breakfast' })).toBeNull();
+    expect(screen.queryByRole('radio', { name: 'Breakfast' })).not.toBeOnTheScreen();
     expect(getRadio('Snack')).not.toBeChecked();
     expect(getRadio('Lunch')).toBeChecked();
   });
 
   it('is not swapped when it closes while selected', async () => {
-    const { user, server } = await renderCheckout();
-    await user.press(getRadio('Snack'));
+    const { server } = await renderCheckout();
+    await pressControl('radio', 'Snack');
     server.setTime(buildSchoolInstant('09:45'));
     await advanceTime(1000);
 
-    await sendOrder(user);
+    await submitOrder();
 
     expect(screen.getByText('Ordering for snack has closed')).toBeOnTheScreen();
     expect(getRadio('Lunch')).not.toBeChecked();
@@ -39,30 +35,30 @@ describe('meal period', () => {
   });
 
   it('is not swapped when the server rejects a line for it', async () => {
-    const { user, server } = await renderCheckout();
+    const { server } = await renderCheckout();
     server.findItem('Pepperoni Slice').mealPeriods = ['snack'];
 
-    await sendOrder(user);
+    await submitOrder();
 
     expect(screen.getByText('Not served at lunch')).toBeOnTheScreen();
     expect(getRadio('Lunch')).toBeChecked();
   });
 
   it("names the cart's last period when none of them is open", async () => {
-    const { user } = await renderCheckout({
+    await renderCheckout({
       now: buildSchoolInstant('10:00'),
       cartLines: [buildCartLine({ name: 'Butter Croissant' })],
     });
 
-    await sendOrder(user);
+    await submitOrder();
 
     expect(screen.getByText('Ordering for snack has closed')).toBeOnTheScreen();
   });
 
   it('names a line that the selected period does not serve', async () => {
-    const { user } = await renderCheckout({ cartLines: [buildCartLine({ name: 'Tomato Soup' })] });
+    await renderCheckout({ cartLines: [buildCartLine({ name: 'Tomato Soup' })] });
 
-    await user.press(getRadio('Snack'));
+    await pressControl('radio', 'Snack');
 
     expect(screen.getByText('Not served at snack')).toBeOnTheScreen();
     expect(getSendButton()).toBeDisabled();
@@ -107,24 +103,24 @@ describe('pickup slot', () => {
   });
 
   it('offers the next slot when the preselected one fills', async () => {
-    const { user, server } = await renderSlots([1, 5]);
+    const { server } = await renderSlots([1, 5]);
     stubLunchSlots(server, [0, 5]);
     await server.emitEvent('availability');
     server.stubError('POST /orders', 409, { code: 'slot_full', nextSlotStart: '12:05:00' });
 
-    await sendOrder(user);
+    await submitOrder();
     server.removeStub('POST /orders');
-    await pressAndFlush(user, 'Send for 12:05 PM');
+    await pressButton('Send for 12:05 PM');
 
     expect(listRequestedSlots(server)).toEqual(['12:00:00', '12:05:00']);
   });
 
   it('is not sent for a period without slots', async () => {
-    const { user, server } = await renderSlots([5, 5]);
-    await user.press(getRadio('12:05'));
-    await user.press(getRadio('Snack'));
+    const { server } = await renderSlots([5, 5]);
+    await pressControl('radio', '12:05');
+    await pressControl('radio', 'Snack');
 
-    await sendOrder(user);
+    await submitOrder();
 
     expect(listRequestedSlots(server)).toEqual([null]);
   });

@@ -3,7 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { POLL_INTERVAL_MS } from '@/services/queryCache';
 
 import { ControllableServer } from '../../../../test/ControllableServer';
-import { buildAvailability } from '../../../../test/factories';
 import { fillField, pressButton, pressControl } from '../../../../test/formActions';
 import { renderApp } from '../../../../test/renderApp';
 import { advanceTime } from '../../../../test/timers';
@@ -58,7 +57,7 @@ it('moves the switch back and gives the cause when saving fails', async () => {
 
 it('shows the remaining stock', async () => {
   const { id } = Object.assign(server.findItem('Milk'), { dailyStock: 20 });
-  server.stubResponse('GET /availability', buildAvailability({ remainingStock: { [id]: 4 } }));
+  server.stubAvailability({ remainingStock: { [id]: 4 } });
 
   await renderApp({ server, route: 'MenuEditor', role: 'staff' });
 
@@ -68,7 +67,7 @@ it('shows the remaining stock', async () => {
 it('updates the remaining stock without an event', async () => {
   const { id } = Object.assign(server.findItem('Milk'), { dailyStock: 20 });
   await renderApp({ server, route: 'MenuEditor', role: 'staff' });
-  server.stubResponse('GET /availability', buildAvailability({ remainingStock: { [id]: 0 } }));
+  server.stubAvailability({ remainingStock: { [id]: 0 } });
 
   await advanceTime(POLL_INTERVAL_MS);
 

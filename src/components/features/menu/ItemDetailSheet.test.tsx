@@ -1,28 +1,29 @@
 import { screen } from '@testing-library/react-native';
 
 import { ControllableServer } from '../../../../test/ControllableServer';
-import { buildAvailability, buildCartLine, DEVICE_ID } from '../../../../test/factories';
+import { buildCartLine, DEVICE_ID } from '../../../../test/factories';
+import { pressButton } from '../../../../test/formActions';
 import { openItemDetail } from '../../../../test/menuActions';
 import { renderApp } from '../../../../test/renderApp';
 import { flushUpdates } from '../../../../test/timers';
 
 it('adds the selected quantity and closes', async () => {
-  const { user } = await renderApp({ route: 'Menu' });
+  await renderApp({ route: 'Menu' });
   await openItemDetail('Pepperoni Slice');
 
-  await user.press(screen.getByRole('button', { name: 'Increase Pepperoni Slice' }));
-  await user.press(screen.getByRole('button', { name: 'Add to cart, $7.00' }));
+  await pressButton('Increase Pepperoni Slice');
+  await pressButton('Add to cart, $7.00');
 
   expect(await screen.findByRole('button', { name: 'Cart, 2 items' })).toBeOnTheScreen();
 });
 
 it('lowers the selected quantity when the stock falls', async () => {
-  const { user, server } = await renderApp({ route: 'Menu' });
+  const { server } = await renderApp({ route: 'Menu' });
   await openItemDetail('Pepperoni Slice');
-  await user.press(screen.getByRole('button', { name: 'Increase Pepperoni Slice' }));
+  await pressButton('Increase Pepperoni Slice');
 
   const remainingStock = { [server.findItem('Pepperoni Slice').id]: 1 };
-  server.stubResponse('GET /availability', buildAvailability({ remainingStock }));
+  server.stubAvailability({ remainingStock });
   await server.emitEvent('availability');
 
   expect(screen.getByRole('button', { name: 'Add to cart, $3.50' })).toBeEnabled();

@@ -1,3 +1,5 @@
+import { userEvent } from '@testing-library/react-native';
+
 import { ItemImage } from './ItemImage';
 import { MenuList } from './MenuList';
 import { ControllableServer } from '../../../../test/ControllableServer';
@@ -26,10 +28,10 @@ it('mounts only the rows near the viewport', async () => {
 });
 
 it('re-renders only the row of an added item', async () => {
-  const { user } = await renderLargeMenu();
+  await renderLargeMenu();
   jest.mocked(ItemImage).mockClear();
 
-  await user.press(getAddButton('Item 1'));
+  await userEvent.press(getAddButton('Item 1'));
 
   expect(jest.mocked(ItemImage).mock.calls.map(([{ item }]) => item)).toMatchObject([
     { name: 'Item 1' },
@@ -37,11 +39,11 @@ it('re-renders only the row of an added item', async () => {
 });
 
 it('does not re-render the list on an add', async () => {
-  const { user } = await renderLargeMenu();
+  await renderLargeMenu();
   expect(MenuList).toHaveBeenCalled();
   jest.mocked(MenuList).mockClear();
 
-  await user.press(getAddButton('Item 1'));
+  await userEvent.press(getAddButton('Item 1'));
 
   expect(MenuList).not.toHaveBeenCalled();
 });

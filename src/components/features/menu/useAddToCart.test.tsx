@@ -1,15 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { ControllableServer } from '../../../../test/ControllableServer';
-import { buildAvailability, buildCartLine } from '../../../../test/factories';
+import { buildCartLine } from '../../../../test/factories';
+import { pressButton } from '../../../../test/formActions';
 import { getAddButton } from '../../../../test/menuActions';
-import { renderApp } from '../../../../test/renderApp';
+import { renderApp, type RenderAppOptions } from '../../../../test/renderApp';
 
 const ITEM_NAME = 'Bean & Cheese Burrito';
 
-async function renderMenuAndAddItem(options: Parameters<typeof renderApp>[0] = {}) {
+async function renderMenuAndAddItem(options: RenderAppOptions = {}) {
   const app = await renderApp({ route: 'Menu', ...options });
-  await app.user.press(getAddButton(ITEM_NAME));
+  await userEvent.press(getAddButton(ITEM_NAME));
   return app;
 }
 
@@ -26,9 +27,9 @@ it('adds one item and confirms it', async () => {
 });
 
 it("opens Order from the toast's View button", async () => {
-  const { user } = await renderMenuAndAddItem();
+  await renderMenuAndAddItem();
 
-  await user.press(screen.getByRole('button', { name: 'View' }));
+  await pressButton('View');
 
   expect(await screen.findByRole('tab', { name: 'Order', selected: true })).toBeOnTheScreen();
 });
@@ -50,10 +51,7 @@ it('rejects an add past the cart limit', async () => {
 it('rejects an add past the remaining stock', async () => {
   const line = buildCartLine({ name: ITEM_NAME, quantity: 2 });
   const server = new ControllableServer();
-  server.stubResponse(
-    'GET /availability',
-    buildAvailability({ remainingStock: { [line.menuItemId]: 2 } }),
-  );
+  server.stubAvailability({ remainingStock: { [line.menuItemId]: 2 } });
 
   await renderMenuAndAddItem({ server, cartLines: [line] });
 

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressAndFlush, renderTicket } from '../../../../test/checkoutActions';
+import { renderTicket } from '../../../../test/checkoutActions';
 import { ControllableServer } from '../../../../test/ControllableServer';
 import { buildUser } from '../../../../test/factories';
+import { pressButton } from '../../../../test/formActions';
 
 it("shows today's open orders only, earliest pickup first", async () => {
   const server = new ControllableServer();
@@ -17,9 +18,9 @@ it("shows today's open orders only, earliest pickup first", async () => {
 });
 
 it('opens the ticket', async () => {
-  const { user } = await renderTicket({}, { route: 'Home' });
+  await renderTicket({}, { route: 'Home' });
 
-  await pressAndFlush(user, 'Order 1, Order received, Lunch · 12:00–12:35');
+  await pressButton('Order 1, Order received, Lunch · 12:00–12:35');
 
   expect(screen.getByLabelText('Order number 1')).toBeOnTheScreen();
 });

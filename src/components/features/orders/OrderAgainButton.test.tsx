@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressAndFlush, renderTicket, sendOrder } from '../../../../test/checkoutActions';
+import { renderTicket, submitOrder } from '../../../../test/checkoutActions';
 import { ControllableServer } from '../../../../test/ControllableServer';
 import { buildCartLine, buildOrderLine } from '../../../../test/factories';
+import { pressButton, pressControl } from '../../../../test/formActions';
 import { buildSchoolInstant } from '../../../../test/schoolTime';
 
 const pastOrder = {
@@ -17,10 +18,10 @@ const pastOrder = {
 };
 
 it("sends in two taps from Home, at today's prices and for the same period", async () => {
-  const { user, server } = await renderTicket(pastOrder, { route: 'Home' });
+  const { server } = await renderTicket(pastOrder, { route: 'Home' });
 
-  await pressAndFlush(user, /^Order again/);
-  await sendOrder(user);
+  await pressButton(/^Order again/);
+  await submitOrder();
 
   expect(server.orders[1]).toMatchObject({
     mealPeriod: 'snack',
@@ -33,17 +34,17 @@ describe('with a special request', () => {
   const orderWithRequest = { ...pastOrder, specialRequest: 'No cheese' };
 
   it('sends the request again', async () => {
-    const { user, server } = await renderTicket(orderWithRequest);
+    const { server } = await renderTicket(orderWithRequest);
 
-    await pressAndFlush(user, 'Order again');
-    await sendOrder(user);
+    await pressButton('Order again');
+    await submitOrder();
 
     expect(server.orders[1].specialRequest).toBe('No cheese');
   });
 
   it('removes the request from the form at sign-out', async () => {
-    const { user, server } = await renderTicket(orderWithRequest);
-    await pressAndFlush(user, 'Order again');
+    const { server } = await renderTicket(orderWithRequest);
+    await pressButton('Order again');
 
     server.usersByToken.clear();
     await server.emitEvent('my_orders');
@@ -55,9 +56,9 @@ describe('with a special request', () => {
 it('says what it left out, and why', async () => {
   const server = new ControllableServer();
   server.findItem('Milk').soldOut = true;
-  const { user } = await renderTicket(pastOrder, { server });
+  await renderTicket(pastOrder, { server });
 
-  await pressAndFlush(user, 'Order again');
+  await pressButton('Order again');
 
   expect(screen.getByText('Left out: 1 × Milk (Sold out).')).toBeOnTheScreen();
   expect(screen.getByLabelText('Total $7.00')).toBeOnTheScreen();
@@ -70,35 +71,35 @@ describe('with a cart that has items', () => {
     ['Replace cart', 'Cart, 3 items'],
     ['Keep my cart', 'Cart, 1 item'],
   ])('"%s" leaves "%s"', async (answer, expectedCartLabel) => {
-    const { user } = await renderTicket(pastOrder, options);
-    await pressAndFlush(user, /^Order again/);
+    await renderTicket(pastOrder, options);
+    await pressButton(/^Order again/);
 
-    await pressAndFlush(user, answer);
+    await pressButton(answer);
 
     expect(screen.getByRole('button', { name: expectedCartLabel })).toBeOnTheScreen();
   });
 
   it("discards the replaced cart's meal period", async () => {
-    const { user } = await renderTicket(pastOrder, { ...options, route: 'Order' });
-    await user.press(screen.getByRole('radio', { name: 'Lunch' }));
-    await user.press(screen.getByRole('tab', { name: 'Home' }));
+    await renderTicket(pastOrder, { ...options, route: 'Order' });
+    await pressControl('radio', 'Lunch');
+    await pressControl('tab', 'Home');
 
-    await pressAndFlush(user, /^Order again/);
-    await pressAndFlush(user, 'Replace cart');
+    await pressButton(/^Order again/);
+    await pressButton('Replace cart');
 
     expect(screen.getByRole('radio', { name: 'Snack' })).toBeChecked();
   });
 
   it('keeps the cart when nothing can be ordered', async () => {
-    const { user } = await renderTicket(pastOrder, {
+    await renderTicket(pastOrder, {
       ...options,
       now: buildSchoolInstant('13:00'),
     });
 
-    await pressAndFlush(user, /^Order again/);
+    await pressButton(/^Order again/);
 
     expect(screen.getAllByText('Ordering closed')).toHaveLength(2);
-    await pressAndFlush(user, 'Browse the menu');
+    await pressButton('Browse the menu');
     expect(screen.getByRole('button', { name: 'Cart, 1 item' })).toBeOnTheScreen();
   });
 });

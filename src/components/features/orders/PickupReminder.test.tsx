@@ -1,16 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressAndFlush, renderTicket } from '../../../../test/checkoutActions';
+import { UNAUTHORIZED_CLOSE_CODE } from '@/services/events';
+
+import { renderTicket } from '../../../../test/checkoutActions';
 import { ControllableServer } from '../../../../test/ControllableServer';
 import { DEVICE_ID } from '../../../../test/factories';
+import { pressButton, pressControl } from '../../../../test/formActions';
 import { buildSchoolInstant } from '../../../../test/schoolTime';
-import { flushUpdates } from '../../../../test/timers';
 
-const TOKEN_REJECTED_CLOSE_CODE = 4401;
-
-async function toggleReminder(user) {
-  await user.press(screen.getByRole('switch', { name: 'Remind me at pickup' }));
-  await flushUpdates();
+async function toggleReminder() {
+  await pressControl('switch', 'Remind me at pickup');
 }
 
 it('asks for no permission until it is switched on', async () => {
@@ -22,9 +21,9 @@ it('asks for no permission until it is switched on', async () => {
 
 it("measures the delay on the server's clock", async () => {
   const server = new ControllableServer(buildSchoolInstant('11:00'));
-  const { user, services } = await renderTicket({}, { server });
+  const { services } = await renderTicket({}, { server });
 
-  await toggleReminder(user);
+  await toggleReminder();
 
   const [{ delaySeconds }] = services.reminders.scheduleReminder.mock.lastCall;
   expect(Math.round(delaySeconds / 60)).toBe(60);
@@ -32,21 +31,21 @@ it("measures the delay on the server's clock", async () => {
 });
 
 it('can be switched off after a restart', async () => {
-  const { user, services, restartApp } = await renderTicket();
-  await toggleReminder(user);
+  const { services, restartApp } = await renderTicket();
+  await toggleReminder();
   await restartApp();
 
-  await toggleReminder(user);
+  await toggleReminder();
 
   expect(await services.reminders.listOrderIds()).toEqual([]);
 });
 
 it('leads to the system settings when permission is denied', async () => {
-  const { user, services } = await renderTicket();
+  const { services } = await renderTicket();
   services.reminders.requestPermission.mockResolvedValue(false);
 
-  await toggleReminder(user);
-  await pressAndFlush(user, 'Settings');
+  await toggleReminder();
+  await pressButton('Settings');
 
   expect(screen.getByRole('switch')).not.toBeChecked();
   expect(services.openSystemSettings).toHaveBeenCalled();
@@ -55,7 +54,7 @@ it('leads to the system settings when permission is denied', async () => {
 it('is not offered once pickup has started', async () => {
   await renderTicket({}, { now: buildSchoolInstant('12:01') });
 
-  expect(screen.queryByRole('switch')).toBeNull();
+  expect(screen.queryByRole('switch')).not.toBeOnTheScreen();
 });
 
 it.each([
@@ -63,8 +62,8 @@ it.each([
   ['cancelled', 0],
   ['collected', 0],
 ])('when the order becomes %s, leaves %i scheduled', async (status, expectedCount) => {
-  const { user, server, services, order } = await renderTicket();
-  await toggleReminder(user);
+  const { server, services, order } = await renderTicket();
+  await toggleReminder();
 
   order.status = status;
   await server.emitEvent('my_orders');
@@ -77,12 +76,12 @@ it.each([
   ["keeps a guest order's", { userId: null, deviceId: DEVICE_ID }, 1],
 ])(
   '%s reminder at sign-out, before any order is refetched',
-  async (_title, fields, expectedCount) => {
-    const { user, server, services } = await renderTicket(fields);
-    await toggleReminder(user);
+  async (_description, fields, expectedCount) => {
+    const { server, services } = await renderTicket(fields);
+    await toggleReminder();
     server.stallRequests('GET /orders/mine');
 
-    await server.closeSockets(TOKEN_REJECTED_CLOSE_CODE);
+    await server.closeSockets(UNAUTHORIZED_CLOSE_CODE);
 
     expect(await services.reminders.listOrderIds()).toHaveLength(expectedCount);
   },

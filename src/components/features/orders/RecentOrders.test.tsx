@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressAndFlush } from '../../../../test/checkoutActions';
 import { ControllableServer } from '../../../../test/ControllableServer';
 import { buildUser, DEVICE_ID } from '../../../../test/factories';
+import { pressButton } from '../../../../test/formActions';
 import { renderApp } from '../../../../test/renderApp';
 import { flushUpdates } from '../../../../test/timers';
 
@@ -32,10 +32,10 @@ it('invites a user without orders to the menu', async () => {
 it('loads the orders on Retry', async () => {
   const server = new ControllableServer();
   server.stubError('GET /orders/mine');
-  const { user } = await renderAccount(1, server);
+  await renderAccount(1, server);
   server.removeStub('GET /orders/mine');
 
-  await pressAndFlush(user, 'Retry');
+  await pressButton('Retry');
 
   expect(listOrderNumbers()).toEqual([1]);
 });
@@ -53,13 +53,13 @@ it("shows a guest today's orders of this device", async () => {
 it('shows no heading to a guest without orders', async () => {
   await renderApp({ route: 'Account' });
 
-  expect(screen.queryByRole('heading', { name: "Today's orders" })).toBeNull();
+  expect(screen.queryByRole('heading', { name: "Today's orders" })).not.toBeOnTheScreen();
 });
 
 describe('See all', () => {
   async function renderSecondPage() {
     const app = await renderAccount(25);
-    await pressAndFlush(app.user, 'See all');
+    await pressButton('See all');
     await flushUpdates(() => fireEvent(screen.getByText(/^#25 · /), 'endReached'));
     return app;
   }
@@ -75,9 +75,9 @@ describe('See all', () => {
   });
 
   it('stops refetching older pages once it is closed', async () => {
-    const { user, server } = await renderSecondPage();
+    const { server } = await renderSecondPage();
 
-    await pressAndFlush(user, 'Back');
+    await pressButton('Back');
     await server.emitEvent('my_orders');
 
     expect(listCursors(server)).toEqual(['20']);

@@ -3,16 +3,22 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { POLL_INTERVAL_MS } from '@/services/queryCache';
 
-import { pressAndFlush, renderTicket } from '../../../../test/checkoutActions';
+import { renderTicket } from '../../../../test/checkoutActions';
 import { DEVICE_ID } from '../../../../test/factories';
+import { pressButton } from '../../../../test/formActions';
 import { buildSchoolInstant } from '../../../../test/schoolTime';
 import { advanceTime } from '../../../../test/timers';
 
-it('shows the number, a QR code of the order id, and the details', async () => {
-  const { order } = await renderTicket({ orderNumber: 142, specialRequest: 'Extra crispy' });
+it('encodes the order id in its QR code', async () => {
+  const { order } = await renderTicket();
+
+  expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(order.id);
+});
+
+it('shows the number and the details', async () => {
+  await renderTicket({ orderNumber: 142, specialRequest: 'Extra crispy' });
 
   expect(screen.getByLabelText('Order number 142')).toBeOnTheScreen();
-  expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(order.id);
   expect(screen.getByLabelText('Total $3.50')).toBeOnTheScreen();
   for (const text of [
     'Lunch',
@@ -55,7 +61,7 @@ it('stops looking live at midnight, also while offline', async () => {
   await advanceTime(1000);
 
   expect(screen.getByRole('heading', { name: 'Pickup has passed' })).toBeOnTheScreen();
-  expect(screen.queryByLabelText(/QR code/)).toBeNull();
+  expect(screen.queryByLabelText(/QR code/)).not.toBeOnTheScreen();
 });
 
 it('is removed at sign-out', async () => {
@@ -69,36 +75,36 @@ it('is removed at sign-out', async () => {
 
 describe('cancellation', () => {
   it("cancels a guest's received order after asking", async () => {
-    const { user, order } = await renderTicket(
+    const { order } = await renderTicket(
       { userId: null, deviceId: DEVICE_ID },
       { role: undefined },
     );
 
-    await pressAndFlush(user, 'Cancel order');
+    await pressButton('Cancel order');
     expect(order.status).toBe('received');
 
-    await pressAndFlush(user, 'Yes, cancel it');
+    await pressButton('Yes, cancel it');
     expect(screen.getByRole('heading', { name: 'Order cancelled' })).toBeOnTheScreen();
   });
 
   it('explains a conflict, and shows the current status without Cancel', async () => {
-    const { user, order } = await renderTicket();
-    await pressAndFlush(user, 'Cancel order');
+    const { order } = await renderTicket();
+    await pressButton('Cancel order');
     order.status = 'preparing';
 
-    await pressAndFlush(user, 'Yes, cancel it');
+    await pressButton('Yes, cancel it');
 
     expect(screen.getByText(/too late to cancel/)).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Being prepared' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Cancel order' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Cancel order' })).not.toBeOnTheScreen();
   });
 
   it('fails while offline, and is not sent on reconnect', async () => {
-    const { user, server, order } = await renderTicket();
+    const { server, order } = await renderTicket();
     await server.setOnline(false);
-    await pressAndFlush(user, 'Cancel order');
+    await pressButton('Cancel order');
 
-    await pressAndFlush(user, 'Yes, cancel it');
+    await pressButton('Yes, cancel it');
     await server.setOnline(true);
 
     expect(screen.getByRole('alert', { name: /^No connection/ })).toBeOnTheScreen();

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressAndFlush, renderTicket } from '../../../../test/checkoutActions';
+import { renderTicket } from '../../../../test/checkoutActions';
+import { pressButton } from '../../../../test/formActions';
 import { flushUpdates } from '../../../../test/timers';
 
-it('announces a ready order once on any screen, with a link to its ticket', async () => {
-  const { user, server, services, order } = await renderTicket({}, { route: 'Order' });
+it('announces a ready order once on any screen', async () => {
+  const { server, services, order } = await renderTicket({}, { route: 'Order' });
 
   order.status = 'ready';
   await server.emitEvent('my_orders');
@@ -12,7 +13,15 @@ it('announces a ready order once on any screen, with a link to its ticket', asyn
 
   expect(screen.getByText('Order #1 is ready')).toBeOnTheScreen();
   expect(services.haptics.playSuccess).toHaveBeenCalledTimes(1);
-  await pressAndFlush(user, 'View');
+});
+
+it("opens the ticket from a ready order's toast", async () => {
+  const { server, order } = await renderTicket({}, { route: 'Order' });
+  order.status = 'ready';
+  await server.emitEvent('my_orders');
+
+  await pressButton('View');
+
   expect(screen.getByRole('heading', { name: 'Ready for pickup' })).toBeOnTheScreen();
 });
 
@@ -31,7 +40,7 @@ it("does not announce an earlier day's order", async () => {
   order.status = 'ready';
   await server.emitEvent('my_orders');
 
-  expect(screen.queryByText('Order #1 is ready')).toBeNull();
+  expect(screen.queryByText('Order #1 is ready')).not.toBeOnTheScreen();
 });
 
 it('opens the ticket when a reminder is pressed', async () => {
