@@ -1,6 +1,7 @@
 import { MEAL_PERIOD_LABELS } from '@/constants/labels';
 import { formatDate } from '@/lib/dates';
 import { describeClosedRejection } from '@/lib/mealPeriods';
+import { MAX_OPEN_GUEST_ORDERS } from '@/lib/rejectionCauses';
 import type { Schedule } from '@/lib/schedule';
 
 import { describeError } from './errorMessages';
@@ -25,7 +26,7 @@ export const SIGN_IN_REQUIRED_NOTICE: OrderNotice = {
 function describeOrderLimit({ mealPeriod, isSignedIn }: RejectionContext): string {
   return isSignedIn
     ? `You already have a ${MEAL_PERIOD_LABELS[mealPeriod].toLowerCase()} order. Collect or cancel it first.`
-    : 'Guests can have 2 open orders. Collect or cancel one first.';
+    : `Guests can have ${MAX_OPEN_GUEST_ORDERS} open orders. Collect or cancel one first.`;
 }
 
 /** Returns null for an error that is shown on a cart line, in a sheet or as an unanswered attempt. */

@@ -13,7 +13,7 @@ import { listAvailableSlotStarts } from '@/lib/slotSelection';
 import type { PickupSlot } from '@/services/generated';
 
 import { CheckoutNotice } from './CheckoutNotice';
-import type { FailedAttempt } from './useOrderSubmission';
+import type { FailedAttempt } from './useFailedAttempt';
 
 type CheckoutFooterProps = {
   lines: CartLine[];

@@ -14,7 +14,7 @@ import {
   type OrderNotice,
 } from '@/services/orderErrorMessages';
 
-import type { FailedAttempt } from './useOrderSubmission';
+import type { FailedAttempt } from './useFailedAttempt';
 
 type CheckoutNoticeProps = { failedAttempt: FailedAttempt | null; isSignInRequired: boolean };
 

@@ -8,7 +8,7 @@ import type { OrderCreate } from '@/services/generated';
 
 import { PriceChangeSheet } from './PriceChangeSheet';
 import { RecoveredOrderSheet } from './RecoveredOrderSheet';
-import type { FailedAttempt } from './useOrderSubmission';
+import type { FailedAttempt } from './useFailedAttempt';
 
 type RejectionSheetProps = {
   failedAttempt: FailedAttempt;

@@ -1,20 +1,17 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useRef } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useAppNavigation, useOpenStudentTab } from '@/components/navigation/useAppNavigation';
 import { usePlatform } from '@/context/PlatformContext';
 import { useToast } from '@/context/ToastContext';
 import { useCreateOrder, type OrderAttempt } from '@/hooks/useCreateOrder';
-import { hasSameQuantities, type CartLine } from '@/lib/cart';
+import type { CartLine } from '@/lib/cart';
 import { ApiError } from '@/services/errors';
-import type { ApiErrorBody, MealPeriod } from '@/services/generated';
+import type { MealPeriod } from '@/services/generated';
 
-/** `rejection` is null if the server did not answer. */
-export type FailedAttempt = OrderAttempt & { error: unknown; rejection: ApiErrorBody | null };
+import { useFailedAttempt, type FailedAttempt } from './useFailedAttempt';
 
 type OrderSubmission = {
-  /** Lasts until the cart or the meal period changes, or the student leaves the screen. */
   failedAttempt: FailedAttempt | null;
   submitAttempt: (attempt: OrderAttempt) => Promise<void>;
   clearFailedAttempt: () => void;
@@ -29,16 +26,13 @@ export function useOrderSubmission(
   const { haptics } = usePlatform();
   const { showToast, hideToast } = useToast();
   const { mutateAsync: createOrder } = useCreateOrder();
-  const [failedAttempt, setFailedAttempt] = useState<FailedAttempt | null>(null);
+  const [failedAttempt, setFailedAttempt] = useFailedAttempt(lines, mealPeriod);
   // Unlike the button's busy state, a ref also stops a second tap before the next render.
   const isSubmitting = useRef(false);
-  const clearFailedAttempt = useCallback(() => setFailedAttempt(null), []);
 
-  const request = failedAttempt?.request;
-  if (request && (request.mealPeriod !== mealPeriod || !hasSameQuantities(request.lines, lines))) {
-    clearFailedAttempt();
+  function clearFailedAttempt(): void {
+    setFailedAttempt(null);
   }
-  useFocusEffect(useCallback(() => clearFailedAttempt, [clearFailedAttempt]));
 
   async function submitAttempt(attempt: OrderAttempt): Promise<void> {
     if (isSubmitting.current) return;
