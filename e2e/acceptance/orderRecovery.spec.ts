@@ -117,7 +117,7 @@ test.describe('a guest with a filled form', () => {
 
     await getSendButton(page).click();
     await pressButton(page, 'Confirm and send');
-    await expectSheet(page, 'That pickup time is full');
+    await expectSheet(page, "That pickup time isn't available");
     await pressButton(page, 'Send for 12:05 PM');
 
     await expectTicket(page, 2);

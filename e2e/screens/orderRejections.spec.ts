@@ -62,7 +62,7 @@ test('order rejected limit', async ({ page, server }) => {
 test('order rejected slot full', async ({ page, server }) => {
   await fillFirstLunchSlot(server);
   await getSendButton(page).click();
-  await expectSheet(page, 'That pickup time is full');
+  await expectSheet(page, "That pickup time isn't available");
   await captureScreen(page);
 });
 

@@ -1,5 +1,6 @@
 import {
   describeClosedRejection,
+  describeClosedSelection,
   describeOrderingHours,
   getDefaultMealPeriod,
 } from './mealPeriods';
@@ -47,3 +48,16 @@ it.each([
 ])('describes the ordering hours at %s', (timeOfDay, expected) => {
   expect(describeOrderingHours(buildScheduleAt(timeOfDay))).toBe(expected);
 });
+
+it.each([
+  ['lunch', ALL_DAY, null],
+  ['snack', ALL_DAY, "Snack isn't open now. Tap Lunch to switch."],
+  ['snack', MORNING, "Snack isn't open now, so you can't order Hot Cocoa."],
+])(
+  'describes %s for an item served at %j while only lunch is open',
+  (period, mealPeriods, expected) => {
+    const items = [buildMenuItem({ name: 'Hot Cocoa', mealPeriods })];
+
+    expect(describeClosedSelection(period, ['lunch'], items)).toBe(expected);
+  },
+);

@@ -9,6 +9,7 @@ import {
   listPeriodsInState,
   type Schedule,
 } from './schedule';
+import { formatList } from './text';
 import { formatTime, getTimeOfDay } from './time';
 
 /**
@@ -37,6 +38,26 @@ export function findPeriod(
   mealPeriod: MealPeriod | null,
 ): PeriodAvailability | undefined {
   return schedule?.periods.find(({ period }) => period === mealPeriod);
+}
+
+/** Says how to continue if `mealPeriod` is not one of `openPeriods`. Returns null if it is. */
+export function describeClosedSelection(
+  mealPeriod: MealPeriod,
+  openPeriods: MealPeriod[],
+  items: MenuItem[],
+): string | null {
+  if (openPeriods.includes(mealPeriod)) return null;
+  const alternatives = openPeriods
+    .filter((period) => items.every((item) => item.mealPeriods.includes(period)))
+    .map((period) => MEAL_PERIOD_LABELS[period]);
+  const closedItemNames = items
+    .filter((item) => !openPeriods.some((period) => item.mealPeriods.includes(period)))
+    .map(({ name }) => name);
+
+  const cause = `${MEAL_PERIOD_LABELS[mealPeriod]} isn't open now`;
+  if (closedItemNames.length > 0)
+    return `${cause}, so you can't order ${formatList(closedItemNames)}.`;
+  return `${cause}. Tap ${alternatives.join(' or ') || 'another meal'} to switch.`;
 }
 
 /** The server's `closed` also covers a period that has not opened yet. */

@@ -7,6 +7,7 @@ import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { MEAL_PERIOD_LABELS } from '@/constants/labels';
 import { useAvailability } from '@/hooks/useAvailability';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { describeClosedSelection } from '@/lib/mealPeriods';
 import { describeError } from '@/services/errorMessages';
 
 import type { PickupSelection } from './usePickupSelection';
@@ -35,15 +36,12 @@ function ScheduleFallback(): ReactNode {
 
 /** Offers the open periods only. */
 export function MealPeriodField({ pickup }: { pickup: PickupSelection }): ReactNode {
-  const { openPeriods, mealPeriod, selectMealPeriod } = pickup;
+  const { items, openPeriods, mealPeriod, selectMealPeriod } = pickup;
   if (mealPeriod === null) return <ScheduleFallback />;
   if (openPeriods.length === 0) return null;
 
   const segments = openPeriods.map((value) => ({ value, label: MEAL_PERIOD_LABELS[value] }));
-  const alternatives = segments.map(({ label }) => label).join(' or ');
-  const errorMessage = openPeriods.includes(mealPeriod)
-    ? undefined
-    : `${MEAL_PERIOD_LABELS[mealPeriod]} isn't open now. Tap ${alternatives} to switch.`;
+  const errorMessage = describeClosedSelection(mealPeriod, openPeriods, items) ?? undefined;
   return (
     <Field label="Meal period" errorMessage={errorMessage}>
       <SegmentedControl

@@ -47,7 +47,7 @@ export function RejectionSheet({
     const { nextSlotStart } = rejection;
     return (
       <ConfirmSheet
-        title="That pickup time is full"
+        title="That pickup time isn't available"
         message={`Your order has not been sent yet. There is still room at ${formatTime(nextSlotStart)}.`}
         confirmLabel={`Send for ${formatTime(nextSlotStart)}`}
         confirmVariant="primary"

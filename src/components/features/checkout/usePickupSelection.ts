@@ -8,7 +8,7 @@ import {
   getDefaultSlotStart,
   listAvailableSlotStarts,
 } from '@/lib/slotSelection';
-import type { MealPeriod, PickupSlot } from '@/services/generated';
+import type { MealPeriod, MenuItem, PickupSlot } from '@/services/generated';
 import { selectPreferredMealPeriod } from '@/store/cartSlice';
 import { selectPreferences } from '@/store/preferencesSlice';
 import { useAppSelector } from '@/store/store';
@@ -16,6 +16,8 @@ import { useAppSelector } from '@/store/store';
 import { useStableSelection } from './useStableSelection';
 
 export type PickupSelection = {
+  /** The cart's items that are on the menu. */
+  items: MenuItem[];
   openPeriods: MealPeriod[];
   /** Null while today's schedule is unknown. May be a period that is not open. */
   mealPeriod: MealPeriod | null;
@@ -35,13 +37,13 @@ function useLastSlotStart(mealPeriod: MealPeriod | null): string | undefined {
 
 export function usePickupSelection(lines: CartLine[], schedule: Schedule | null): PickupSelection {
   const preferredPeriod = useAppSelector(selectPreferredMealPeriod);
-  const items = useMenu().data?.items.filter(({ id }) => getLineQuantity(lines, id) > 0);
+  const items = useMenu().data?.items.filter(({ id }) => getLineQuantity(lines, id) > 0) ?? [];
   const openPeriods = schedule ? listOpenPeriods(schedule) : [];
 
   const [mealPeriod, selectMealPeriod] = useStableSelection({
     resetKey: schedule?.serviceDate ?? '',
     availableValues: openPeriods,
-    defaultValue: schedule && getDefaultMealPeriod(items ?? [], schedule, preferredPeriod),
+    defaultValue: schedule && getDefaultMealPeriod(items, schedule, preferredPeriod),
   });
 
   const period = findPeriod(schedule, mealPeriod);
@@ -53,5 +55,5 @@ export function usePickupSelection(lines: CartLine[], schedule: Schedule | null)
   });
   const slotStart = slots.length > 0 ? selectedSlotStart : null;
 
-  return { openPeriods, mealPeriod, slots, slotStart, selectMealPeriod, selectSlotStart };
+  return { items, openPeriods, mealPeriod, slots, slotStart, selectMealPeriod, selectSlotStart };
 }
