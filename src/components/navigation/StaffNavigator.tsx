@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import { KitchenFilterProvider } from '@/components/features/kitchen/KitchenFilterContext';
 import { usePermissions } from '@/hooks/useAccount';
 import { ManageScreen } from '@/screens/staff/ManageScreen';
 import { MenuEditorScreen } from '@/screens/staff/MenuEditorScreen';
@@ -16,16 +17,18 @@ const Tabs = createBottomTabNavigator<StaffTabParams>();
 export function StaffNavigator(): ReactNode {
   const { isManager } = usePermissions();
   return (
-    <Tabs.Navigator
-      backBehavior="none"
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
-    >
-      <Tabs.Screen name="StaffOrders" component={StaffOrdersScreen} />
-      <Tabs.Screen name="PrepTotals" component={PrepTotalsScreen} />
-      <Tabs.Screen name="PickupCounter" component={PickupCounterScreen} />
-      <Tabs.Screen name="MenuEditor" component={MenuEditorScreen} />
-      {isManager && <Tabs.Screen name="Manage" component={ManageScreen} />}
-    </Tabs.Navigator>
+    <KitchenFilterProvider>
+      <Tabs.Navigator
+        backBehavior="none"
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+      >
+        <Tabs.Screen name="StaffOrders" component={StaffOrdersScreen} />
+        <Tabs.Screen name="PrepTotals" component={PrepTotalsScreen} />
+        <Tabs.Screen name="PickupCounter" component={PickupCounterScreen} />
+        <Tabs.Screen name="MenuEditor" component={MenuEditorScreen} />
+        {isManager && <Tabs.Screen name="Manage" component={ManageScreen} />}
+      </Tabs.Navigator>
+    </KitchenFilterProvider>
   );
 }

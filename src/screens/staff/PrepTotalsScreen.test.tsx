@@ -32,3 +32,12 @@ it('lists the special requests of the orders still to make', async () => {
   expect(screen.getByText('Extra crispy')).toBeOnTheScreen();
   expect(screen.queryByText('No salsa')).not.toBeOnTheScreen();
 });
+
+it('shares its period with Orders', async () => {
+  await renderKitchen('PrepTotals', [{ mealPeriod: 'snack' }, { mealPeriod: 'lunch' }]);
+
+  await pressControl('radio', /^Lunch/);
+  await pressControl('tab', 'Orders');
+
+  expect(screen.getByRole('button', { name: 'Start preparing order 2' })).toBeOnTheScreen();
+});

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { KitchenFilterChips } from '@/components/features/kitchen/KitchenFilterChips';
+import { useKitchenFilter } from '@/components/features/kitchen/KitchenFilterContext';
 import { KitchenScreen } from '@/components/features/kitchen/KitchenScreen';
 import { PrepTotals } from '@/components/features/kitchen/prep/PrepTotals';
 import { QueryContent } from '@/components/layout/QueryContent';
-import { useKitchenFilter } from '@/hooks/useKitchenFilter';
 
 export function PrepTotalsScreen(): ReactNode {
   const filter = useKitchenFilter();

@@ -11,7 +11,7 @@ import { KitchenScreen } from '@/components/features/kitchen/KitchenScreen';
 import { QueryContent } from '@/components/layout/QueryContent';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
-import { useKitchenFilter } from '@/hooks/useKitchenFilter';
+import { useKitchenFilter } from '@/components/features/kitchen/KitchenFilterContext';
 import type { OrderStage } from '@/lib/staffOrders';
 import type { Order } from '@/services/generated';
 

@@ -9,11 +9,11 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { MEAL_PERIOD_LABELS, MEAL_PERIODS } from '@/constants/labels';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
-import type { KitchenFilter } from '@/hooks/useKitchenFilter';
 import { formatRelativeDate } from '@/lib/dates';
 import { isOrderUnfinished } from '@/lib/orders';
 import { formatCount } from '@/lib/text';
 
+import type { KitchenFilter } from './KitchenFilterContext';
 import { useBlockTouches } from './TouchGuard';
 
 export function KitchenFilterChips({ filter }: { filter: KitchenFilter }): ReactNode {

@@ -1,11 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { createContext, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 
+import { useRequiredContext } from '@/context/useRequiredContext';
+import { useSchedule } from '@/hooks/useAvailability';
+import { useStaffOrders } from '@/hooks/useStaffOrders';
 import { selectWorkingPeriod } from '@/lib/kitchenSchedule';
 import type { MealPeriod, Order } from '@/services/generated';
-
-import { useSchedule } from './useAvailability';
-import { useStaffOrders } from './useStaffOrders';
 
 type Selection = { selectedOn?: string; serviceDate?: string; period?: MealPeriod };
 
@@ -20,8 +20,10 @@ export type KitchenFilter = {
   selectPeriod: (period: MealPeriod, serviceDate: string | undefined) => void;
 };
 
+const KitchenFilterContext = createContext<KitchenFilter | null>(null);
+
 /** Follows today's working period until staff select another. A selection lasts until midnight. */
-export function useKitchenFilter(): KitchenFilter {
+function useKitchenFilterState(): KitchenFilter {
   const schedule = useSchedule();
   const today = schedule?.serviceDate;
   const [lastSelection, setLastSelection] = useState<Selection>({});
@@ -50,4 +52,13 @@ export function useKitchenFilter(): KitchenFilter {
     selectPeriod: (nextPeriod, nextDate) =>
       setLastSelection({ selectedOn: today, period: nextPeriod, serviceDate: nextDate }),
   };
+}
+
+/** Gives Orders and Prep the same date and period. */
+export function KitchenFilterProvider({ children }: PropsWithChildren): ReactNode {
+  return <KitchenFilterContext value={useKitchenFilterState()}>{children}</KitchenFilterContext>;
+}
+
+export function useKitchenFilter(): KitchenFilter {
+  return useRequiredContext(KitchenFilterContext, 'KitchenFilterProvider');
 }
