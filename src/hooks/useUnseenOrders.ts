@@ -8,15 +8,19 @@ import { useStaffOrders } from './useStaffOrders';
 
 type UnseenOrders = { unseenOrders: Order[]; markPeriodSeen: (period: MealPeriod) => void };
 
-/** Today's received orders that arrived after the first load. An arrival plays a haptic. */
+/**
+ * Today's received orders that arrived after the first load, earliest pickup first. An arrival
+ * plays a haptic.
+ */
 export function useUnseenOrders(): UnseenOrders {
   const { haptics } = usePlatform();
   const orders = useStaffOrders(useSchedule()?.serviceDate).data;
   const [seenIds, setSeenIds] = useState<Set<string>>();
   if (orders && !seenIds) setSeenIds(new Set(orders.map(({ id }) => id)));
 
-  const unseenOrders =
-    orders?.filter(({ id, status }) => status === 'received' && !seenIds?.has(id)) ?? [];
+  const unseenOrders = (orders ?? [])
+    .filter(({ id, status }) => status === 'received' && !seenIds?.has(id))
+    .sort((first, second) => first.pickupStartsAt.localeCompare(second.pickupStartsAt));
   const unseenCount = unseenOrders.length;
   const previousCount = useRef(0);
 

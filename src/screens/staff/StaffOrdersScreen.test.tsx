@@ -83,6 +83,27 @@ it('opens a new order from its notice', async () => {
   expect(screen.queryByText('1 new snack order')).not.toBeOnTheScreen();
 });
 
+it('opens the new order with the earliest pickup first', async () => {
+  const { server } = await renderKitchen('StaffOrders', [{}]);
+  server.addOrder({ mealPeriod: 'lunch' });
+  server.addOrder({ mealPeriod: 'snack' });
+  await server.emitEvent('staff_orders');
+
+  await pressButton('View');
+
+  expect(screen.getByRole('radio', { name: /^Snack/ })).toBeChecked();
+});
+
+it('returns to Received on the next day', async () => {
+  const { server } = await renderKitchen('StaffOrders', []);
+  await pressControl('tab', 'Done');
+
+  server.setTime(buildSchoolInstant('06:00', '2027-01-14'));
+  await advanceTime(1000);
+
+  expect(screen.getByRole('tab', { name: 'Received 0' })).toBeSelected();
+});
+
 it('finds an order by polling when its event is lost', async () => {
   const { server } = await renderKitchen('StaffOrders', [{}]);
 

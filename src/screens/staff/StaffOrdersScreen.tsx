@@ -7,11 +7,11 @@ import { OrderBoard } from '@/components/features/kitchen/board/OrderBoard';
 import { OrderSearchResults } from '@/components/features/kitchen/board/OrderSearchResults';
 import { UnfinishedOrdersNotice } from '@/components/features/kitchen/board/UnfinishedOrdersNotice';
 import { KitchenFilterChips } from '@/components/features/kitchen/KitchenFilterChips';
+import { useKitchenFilter } from '@/components/features/kitchen/KitchenFilterContext';
 import { KitchenScreen } from '@/components/features/kitchen/KitchenScreen';
 import { QueryContent } from '@/components/layout/QueryContent';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
-import { useKitchenFilter } from '@/components/features/kitchen/KitchenFilterContext';
 import type { OrderStage } from '@/lib/staffOrders';
 import type { Order } from '@/services/generated';
 
@@ -25,6 +25,12 @@ export function StaffOrdersScreen(): ReactNode {
   const [position, setPosition] = useState<BoardPosition>({ stage: 'received' });
   // Null while a phone's search field is closed.
   const [searchText, setSearchText] = useState<string | null>(null);
+  const [positionDate, setPositionDate] = useState(filter.today);
+  if (positionDate !== filter.today) {
+    setPositionDate(filter.today);
+    setPosition({ stage: 'received' });
+    setSearchText(null);
+  }
   const isSearchOpen = searchText !== null;
   const searchFieldProps = {
     placeholder: 'Number or name',

@@ -34,7 +34,7 @@ export function StageColumn({ onStageChange, ...listProps }: StageColumnProps): 
 
   return (
     <View className="flex-1 overflow-hidden rounded-card bg-surfaceMuted px-3">
-      <View className="min-h-[52px] flex-row flex-wrap items-center gap-x-2 px-1 pt-1">
+      <View className="min-h-[52px] flex-row flex-wrap content-center items-center gap-x-2 px-1 pt-1">
         <Heading>{stage === 'done' ? 'Done' : ORDER_STATUS_LABELS[stage]}</Heading>
         <Pill
           label={String(orders.length)}
