@@ -121,3 +121,14 @@ it('reports a print failure', async () => {
 
   expect(screen.getByText("Couldn't print. Check the printer and try again.")).toBeOnTheScreen();
 });
+
+it('offers to extend an action on unfinished orders to the other days', async () => {
+  await renderKitchen('UnfinishedOrders', [
+    { serviceDate: '2027-01-11', status: 'ready' },
+    { serviceDate: '2027-01-12', status: 'ready' },
+  ]);
+
+  await pressButton(/^Mark all no-show, Jan 12/);
+
+  expect(screen.getByRole('checkbox', { name: 'Include other days (1 more)' })).toBeOnTheScreen();
+});

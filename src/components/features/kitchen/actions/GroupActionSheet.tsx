@@ -28,6 +28,9 @@ export function GroupActionSheet({
   const { bulkAction, warning, describeCommand, describeResult } = GROUP_ACTIONS[actionName];
   const sameStatusOrders = listOrders.filter(({ status }) => status === orders[0]?.status);
   const otherOrderCount = sameStatusOrders.length - orders.length;
+  const hasOtherDays = sameStatusOrders.some(
+    ({ serviceDate }) => serviceDate !== orders[0]?.serviceDate,
+  );
   const selectedOrders = isExtended ? sameStatusOrders : orders;
   const command = describeCommand(formatCount(selectedOrders.length, 'order'));
 
@@ -70,7 +73,7 @@ export function GroupActionSheet({
     >
       {otherOrderCount > 0 && (
         <CheckboxRow
-          label={`Include other pickup times (${otherOrderCount} more)`}
+          label={`Include other ${hasOtherDays ? 'days' : 'pickup times'} (${otherOrderCount} more)`}
           value={isExtended}
           onChange={setIsExtended}
         />
