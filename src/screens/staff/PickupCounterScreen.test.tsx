@@ -133,3 +133,23 @@ it('does not hand over on a double tap on "Mark ready"', async () => {
 
   expect(orders[0].status).toBe('ready');
 });
+
+it("tells a student's orders apart by period in the name search", async () => {
+  await renderKitchen('PickupCounter', [{ mealPeriod: 'snack' }, { mealPeriod: 'lunch' }]);
+
+  await pressButton('Search by name');
+
+  expect(screen.getByRole('button', { name: /Snack/ })).toBeOnTheScreen();
+});
+
+it('takes the payment of an order that was collected unpaid', async () => {
+  const { orders } = await renderKitchen('PickupCounter', [
+    { status: 'collected', collectedAt: buildSchoolInstant('09:30') },
+  ]);
+  await pressButton('1');
+
+  await pressButton('Take payment');
+  await pressButton('Mark paid');
+
+  expect(orders[0]).toMatchObject({ paid: true, paidMethod: 'student_id' });
+});

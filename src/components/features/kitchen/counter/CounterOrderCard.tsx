@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { OrderStatusPill } from '@/components/features/orders/OrderStatusPill';
@@ -16,6 +16,7 @@ import type { Order } from '@/services/generated';
 
 import { ChargeButton } from './ChargeButton';
 import { useCounterSize } from './useCounterSize';
+import { useOrderActions } from '../actions/OrderActionsContext';
 import { OrderContents } from '../OrderContents';
 import { useBlockTouches } from '../TouchGuard';
 
@@ -29,6 +30,7 @@ type CounterOrderCardProps = { order: Order; counter: PickupCounterState };
 
 export function CounterOrderCard({ order, counter }: CounterOrderCardProps): ReactNode {
   const { advanceOrder, isPending, errorMessage } = counter;
+  const { openSheet } = useOrderActions();
   const blockTouches = useBlockTouches();
   const size = useCounterSize();
   const { className, nameVariant, buttonSize } = SIZES[size];
@@ -40,7 +42,15 @@ export function CounterOrderCard({ order, counter }: CounterOrderCardProps): Rea
     blockTouches();
   }
 
-  const markReadyAction = { label: isPending ? 'Saving…' : 'Mark ready', onPress: markReady };
+  function getRestrictionAction(): ComponentProps<typeof Notice>['action'] {
+    if (order.status === 'preparing') {
+      return { label: isPending ? 'Saving…' : 'Mark ready', onPress: markReady };
+    }
+    if (order.status === 'collected' && !order.paid) {
+      return { label: 'Take payment', onPress: () => openSheet({ name: 'payment', order }) };
+    }
+    return undefined;
+  }
 
   return (
     <Card className={clsx('shrink', className, size === 'large' && restriction === null && 'grow')}>
@@ -84,7 +94,7 @@ export function CounterOrderCard({ order, counter }: CounterOrderCardProps): Rea
         <Notice
           tone={isOrderUnprepared(order) ? 'info' : 'danger'}
           message={restriction}
-          action={order.status === 'preparing' ? markReadyAction : undefined}
+          action={getRestrictionAction()}
         />
       )}
     </Card>

@@ -1,9 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { OrderStatusPill } from '@/components/features/orders/OrderStatusPill';
 import { Divider } from '@/components/ui/Divider';
+import { Text } from '@/components/ui/Text';
+import { MEAL_PERIOD_LABELS } from '@/constants/labels';
 import { useTouchDeferredValue } from '@/hooks/useTouchDeferredValue';
 import type { Order } from '@/services/generated';
 
@@ -18,7 +20,17 @@ export function NameSearchResults({ orders, onSelect }: NameSearchResultsProps):
   function renderOrder({ item: order }: { item: Order }): ReactElement {
     return (
       <Pressable role="button" className="py-2.5 active:opacity-60" onPress={() => onSelect(order)}>
-        <OrderSummaryRow order={order} accessory={<OrderStatusPill status={order.status} />} />
+        <OrderSummaryRow
+          order={order}
+          accessory={
+            <View className="items-end gap-0.5">
+              <OrderStatusPill status={order.status} />
+              <Text variant="caption" color="textTertiary">
+                {MEAL_PERIOD_LABELS[order.mealPeriod]}
+              </Text>
+            </View>
+          }
+        />
       </Pressable>
     );
   }
