@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useRoleChangeToast } from '@/components/features/account/useRoleChangeToast';
 import { PendingOrderReconciler } from '@/components/features/checkout/PendingOrderReconciler';
 import {
   useOrderStatusToasts,
@@ -18,6 +19,7 @@ export function AppEffects(): ReactNode {
   useLiveEvents();
   useOrderPolling();
   useOrderStatusToasts();
+  useRoleChangeToast();
   useReminderCleanup();
   useReminderPresses();
   useAnnouncement(useIsOnline() ? undefined : 'No connection');
