@@ -66,6 +66,7 @@ export function buildSalesReport({
     paidCentsByMethod: { cash: 0, card: 0, student_id: 0 },
     orderCount: 0,
     openCount: 0,
+    expiredCount: 0,
     cancelledCount: 0,
     noShowCount: 0,
     collectedUnpaidCount: 0,

@@ -29,6 +29,7 @@ async def test_range_without_orders_reports_zeros(fetch_report, factory, pizza):
         "paidCentsByMethod": {"cash": 0, "card": 0, "student_id": 0},
         "orderCount": 0,
         "openCount": 0,
+        "expiredCount": 0,
         "cancelledCount": 0,
         "noShowCount": 0,
         "collectedUnpaidCount": 0,
@@ -80,6 +81,14 @@ async def test_orders_are_counted_by_status(fetch_report, factory, pizza):
 
     expected = {"orderCount": 6, "openCount": 3, "noShowCount": 2, "cancelledCount": 1}
     assert {key: report[key] for key in expected} == expected
+
+
+async def test_unfinished_order_of_earlier_date_is_expired(fetch_report, factory, pizza):
+    await factory.create_order(pizza, service_date=date(2027, 1, 12), status="ready")
+
+    report = await fetch_report("2027-01-12", "2027-01-12")
+
+    assert (report["openCount"], report["expiredCount"]) == (0, 1)
 
 
 async def test_collected_but_unpaid_orders_are_apart_from_the_paid_total(

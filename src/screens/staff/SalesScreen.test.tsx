@@ -24,6 +24,7 @@ it('shows every figure of the report', async () => {
     paidCentsByMethod: { cash: 142_675, card: 235_500, student_id: 463_050 },
     orderCount: 1318,
     cancelledCount: 9,
+    expiredCount: 3,
     noShowCount: 14,
     collectedUnpaidCount: 2,
     collectedUnpaidCents: 1050,
@@ -41,6 +42,7 @@ it('shows every figure of the report', async () => {
     'Student ID, $4,630.50',
     'Collected but unpaid, 2 orders · $10.50',
     'Cancelled, 9 orders',
+    'Left unfinished, 3 orders',
     'Pepperoni Slice, 412 ordered',
   ]);
 });

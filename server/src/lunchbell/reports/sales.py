@@ -18,6 +18,7 @@ from lunchbell.reports.schemas import BestSeller, DailySales, SalesReport
 BEST_SELLER_COUNT = 10
 
 IS_CANCELLED = Order.status == OrderStatus.CANCELLED
+IS_UNFINISHED = Order.status.in_(UNFINISHED_STATUSES)
 IS_COLLECTED_UNPAID = (Order.status == OrderStatus.COLLECTED) & ~Order.paid
 # An order placed after its pickup began is due when that pickup ends.
 DUE_AT = case(
@@ -41,7 +42,8 @@ async def build_sales_report(
     is_ready_or_overdue = Order.ready_at.is_not(None) | (school_time.now > DUE_AT)
     query = select(
         count_orders(~IS_CANCELLED).label("order_count"),
-        count_orders(is_today & Order.status.in_(UNFINISHED_STATUSES)).label("open_count"),
+        count_orders(is_today & IS_UNFINISHED).label("open_count"),
+        count_orders(~is_today & IS_UNFINISHED).label("expired_count"),
         count_orders(IS_CANCELLED).label("cancelled_count"),
         count_orders(Order.status == OrderStatus.NO_SHOW).label("no_show_count"),
         count_orders(IS_COLLECTED_UNPAID).label("collected_unpaid_count"),
@@ -61,6 +63,7 @@ async def build_sales_report(
         paid_cents_by_method=paid_cents_by_method,
         order_count=totals["order_count"],
         open_count=totals["open_count"],
+        expired_count=totals["expired_count"],
         cancelled_count=totals["cancelled_count"],
         no_show_count=totals["no_show_count"],
         collected_unpaid_count=totals["collected_unpaid_count"],

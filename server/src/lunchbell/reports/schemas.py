@@ -18,7 +18,10 @@ class BestSeller(ApiModel):
 
 
 class SalesReport(ApiModel):
-    """Cancelled orders count only in `cancelledCount`."""
+    """Cancelled orders count only in `cancelledCount`.
+
+    An unfinished order is in `openCount` on its service date, and in `expiredCount` afterwards.
+    """
 
     start_date: date
     end_date: date
@@ -26,6 +29,7 @@ class SalesReport(ApiModel):
     paid_cents_by_method: dict[PaymentMethod, int]
     order_count: int
     open_count: int
+    expired_count: int
     cancelled_count: int
     no_show_count: int
     collected_unpaid_count: int

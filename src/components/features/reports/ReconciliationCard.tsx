@@ -8,7 +8,8 @@ import type { SalesReport } from '@/services/generated';
 import { ReportCard } from './ReportCard';
 
 export function ReconciliationCard({ report }: { report: SalesReport }): ReactNode {
-  const { collectedUnpaidCount, collectedUnpaidCents, openCount, cancelledCount } = report;
+  const { collectedUnpaidCount, collectedUnpaidCents, openCount, expiredCount, cancelledCount } =
+    report;
   return (
     <ReportCard title="For the till count">
       <ValueRow
@@ -18,6 +19,9 @@ export function ReconciliationCard({ report }: { report: SalesReport }): ReactNo
       <ValueRow label="Cancelled" value={formatCount(cancelledCount, 'order')} />
       {openCount > 0 && (
         <ValueRow label="Still open today" value={formatCount(openCount, 'order')} />
+      )}
+      {expiredCount > 0 && (
+        <ValueRow label="Left unfinished" value={formatCount(expiredCount, 'order')} />
       )}
     </ReportCard>
   );
