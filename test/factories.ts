@@ -1,5 +1,5 @@
-import type { CartLine } from '@/lib/cart';
-import type { Schedule } from '@/lib/schedule';
+import type { CartLine } from '@/lib/cart/cart';
+import type { Schedule } from '@/lib/schedule/schedule';
 import type {
   Availability,
   Category,

@@ -4,7 +4,7 @@ import { render, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { ACCOUNT_QUERY_KEY } from '@/hooks/useAccount';
-import type { CartLine } from '@/lib/cart';
+import type { CartLine } from '@/lib/cart/cart';
 import type { PlatformServices } from '@/platform/types';
 import type { Role } from '@/services/generated';
 import { DEVICE_ID_STORAGE_KEY } from '@/services/identity';

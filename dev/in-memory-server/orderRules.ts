@@ -1,6 +1,6 @@
-import { calculateTotalCents } from '@/lib/cart';
+import { calculateTotalCents } from '@/lib/cart/cart';
 import { getWeekday } from '@/lib/dates';
-import { isOrderOpen } from '@/lib/orders';
+import { isOrderOpen } from '@/lib/orders/orders';
 import type { MenuItem, Order, OrderCreate, OrderLine } from '@/services/generated';
 
 import { HttpError } from './HttpError';

@@ -1,4 +1,4 @@
-import { calculateTotalCents } from '@/lib/cart';
+import { calculateTotalCents } from '@/lib/cart/cart';
 import type { MenuItem, Order, OrderLine } from '@/services/generated';
 
 import { isStaff } from './access';

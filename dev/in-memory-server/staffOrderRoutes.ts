@@ -1,4 +1,4 @@
-import { isOrderUnfinished } from '@/lib/orders';
+import { isOrderUnfinished } from '@/lib/orders/orders';
 import type {
   BulkOrderRequest,
   BulkOrderResult,

@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useSyncExternalStore } from 'react';
 
 import { useApiClient } from '@/context/SessionContext';
-import type { Schedule } from '@/lib/schedule';
+import type { Schedule } from '@/lib/schedule/schedule';
 import { convertToSchoolTime, MILLISECONDS_PER_MINUTE, type SchoolTime } from '@/lib/time';
 import { fetchAvailability, type AvailabilitySnapshot } from '@/services/availability';
 

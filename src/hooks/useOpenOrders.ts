@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { isOrderOpen } from '@/lib/orders';
+import { isOrderOpen } from '@/lib/orders/orders';
 import type { Order } from '@/services/generated';
 
 import { useMyOrders } from './useMyOrders';

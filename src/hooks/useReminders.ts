@@ -2,8 +2,8 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
 import { usePlatform } from '@/context/PlatformContext';
-import { isOrderUnfinished } from '@/lib/orders';
-import { describeReminder, getReminderDelaySeconds } from '@/lib/reminders';
+import { isOrderUnfinished } from '@/lib/orders/orders';
+import { describeReminder, getReminderDelaySeconds } from '@/lib/orders/reminders';
 import type { Reminders } from '@/platform/types';
 import type { Order } from '@/services/generated';
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { ALLERGENS, DIETARY_TAGS, MEAL_PERIODS } from '@/constants/labels';
+import { parsePriceCents } from '@/lib/manage/priceInput';
 import { formatCents } from '@/lib/money';
-import { parsePriceCents } from '@/lib/priceInput';
 import type { MenuItem } from '@/services/generated';
 
 import { buildTextSchema } from './fields';

@@ -6,7 +6,7 @@ import { Ticket } from '@/components/features/orders/Ticket';
 import type { RootScreenProps } from '@/components/navigation/routes';
 import { Button } from '@/components/ui/Button';
 import { useToday } from '@/hooks/useToday';
-import { isOrderPast } from '@/lib/orders';
+import { isOrderPast } from '@/lib/orders/orders';
 
 export function OrderDetailScreen({
   route,

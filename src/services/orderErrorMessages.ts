@@ -1,8 +1,8 @@
 import { MEAL_PERIOD_LABELS } from '@/constants/labels';
+import { MAX_OPEN_GUEST_ORDERS } from '@/lib/cart/rejectionCauses';
 import { formatDate } from '@/lib/dates';
-import { describeClosedRejection } from '@/lib/mealPeriods';
-import { MAX_OPEN_GUEST_ORDERS } from '@/lib/rejectionCauses';
-import type { Schedule } from '@/lib/schedule';
+import { describeClosedRejection } from '@/lib/schedule/mealPeriods';
+import type { Schedule } from '@/lib/schedule/schedule';
 
 import { describeError } from './errorMessages';
 import { ApiError, ConnectionError } from './errors';

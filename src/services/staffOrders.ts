@@ -1,4 +1,4 @@
-import { describeStatusConflict } from '@/lib/orderActions';
+import { describeStatusConflict } from '@/lib/kitchen/orderActions';
 
 import type { ApiClient } from './apiClient';
 import { describeError } from './errorMessages';

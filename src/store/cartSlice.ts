@@ -8,8 +8,8 @@ import {
   MAX_LINE_QUANTITY,
   type CartLine,
   type LineQuantity,
-} from '@/lib/cart';
-import type { OmittedLine } from '@/lib/reorder';
+} from '@/lib/cart/cart';
+import type { OmittedLine } from '@/lib/cart/reorder';
 import type { MealPeriod, Order } from '@/services/generated';
 
 import { createStateStorage } from './persistence';

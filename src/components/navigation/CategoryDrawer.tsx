@@ -13,7 +13,7 @@ import { ILLUSTRATIONS } from '@/constants/illustrations';
 import { useActiveCategoryId } from '@/context/ActiveCategoryContext';
 import { usePermissions } from '@/hooks/useAccount';
 import { useMenu } from '@/hooks/useMenu';
-import { buildMenuSections, type MenuTarget } from '@/lib/menuSections';
+import { buildMenuSections, type MenuTarget } from '@/lib/menu/menuSections';
 
 import { DrawerRow } from './DrawerRow';
 import { useAppNavigation, useOpenMenu } from './useAppNavigation';

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { MenuTarget } from '@/lib/menuSections';
+import type { MenuTarget } from '@/lib/menu/menuSections';
 import type { CodeRequest } from '@/services/account';
 
 export type StudentTabParams = {

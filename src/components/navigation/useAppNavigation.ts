@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import type { MenuTarget } from '@/lib/menuSections';
+import type { MenuTarget } from '@/lib/menu/menuSections';
 
 import type { RootStackParams, StudentTabParams } from './routes';
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { DOUBLE_TAP_GUARD_MS } from '@/hooks/useTouchDeferredValue';
+import { DOUBLE_TAP_GUARD_MS } from '@/components/features/kitchen/useTouchDeferredValue';
 
 import { fillField, pressButton, pressControl } from '../../../test/formActions';
 import { renderKitchen } from '../../../test/renderKitchen';

@@ -15,7 +15,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListCard } from '@/components/ui/ListCard';
 import { ILLUSTRATIONS } from '@/constants/illustrations';
 import { useStaffMembers } from '@/hooks/useStaffMembers';
-import { isLastManager } from '@/lib/staffMembers';
+import { isLastManager } from '@/lib/manage/staffMembers';
 
 export function StaffMembersScreen(): ReactNode {
   const membersQuery = useStaffMembers();

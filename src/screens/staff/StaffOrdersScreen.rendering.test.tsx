@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { OrderContents } from '@/components/features/kitchen/OrderContents';
-import { DOUBLE_TAP_GUARD_MS } from '@/hooks/useTouchDeferredValue';
+import { DOUBLE_TAP_GUARD_MS } from '@/components/features/kitchen/useTouchDeferredValue';
 import { POLL_INTERVAL_MS } from '@/services/queryCache';
 
 import { pressButton } from '../../../test/formActions';

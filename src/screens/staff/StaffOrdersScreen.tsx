@@ -12,7 +12,7 @@ import { KitchenScreen } from '@/components/features/kitchen/KitchenScreen';
 import { QueryContent } from '@/components/layout/QueryContent';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
-import type { OrderStage } from '@/lib/staffOrders';
+import type { OrderStage } from '@/lib/kitchen/staffOrders';
 import type { Order } from '@/services/generated';
 
 const MIN_COLUMN_LAYOUT_WIDTH = 960;

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ILLUSTRATIONS } from '@/constants/illustrations';
 import { useUnfinishedOrders } from '@/hooks/useStaffOrders';
-import { buildUnfinishedGroups } from '@/lib/orderListRows';
+import { buildUnfinishedGroups } from '@/lib/kitchen/orderListRows';
 
 export function UnfinishedOrdersScreen({
   navigation,

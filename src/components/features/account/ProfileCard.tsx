@@ -9,7 +9,7 @@ import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { ROLE_LABELS } from '@/constants/labels';
 import { useMenu } from '@/hooks/useMenu';
-import { formatFullName } from '@/lib/orders';
+import { formatFullName } from '@/lib/orders/orders';
 import type { User } from '@/services/generated';
 
 const CARD_CLASS = 'flex-row items-center gap-3 p-4';

@@ -5,10 +5,11 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useRequestSignInCode } from '@/hooks/useAuthentication';
-import { useCountdown } from '@/hooks/useCountdown';
 import { formatResendDelay } from '@/lib/signInCode';
 import type { CodeRequest } from '@/services/account';
 import { describeError } from '@/services/errorMessages';
+
+import { useCountdown } from './useCountdown';
 
 const RESEND_DELAY_SECONDS = 30;
 const SUCCESS_MESSAGE = 'We sent a new code. The old one no longer works.';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { countUnits } from '@/lib/cart';
+import { countUnits } from '@/lib/cart/cart';
 import { formatCount } from '@/lib/text';
 import { selectCartLines } from '@/store/cartSlice';
 import { useAppSelector } from '@/store/store';

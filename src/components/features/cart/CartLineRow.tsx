@@ -9,8 +9,8 @@ import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { useIsCreatingOrder } from '@/hooks/useCreateOrder';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
-import { calculateTotalCents, type CartLine } from '@/lib/cart';
-import type { LineError } from '@/lib/cartValidation';
+import { calculateTotalCents, type CartLine } from '@/lib/cart/cart';
+import type { LineError } from '@/lib/cart/cartValidation';
 import { formatCents } from '@/lib/money';
 import { setCartLineQuantity } from '@/store/cartSlice';
 

@@ -10,13 +10,13 @@ import {
   getMaxLineQuantity,
   MAX_CART_UNITS,
   type CartLine,
-} from '@/lib/cart';
+} from '@/lib/cart/cart';
 import {
   describeCartError,
   getLineError,
   getLineStock,
   type CartContext,
-} from '@/lib/cartValidation';
+} from '@/lib/cart/cartValidation';
 
 import { CartLineRow } from './CartLineRow';
 import { TotalRow } from './TotalRow';

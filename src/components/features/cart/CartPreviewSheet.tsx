@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { calculateTotalCents, countUnits } from '@/lib/cart';
+import { calculateTotalCents, countUnits } from '@/lib/cart/cart';
 import { formatCents } from '@/lib/money';
 import { formatCount } from '@/lib/text';
 

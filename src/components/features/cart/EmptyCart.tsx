@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ILLUSTRATIONS } from '@/constants/illustrations';
 import { useSchedule } from '@/hooks/useAvailability';
-import { describeOrderingHours } from '@/lib/mealPeriods';
+import { describeOrderingHours } from '@/lib/schedule/mealPeriods';
 
 import { BrowseMenuButton } from './BrowseMenuButton';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { Notice } from '@/components/ui/Notice';
-import { describeOmittedLines } from '@/lib/reorder';
+import { describeOmittedLines } from '@/lib/cart/reorder';
 import { dismissOmittedLines, selectOmittedLines } from '@/store/cartSlice';
 import { useAppSelector } from '@/store/store';
 

@@ -1,5 +1,5 @@
 import { useMenu } from '@/hooks/useMenu';
-import type { CartLine } from '@/lib/cart';
+import type { CartLine } from '@/lib/cart/cart';
 import { selectCartLines } from '@/store/cartSlice';
 import { useAppSelector } from '@/store/store';
 

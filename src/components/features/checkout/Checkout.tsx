@@ -7,7 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { useSchedule } from '@/hooks/useAvailability';
 import { useMenu } from '@/hooks/useMenu';
-import type { CartLine } from '@/lib/cart';
+import type { CartLine } from '@/lib/cart/cart';
 import type { OrderFormOutput } from '@/schemas/order';
 
 import { CheckoutFooter } from './CheckoutFooter';

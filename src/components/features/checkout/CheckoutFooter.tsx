@@ -6,10 +6,10 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useSession } from '@/context/SessionContext';
 import { useIsCreatingOrder } from '@/hooks/useCreateOrder';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { calculateTotalCents, type CartLine } from '@/lib/cart';
-import { describeCartError, type CartContext } from '@/lib/cartValidation';
+import { calculateTotalCents, type CartLine } from '@/lib/cart/cart';
+import { describeCartError, type CartContext } from '@/lib/cart/cartValidation';
 import { formatCents } from '@/lib/money';
-import { listAvailableSlotStarts } from '@/lib/slotSelection';
+import { listAvailableSlotStarts } from '@/lib/schedule/slotSelection';
 import type { PickupSlot } from '@/services/generated';
 
 import { CheckoutNotice } from './CheckoutNotice';

@@ -7,7 +7,7 @@ import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { MEAL_PERIOD_LABELS } from '@/constants/labels';
 import { useAvailability } from '@/hooks/useAvailability';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { describeClosedSelection } from '@/lib/mealPeriods';
+import { describeClosedSelection } from '@/lib/schedule/mealPeriods';
 import { describeError } from '@/services/errorMessages';
 
 import type { PickupSelection } from './usePickupSelection';

@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useIsCreatingOrder } from '@/hooks/useCreateOrder';
 import { useMyOrders } from '@/hooks/useMyOrders';
 import { useResolvePendingOrder } from '@/hooks/usePendingOrder';
-import { hasSameQuantities } from '@/lib/cart';
+import { hasSameQuantities } from '@/lib/cart/cart';
 import { selectCartLines } from '@/store/cartSlice';
 import { selectPendingOrder } from '@/store/pendingOrderSlice';
 import { useAppSelector } from '@/store/store';

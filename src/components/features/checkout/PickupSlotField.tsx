@@ -4,7 +4,7 @@ import { View, type ScrollView } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Field } from '@/components/ui/Field';
-import { describeUnavailableSlot } from '@/lib/slotSelection';
+import { describeUnavailableSlot } from '@/lib/schedule/slotSelection';
 import { formatShortTime } from '@/lib/time';
 
 import type { PickupSelection } from './usePickupSelection';

@@ -6,7 +6,7 @@ import { LineImage } from '@/components/features/menu/ItemImage';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Divider } from '@/components/ui/Divider';
 import { Text } from '@/components/ui/Text';
-import type { CartLine } from '@/lib/cart';
+import type { CartLine } from '@/lib/cart/cart';
 import { formatCents } from '@/lib/money';
 import type { PriceChangedBody } from '@/services/generated';
 

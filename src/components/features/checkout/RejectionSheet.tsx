@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import type { OrderAttempt } from '@/hooks/useCreateOrder';
-import type { CartLine } from '@/lib/cart';
+import type { CartLine } from '@/lib/cart/cart';
 import { formatTime } from '@/lib/time';
 import type { OrderCreate } from '@/services/generated';
 

@@ -6,8 +6,8 @@ import { useSchedule } from '@/hooks/useAvailability';
 import type { OrderAttempt } from '@/hooks/useCreateOrder';
 import { useMenu } from '@/hooks/useMenu';
 import { useOpenOrders } from '@/hooks/useOpenOrders';
-import { hasSameQuantities, type CartLine } from '@/lib/cart';
-import { hasRejectionCause } from '@/lib/rejectionCauses';
+import { hasSameQuantities, type CartLine } from '@/lib/cart/cart';
+import { hasRejectionCause } from '@/lib/cart/rejectionCauses';
 import type { ApiErrorBody, MealPeriod } from '@/services/generated';
 
 /** `rejection` is null if the server did not answer. */

@@ -5,7 +5,7 @@ import { useAppNavigation, useOpenStudentTab } from '@/components/navigation/use
 import { usePlatform } from '@/context/PlatformContext';
 import { useToast } from '@/context/ToastContext';
 import { useCreateOrder, type OrderAttempt } from '@/hooks/useCreateOrder';
-import type { CartLine } from '@/lib/cart';
+import type { CartLine } from '@/lib/cart/cart';
 import { ApiError } from '@/services/errors';
 import type { MealPeriod } from '@/services/generated';
 

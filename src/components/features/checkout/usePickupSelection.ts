@@ -1,13 +1,13 @@
 import { useMenu } from '@/hooks/useMenu';
 import { useMyOrders } from '@/hooks/useMyOrders';
-import { getLineQuantity, type CartLine } from '@/lib/cart';
-import { findPeriod, getDefaultMealPeriod } from '@/lib/mealPeriods';
-import { listOpenPeriods, type Schedule } from '@/lib/schedule';
+import { getLineQuantity, type CartLine } from '@/lib/cart/cart';
+import { findPeriod, getDefaultMealPeriod } from '@/lib/schedule/mealPeriods';
+import { listOpenPeriods, type Schedule } from '@/lib/schedule/schedule';
 import {
   findLastSlotStart,
   getDefaultSlotStart,
   listAvailableSlotStarts,
-} from '@/lib/slotSelection';
+} from '@/lib/schedule/slotSelection';
 import type { MealPeriod, MenuItem, PickupSlot } from '@/services/generated';
 import { selectPreferredMealPeriod } from '@/store/cartSlice';
 import { selectPreferences } from '@/store/preferencesSlice';

@@ -5,9 +5,9 @@ import { AvailabilityPill } from '@/components/features/menu/AvailabilityPill';
 import { useOpenMenu } from '@/components/navigation/useAppNavigation';
 import { Pill } from '@/components/ui/Pill';
 import { useSchedule } from '@/hooks/useAvailability';
-import { getRemainingStock, getStockRestriction } from '@/lib/itemAvailability';
+import { getRemainingStock, getStockRestriction } from '@/lib/menu/itemAvailability';
+import type { SpecialDay } from '@/lib/menu/specials';
 import { formatCents } from '@/lib/money';
-import type { SpecialDay } from '@/lib/specials';
 
 import { HeroCard } from './HeroCard';
 

@@ -7,8 +7,8 @@ import { Text } from '@/components/ui/Text';
 import { MEAL_PERIOD_LABELS } from '@/constants/labels';
 import { useSchedule } from '@/hooks/useAvailability';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
-import { getPeriodStatus, type PeriodStatus } from '@/lib/periodStatus';
-import type { Schedule } from '@/lib/schedule';
+import { getPeriodStatus, type PeriodStatus } from '@/lib/schedule/periodStatus';
+import type { Schedule } from '@/lib/schedule/schedule';
 import type { PeriodAvailability } from '@/services/generated';
 
 const INDICATOR_CLASSES: Record<PeriodStatus['kind'], string> = {

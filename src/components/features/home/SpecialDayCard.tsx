@@ -7,7 +7,7 @@ import { useOpenMenu } from '@/components/navigation/useAppNavigation';
 import { PressableCard } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/lib/dates';
-import type { SpecialDay } from '@/lib/specials';
+import type { SpecialDay } from '@/lib/menu/specials';
 
 type SpecialDayCardProps = { day: SpecialDay; isHorizontal: boolean };
 

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { ILLUSTRATIONS } from '@/constants/illustrations';
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN } from '@/constants/theme';
 import { useToday } from '@/hooks/useToday';
-import { listSpecialDays, type SpecialDay } from '@/lib/specials';
+import { listSpecialDays, type SpecialDay } from '@/lib/menu/specials';
 import type { Menu } from '@/services/generated';
 
 import { HomeHero } from './HomeHero';

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { RadioRow } from '@/components/ui/RadioRow';
 import { SelectButton } from '@/components/ui/SelectButton';
 import { Sheet } from '@/components/ui/Sheet';
-import { findCategory } from '@/lib/categories';
+import { findCategory } from '@/lib/manage/categories';
 import type { StaffMenu } from '@/services/generated';
 
 type CategorySelectProps = {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { DeleteSheet } from '@/components/layout/DeleteSheet';
 import { useDeleteMenuItem } from '@/hooks/useMenuItems';
 import { useItemSpecials } from '@/hooks/useSpecials';
-import { describeItemDeletion } from '@/lib/specialsEditor';
+import { describeItemDeletion } from '@/lib/manage/specialsEditor';
 import type { MenuItem } from '@/services/generated';
 
 type DeleteItemSheetProps = { item: MenuItem; onDeleted: () => void; onClose: () => void };

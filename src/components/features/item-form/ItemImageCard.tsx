@@ -8,7 +8,7 @@ import { IllustrationPickerSheet } from '@/components/features/menu-editor/Illus
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import type { PhotoChange } from '@/hooks/useMenuItems';
-import { findCategory } from '@/lib/categories';
+import { findCategory } from '@/lib/manage/categories';
 import type { StaffMenu } from '@/services/generated';
 
 import { PhotoSourceSheet } from './PhotoSourceSheet';

@@ -10,7 +10,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { MEAL_PERIOD_LABELS, MEAL_PERIODS } from '@/constants/labels';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { formatRelativeDate } from '@/lib/dates';
-import { isOrderUnfinished } from '@/lib/orders';
+import { isOrderUnfinished } from '@/lib/orders/orders';
 import { formatCount } from '@/lib/text';
 
 import type { KitchenFilter } from './KitchenFilterContext';

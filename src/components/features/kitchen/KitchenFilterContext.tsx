@@ -4,7 +4,7 @@ import { createContext, useMemo, useState, type PropsWithChildren, type ReactNod
 import { useRequiredContext } from '@/context/useRequiredContext';
 import { useSchedule } from '@/hooks/useAvailability';
 import { useStaffOrders } from '@/hooks/useStaffOrders';
-import { selectWorkingPeriod } from '@/lib/kitchenSchedule';
+import { selectWorkingPeriod } from '@/lib/kitchen/kitchenSchedule';
 import type { MealPeriod, Order } from '@/services/generated';
 
 type Selection = { selectedOn?: string; serviceDate?: string; period?: MealPeriod };

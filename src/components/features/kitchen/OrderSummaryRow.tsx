@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { formatFullName, summarizeOrderLines } from '@/lib/orders';
+import { formatFullName, summarizeOrderLines } from '@/lib/orders/orders';
 import type { Order } from '@/services/generated';
 
 import { OrderNumberTile } from './OrderNumberTile';

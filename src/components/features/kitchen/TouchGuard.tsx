@@ -9,7 +9,8 @@ import {
 import { View } from 'react-native';
 
 import { useRequiredContext } from '@/context/useRequiredContext';
-import { DOUBLE_TAP_GUARD_MS } from '@/hooks/useTouchDeferredValue';
+
+import { DOUBLE_TAP_GUARD_MS } from './useTouchDeferredValue';
 
 const TouchGuardContext = createContext<(() => void) | null>(null);
 

@@ -7,7 +7,7 @@ import { useExportMenu } from '@/hooks/useCsvExport';
 import { useStaffMembers } from '@/hooks/useStaffMembers';
 import { useClosedDays } from '@/hooks/useStaffSchedule';
 import { formatDateRange } from '@/lib/dateRanges';
-import { summarizeStaffMembers } from '@/lib/staffMembers';
+import { summarizeStaffMembers } from '@/lib/manage/staffMembers';
 
 export function ManageLinks(): ReactNode {
   const navigation = useAppNavigation();

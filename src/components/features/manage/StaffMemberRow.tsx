@@ -7,7 +7,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { ROLE_LABELS } from '@/constants/labels';
 import { useAccount } from '@/hooks/useAccount';
-import { formatFullName } from '@/lib/orders';
+import { formatFullName } from '@/lib/orders/orders';
 import type { User } from '@/services/generated';
 
 export function StaffMemberRow({

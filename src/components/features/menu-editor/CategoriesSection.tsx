@@ -7,7 +7,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { Text } from '@/components/ui/Text';
 import { ILLUSTRATIONS } from '@/constants/illustrations';
 import { useReorderCategories } from '@/hooks/useCategories';
-import { countCategoryItems, moveCategory } from '@/lib/categories';
+import { countCategoryItems, moveCategory } from '@/lib/manage/categories';
 import type { Category, StaffMenu } from '@/services/generated';
 
 import { CategoryRow } from './CategoryRow';

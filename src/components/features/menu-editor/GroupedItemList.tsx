@@ -7,7 +7,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { ILLUSTRATIONS } from '@/constants/illustrations';
 import { PAGE_MARGIN } from '@/constants/theme';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
-import { buildEditorRows, type EditorItemRow, type EditorRow } from '@/lib/menuEditorRows';
+import { buildEditorRows, type EditorItemRow, type EditorRow } from '@/lib/manage/menuEditorRows';
 import type { Category, StaffMenu } from '@/services/generated';
 
 type GroupedItemListProps = {

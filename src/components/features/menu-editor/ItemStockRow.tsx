@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { CardSegment } from '@/components/ui/CardSegment';
 import { Switch } from '@/components/ui/Switch';
-import { describePriceAndStock, type EditorItemRow } from '@/lib/menuEditorRows';
+import { describePriceAndStock, type EditorItemRow } from '@/lib/manage/menuEditorRows';
 import type { SoldOutChange } from '@/services/menuItems';
 
 import { ItemSummary } from './ItemSummary';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { isItemHidden } from '@/lib/menuEditorRows';
+import { isItemHidden } from '@/lib/manage/menuEditorRows';
 import type { Category, MenuItem } from '@/services/generated';
 
 import { EditorItemImage } from './EditorItemImage';

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { usePermissions } from '@/hooks/useAccount';
 import { useSchedule } from '@/hooks/useAvailability';
 import { usePendingSoldOut, useSetSoldOut } from '@/hooks/useSoldOut';
-import { getRemainingStock } from '@/lib/itemAvailability';
+import { getRemainingStock } from '@/lib/menu/itemAvailability';
 import type { StaffMenu } from '@/services/generated';
 
 import { EmptyMenuState } from './EmptyMenuState';

@@ -10,7 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { MEAL_PERIOD_LABELS } from '@/constants/labels';
 import { useUpdateMealWindow } from '@/hooks/useStaffSchedule';
 import { useSuccessToast } from '@/hooks/useSuccessToast';
-import { describeSlotTotals } from '@/lib/mealWindows';
+import { describeSlotTotals } from '@/lib/manage/mealWindows';
 import { buildMealWindowFormValues, mealWindowSchema } from '@/schemas/mealWindow';
 import { describeError } from '@/services/errorMessages';
 import type { MealWindow } from '@/services/generated';

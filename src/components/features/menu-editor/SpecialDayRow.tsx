@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { PressableCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { findItemWithCategory } from '@/lib/categories';
 import { formatDate } from '@/lib/dates';
+import { findItemWithCategory } from '@/lib/manage/categories';
 import type { StaffMenu, WeeklySpecial } from '@/services/generated';
 
 import { ItemSummary } from './ItemSummary';

@@ -6,7 +6,7 @@ import { RangeStepper } from '@/components/ui/RangeStepper';
 import { SCHOOL_WEEKDAYS } from '@/constants/labels';
 import { useWeekSpecials } from '@/hooks/useSpecials';
 import { addDaysToDate } from '@/lib/dates';
-import { getFirstEditableWeekStart } from '@/lib/specialsEditor';
+import { getFirstEditableWeekStart } from '@/lib/manage/specialsEditor';
 import type { StaffMenu } from '@/services/generated';
 
 import { CopyPreviousWeekButton } from './CopyPreviousWeekButton';

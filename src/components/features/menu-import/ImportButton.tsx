@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { countImportChanges } from '@/lib/menuImport';
+import { countImportChanges } from '@/lib/manage/menuImport';
 import { formatCount } from '@/lib/text';
 import type { MenuImportResult } from '@/services/generated';
 

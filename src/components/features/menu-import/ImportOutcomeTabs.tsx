@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { PressableCard } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { ColorName } from '@/constants/theme';
-import { IMPORT_OUTCOMES, type ImportOutcome } from '@/lib/menuImport';
+import { IMPORT_OUTCOMES, type ImportOutcome } from '@/lib/manage/menuImport';
 import type { MenuImportResult } from '@/services/generated';
 
 const OUTCOME_APPEARANCES: Record<ImportOutcome, { label: string; color: ColorName }> = {

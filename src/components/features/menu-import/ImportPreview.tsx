@@ -8,7 +8,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { PAGE_MARGIN } from '@/constants/theme';
-import { describeNewCategories, getInitialOutcome, type ImportOutcome } from '@/lib/menuImport';
+import {
+  describeNewCategories,
+  getInitialOutcome,
+  type ImportOutcome,
+} from '@/lib/manage/menuImport';
 import type { MenuImportResult, MenuImportRow, SkippedImportRow } from '@/services/generated';
 
 import { ImportOutcomeTabs } from './ImportOutcomeTabs';

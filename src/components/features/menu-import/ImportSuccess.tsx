@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { ILLUSTRATIONS } from '@/constants/illustrations';
-import { summarizeImport } from '@/lib/menuImport';
+import { summarizeImport } from '@/lib/manage/menuImport';
 import type { MenuImportResult } from '@/services/generated';
 
 export function ImportSuccess({ result }: { result: MenuImportResult }): ReactNode {

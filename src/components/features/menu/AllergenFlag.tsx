@@ -5,7 +5,7 @@ import {
   describeAllergens,
   listAvoidedAllergens,
   mayContainAvoidedAllergen,
-} from '@/lib/allergens';
+} from '@/lib/menu/allergens';
 import type { MenuItem } from '@/services/generated';
 import { selectAvoidedAllergens } from '@/store/preferencesSlice';
 import { useAppSelector } from '@/store/store';

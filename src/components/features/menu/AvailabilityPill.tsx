@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Pill } from '@/components/ui/Pill';
-import { describeLowStock, type ItemRestriction } from '@/lib/itemAvailability';
+import { describeLowStock, type ItemRestriction } from '@/lib/menu/itemAvailability';
 
 const RESTRICTION_APPEARANCES = {
   sold_out: { tone: 'danger' },

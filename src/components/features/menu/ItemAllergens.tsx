@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { ALLERGEN_LABELS } from '@/constants/labels';
-import { describeAllergens, listAvoidedAllergens } from '@/lib/allergens';
+import { describeAllergens, listAvoidedAllergens } from '@/lib/menu/allergens';
 import type { MenuItem } from '@/services/generated';
 import { selectAvoidedAllergens } from '@/store/preferencesSlice';
 import { useAppSelector } from '@/store/store';

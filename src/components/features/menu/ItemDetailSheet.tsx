@@ -9,9 +9,9 @@ import { Text } from '@/components/ui/Text';
 import { DIETARY_TAG_LABELS } from '@/constants/labels';
 import { useSchedule } from '@/hooks/useAvailability';
 import { useToday } from '@/hooks/useToday';
-import { getItemRestriction, getRemainingStock } from '@/lib/itemAvailability';
+import { getItemRestriction, getRemainingStock } from '@/lib/menu/itemAvailability';
+import { describeItemSpecial } from '@/lib/menu/specials';
 import { formatCents } from '@/lib/money';
-import { describeItemSpecial } from '@/lib/specials';
 import { formatCount } from '@/lib/text';
 import type { Menu, MenuItem } from '@/services/generated';
 

@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { buildMenuSections } from '@/lib/menuSections';
+import { buildMenuSections } from '@/lib/menu/menuSections';
 import type { Menu } from '@/services/generated';
 
 import { CategoryChips } from './CategoryChips';

@@ -4,7 +4,7 @@ import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ILLUSTRATIONS } from '@/constants/illustrations';
-import { countActiveFilters, EMPTY_MENU_FILTERS } from '@/lib/menuFilters';
+import { countActiveFilters, EMPTY_MENU_FILTERS } from '@/lib/menu/menuFilters';
 
 import type { MenuView } from './useMenuView';
 

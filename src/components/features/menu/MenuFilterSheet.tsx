@@ -14,7 +14,7 @@ import {
   MEAL_PERIOD_LABELS,
   MEAL_PERIODS,
 } from '@/constants/labels';
-import { countActiveFilters, EMPTY_MENU_FILTERS, type MenuFilters } from '@/lib/menuFilters';
+import { countActiveFilters, EMPTY_MENU_FILTERS, type MenuFilters } from '@/lib/menu/menuFilters';
 import { formatCount } from '@/lib/text';
 
 import { AvoidedAllergenChips } from './AvoidedAllergenChips';

@@ -4,8 +4,8 @@ import { useCallback, useMemo, type ReactNode } from 'react';
 import { Heading } from '@/components/ui/Heading';
 import { useSchedule } from '@/hooks/useAvailability';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
-import { getItemRestriction, getRemainingStock } from '@/lib/itemAvailability';
-import { buildMenuListRows, type MenuListRow, type MenuSection } from '@/lib/menuSections';
+import { getItemRestriction, getRemainingStock } from '@/lib/menu/itemAvailability';
+import { buildMenuListRows, type MenuListRow, type MenuSection } from '@/lib/menu/menuSections';
 import type { Menu } from '@/services/generated';
 
 import { MenuItemRow } from './MenuItemRow';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
-import { countActiveFilters } from '@/lib/menuFilters';
+import { countActiveFilters } from '@/lib/menu/menuFilters';
 
 import { MenuFilterSheet } from './MenuFilterSheet';
 import type { MenuView } from './useMenuView';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
 import { useSchedule } from '@/hooks/useAvailability';
-import { describeOrderingClosed } from '@/lib/schedule';
+import { describeOrderingClosed } from '@/lib/schedule/schedule';
 
 /** Renders nothing while any meal period is open. */
 export function OrderingClosedNotice(): ReactNode {

@@ -4,7 +4,7 @@ import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useSetActiveCategoryId } from '@/context/ActiveCategoryContext';
-import { findTargetRowIndex, type MenuListRow } from '@/lib/menuSections';
+import { findTargetRowIndex, type MenuListRow } from '@/lib/menu/menuSections';
 
 import type { ScrollRequest } from './useMenuView';
 

@@ -5,8 +5,8 @@ import {
   filterMenuItems,
   relaxFiltersForTarget,
   type MenuFilters,
-} from '@/lib/menuFilters';
-import type { MenuTarget } from '@/lib/menuSections';
+} from '@/lib/menu/menuFilters';
+import type { MenuTarget } from '@/lib/menu/menuSections';
 import type { Menu, MenuItem } from '@/services/generated';
 import { selectAvoidedAllergens } from '@/store/preferencesSlice';
 import { useAppSelector } from '@/store/store';

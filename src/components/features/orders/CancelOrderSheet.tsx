@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useToast } from '@/context/ToastContext';
 import { useCancelOrder } from '@/hooks/useCancelOrder';
-import { summarizeOrderLines } from '@/lib/orders';
+import { summarizeOrderLines } from '@/lib/orders/orders';
 import { describeError } from '@/services/errorMessages';
 import { ApiError } from '@/services/errors';
 import type { Order } from '@/services/generated';

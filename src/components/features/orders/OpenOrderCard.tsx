@@ -7,8 +7,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { MEAL_PERIOD_LABELS } from '@/constants/labels';
 import { ORDER_APPEARANCES } from '@/constants/orderAppearances';
-import { formatPickupRange } from '@/lib/orders';
-import { describeOrderStatus } from '@/lib/ticket';
+import { formatPickupRange } from '@/lib/orders/orders';
+import { describeOrderStatus } from '@/lib/orders/ticket';
 import type { Order } from '@/services/generated';
 
 import { OrderProgress } from './OrderProgress';

@@ -6,8 +6,8 @@ import { useSchedule } from '@/hooks/useAvailability';
 import { useMenu } from '@/hooks/useMenu';
 import { useMyOrders } from '@/hooks/useMyOrders';
 import { useToday } from '@/hooks/useToday';
-import { summarizeOrderLines } from '@/lib/orders';
-import { findOrderToRepeat } from '@/lib/reorder';
+import { findOrderToRepeat } from '@/lib/cart/reorder';
+import { summarizeOrderLines } from '@/lib/orders/orders';
 
 import { OrderAgainButton } from './OrderAgainButton';
 

@@ -7,7 +7,7 @@ import { MEAL_PERIOD_LABELS } from '@/constants/labels';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { formatRelativeDate } from '@/lib/dates';
 import { formatCents } from '@/lib/money';
-import { summarizeOrderLines } from '@/lib/orders';
+import { summarizeOrderLines } from '@/lib/orders/orders';
 import type { Order } from '@/services/generated';
 
 import { StudentStatusPill } from './StudentStatusPill';

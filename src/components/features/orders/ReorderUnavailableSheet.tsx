@@ -4,7 +4,7 @@ import { BrowseMenuButton } from '@/components/features/cart/BrowseMenuButton';
 import { LineRow } from '@/components/features/cart/LineRow';
 import { OrderingClosedNotice } from '@/components/features/menu/OrderingClosedNotice';
 import { Sheet } from '@/components/ui/Sheet';
-import type { OmittedLine } from '@/lib/reorder';
+import type { OmittedLine } from '@/lib/cart/reorder';
 
 type ReorderUnavailableSheetProps = { omittedLines: OmittedLine[]; onClose: () => void };
 

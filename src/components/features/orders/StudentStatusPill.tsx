@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Pill } from '@/components/ui/Pill';
-import { isOrderExpired } from '@/lib/orders';
+import { isOrderExpired } from '@/lib/orders/orders';
 import type { Order } from '@/services/generated';
 
 import { OrderStatusPill } from './OrderStatusPill';

@@ -5,8 +5,8 @@ import { ILLUSTRATIONS } from '@/constants/illustrations';
 import { ORDER_APPEARANCES, type OrderAppearance } from '@/constants/orderAppearances';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useToday } from '@/hooks/useToday';
-import { isOrderExpired, isOrderPast } from '@/lib/orders';
-import { describeExpiredOrder, describeOrderStatus, type TicketHeading } from '@/lib/ticket';
+import { isOrderExpired, isOrderPast } from '@/lib/orders/orders';
+import { describeExpiredOrder, describeOrderStatus, type TicketHeading } from '@/lib/orders/ticket';
 import type { Order } from '@/services/generated';
 
 import { OpenOrderActions } from './OpenOrderActions';

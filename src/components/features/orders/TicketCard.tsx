@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/context/ThemeContext';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { formatRelativeDate } from '@/lib/dates';
-import { formatFullName, isOrderExpired, isOrderPast } from '@/lib/orders';
+import { formatFullName, isOrderExpired, isOrderPast } from '@/lib/orders/orders';
 
 import { OrderProgress } from './OrderProgress';
 import type { OrderSummaryProps } from './OrderSummary';

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { TotalRow } from '@/components/features/cart/TotalRow';
 import { Text } from '@/components/ui/Text';
 import { MEAL_PERIOD_LABELS, PAYMENT_METHOD_LABELS } from '@/constants/labels';
-import { calculateTotalCents } from '@/lib/cart';
+import { calculateTotalCents } from '@/lib/cart/cart';
 import { formatCents } from '@/lib/money';
-import { formatPickupRange } from '@/lib/orders';
+import { formatPickupRange } from '@/lib/orders/orders';
 import type { Order } from '@/services/generated';
 
 function TicketField({ label, value }: { label: string; value: string }): ReactNode {

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import type { TicketHeading } from '@/lib/ticket';
+import type { TicketHeading } from '@/lib/orders/ticket';
 
 type TicketHeroProps = TicketHeading & { illustration: number; hasBackButton: boolean };
 

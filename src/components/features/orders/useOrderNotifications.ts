@@ -4,7 +4,7 @@ import { usePlatform } from '@/context/PlatformContext';
 import { useToast } from '@/context/ToastContext';
 import { useMyOrders } from '@/hooks/useMyOrders';
 import { useToday } from '@/hooks/useToday';
-import { listStatusChanges } from '@/lib/orders';
+import { listStatusChanges } from '@/lib/orders/orders';
 
 import { useOpenOrderDetail } from './useOpenOrderDetail';
 

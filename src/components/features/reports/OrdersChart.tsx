@@ -5,7 +5,7 @@ import { BarChart, type barDataItem } from 'react-native-gifted-charts';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { useTheme } from '@/context/ThemeContext';
 import { formatDate } from '@/lib/dates';
-import type { SalesBar } from '@/lib/salesChart';
+import type { SalesBar } from '@/lib/manage/salesChart';
 import { formatCount } from '@/lib/text';
 
 const PLOT_HEIGHT = 132;

@@ -4,7 +4,7 @@ import { QueryContent } from '@/components/layout/QueryContent';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { useSalesReport } from '@/hooks/useSalesReport';
 import { getDateRange, type DateUnit } from '@/lib/dateRanges';
-import { buildSalesBars } from '@/lib/salesChart';
+import { buildSalesBars } from '@/lib/manage/salesChart';
 
 import { OrdersChart } from './OrdersChart';
 import { ReportCard } from './ReportCard';

@@ -4,7 +4,7 @@ import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useToast } from '@/context/ToastContext';
 import { useUpdateOrdersInBulk } from '@/hooks/useStaffOrders';
-import { GROUP_ACTIONS } from '@/lib/groupActions';
+import { GROUP_ACTIONS } from '@/lib/kitchen/groupActions';
 import { formatCount } from '@/lib/text';
 import { describeError } from '@/services/errorMessages';
 import type { BulkOrderResult } from '@/services/generated';

@@ -5,9 +5,9 @@ import { OrderStatusPill } from '@/components/features/orders/OrderStatusPill';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSchedule } from '@/hooks/useAvailability';
-import { GROUP_ACTIONS, type GroupActionName } from '@/lib/groupActions';
-import { describeNoShowRestriction } from '@/lib/kitchenSchedule';
-import type { OrderGroup } from '@/lib/orderListRows';
+import { GROUP_ACTIONS, type GroupActionName } from '@/lib/kitchen/groupActions';
+import { describeNoShowRestriction } from '@/lib/kitchen/kitchenSchedule';
+import type { OrderGroup } from '@/lib/kitchen/orderListRows';
 import type { Order } from '@/services/generated';
 
 import { useOrderActions } from './OrderActionsContext';

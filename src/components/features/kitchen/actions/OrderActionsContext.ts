@@ -1,8 +1,8 @@
 import { createContext } from 'react';
 
 import { useRequiredContext } from '@/context/useRequiredContext';
-import type { GroupActionName } from '@/lib/groupActions';
-import type { OrderGroup } from '@/lib/orderListRows';
+import type { GroupActionName } from '@/lib/kitchen/groupActions';
+import type { OrderGroup } from '@/lib/kitchen/orderListRows';
 import type { Order } from '@/services/generated';
 
 export type GroupActionRequest = {

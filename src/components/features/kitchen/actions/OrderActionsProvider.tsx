@@ -3,7 +3,7 @@ import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react
 import { usePlatform } from '@/context/PlatformContext';
 import { useToast } from '@/context/ToastContext';
 import { useUpdateOrder } from '@/hooks/useStaffOrders';
-import { buildAdvanceRequest } from '@/lib/orderActions';
+import { buildAdvanceRequest } from '@/lib/kitchen/orderActions';
 import { describeOrderUpdateError } from '@/services/staffOrders';
 
 import { GroupActionSheet } from './GroupActionSheet';

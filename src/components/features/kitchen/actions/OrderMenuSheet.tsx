@@ -7,9 +7,9 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { PAYMENT_METHOD_LABELS } from '@/constants/labels';
 import { useSchedule } from '@/hooks/useAvailability';
-import { describeNoShowRestriction } from '@/lib/kitchenSchedule';
-import { formatFullName, isOrderUnfinished } from '@/lib/orders';
-import { isOrderUnprepared } from '@/lib/staffOrders';
+import { describeNoShowRestriction } from '@/lib/kitchen/kitchenSchedule';
+import { isOrderUnprepared } from '@/lib/kitchen/staffOrders';
+import { formatFullName, isOrderUnfinished } from '@/lib/orders/orders';
 import { formatTime, getTimeOfDay } from '@/lib/time';
 import type { Order } from '@/services/generated';
 

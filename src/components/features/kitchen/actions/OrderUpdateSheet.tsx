@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { PaymentMethodPicker } from '@/components/features/orders/PaymentMethodPicker';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useUpdateOrder } from '@/hooks/useStaffOrders';
-import { GROUP_ACTIONS } from '@/lib/groupActions';
+import { GROUP_ACTIONS } from '@/lib/kitchen/groupActions';
+import { getEffectivePaymentMethod } from '@/lib/kitchen/staffOrders';
 import { formatCents } from '@/lib/money';
-import { formatFullName } from '@/lib/orders';
-import { getEffectivePaymentMethod } from '@/lib/staffOrders';
+import { formatFullName } from '@/lib/orders/orders';
 import type { Order } from '@/services/generated';
 import { describeOrderUpdateError } from '@/services/staffOrders';
 

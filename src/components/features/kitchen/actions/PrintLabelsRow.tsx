@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { usePrintDocument } from '@/hooks/usePrintDocument';
-import { renderBagLabels } from '@/lib/printDocuments';
+import { renderBagLabels } from '@/lib/kitchen/printDocuments';
 import { formatCount } from '@/lib/text';
 import type { Order } from '@/services/generated';
+
+import { usePrintDocument } from './usePrintDocument';
 
 type PrintLabelsRowProps = { orders: Order[]; onPrint: () => void };
 

@@ -7,14 +7,14 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { ILLUSTRATIONS } from '@/constants/illustrations';
 import { MEAL_PERIOD_LABELS } from '@/constants/labels';
-import { usePrintDocument } from '@/hooks/usePrintDocument';
 import { formatDate } from '@/lib/dates';
-import { isOrderUnfinished } from '@/lib/orders';
-import { renderPickupList } from '@/lib/printDocuments';
+import { renderPickupList } from '@/lib/kitchen/printDocuments';
+import { isOrderUnfinished } from '@/lib/orders/orders';
 import type { Order } from '@/services/generated';
 
 import { useOrderActions } from './OrderActionsContext';
 import { PrintLabelsRow } from './PrintLabelsRow';
+import { usePrintDocument } from './usePrintDocument';
 
 export function PrintSheet({ periodOrders }: { periodOrders: Order[] }): ReactNode {
   const { closeSheet } = useOrderActions();

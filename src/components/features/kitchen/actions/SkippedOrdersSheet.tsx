@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { describeSkippedOrders } from '@/lib/orderActions';
+import { describeSkippedOrders } from '@/lib/kitchen/orderActions';
 import type { SkippedOrder } from '@/services/generated';
 
 type SkippedOrdersSheetProps = {

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { useUnseenOrders } from '@/hooks/useUnseenOrders';
-import { describeNewOrders } from '@/lib/staffOrders';
+import { describeNewOrders } from '@/lib/kitchen/staffOrders';
 import type { Order } from '@/services/generated';
 
+import { useUnseenOrders } from './useUnseenOrders';
 import { useBlockTouches } from '../TouchGuard';
 
 /** Stays until the orders that arrived are viewed or started. A toast would cover buttons. */

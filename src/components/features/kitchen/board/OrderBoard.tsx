@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { ORDER_STATUS_LABELS } from '@/constants/labels';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
-import { partitionByStage, UNFINISHED_STAGES, type OrderStage } from '@/lib/staffOrders';
+import { partitionByStage, UNFINISHED_STAGES, type OrderStage } from '@/lib/kitchen/staffOrders';
 import type { Order } from '@/services/generated';
 
 import { StageColumn } from './StageColumn';

@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { ORDER_STATUS_LABELS } from '@/constants/labels';
-import { getAdvanceLabel } from '@/lib/orderActions';
-import { describeOrderOutcome } from '@/lib/staffOrders';
+import { getAdvanceLabel } from '@/lib/kitchen/orderActions';
+import { describeOrderOutcome } from '@/lib/kitchen/staffOrders';
 import type { Order, OrderStatus } from '@/services/generated';
 
 import { useOrderActions } from '../actions/OrderActionsContext';

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { Heading } from '@/components/ui/Heading';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextButton } from '@/components/ui/TextButton';
-import { getNextGroupAction, GROUP_ACTIONS } from '@/lib/groupActions';
-import type { OrderGroup } from '@/lib/orderListRows';
-import type { Schedule } from '@/lib/schedule';
+import { getNextGroupAction, GROUP_ACTIONS } from '@/lib/kitchen/groupActions';
+import type { OrderGroup } from '@/lib/kitchen/orderListRows';
+import type { Schedule } from '@/lib/schedule/schedule';
 import { formatCount } from '@/lib/text';
 import type { Order } from '@/services/generated';
 

@@ -7,16 +7,16 @@ import { PAGE_MARGIN } from '@/constants/theme';
 import { useSchedule } from '@/hooks/useAvailability';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { usePendingOrderIds } from '@/hooks/useStaffOrders';
-import { useTouchDeferredValue } from '@/hooks/useTouchDeferredValue';
-import { isOrderLate, isOrderNew } from '@/lib/kitchenSchedule';
+import { isOrderLate, isOrderNew } from '@/lib/kitchen/kitchenSchedule';
 import {
   buildOrderListRows,
   buildPickupGroups,
   type OrderGroup,
   type OrderListRow,
-} from '@/lib/orderListRows';
+} from '@/lib/kitchen/orderListRows';
 import type { Order } from '@/services/generated';
 
+import { useTouchDeferredValue } from '../useTouchDeferredValue';
 import { OrderGroupHeader } from './OrderGroupHeader';
 import { StaffOrderCard } from './StaffOrderCard';
 

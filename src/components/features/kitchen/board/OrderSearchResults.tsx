@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MAX_CONTENT_WIDTH } from '@/constants/theme';
-import { searchOrders } from '@/lib/staffOrders';
+import { searchOrders } from '@/lib/kitchen/staffOrders';
 import type { Order } from '@/services/generated';
 
 import { OrderList } from './OrderList';

@@ -5,8 +5,8 @@ import { Heading } from '@/components/ui/Heading';
 import { Pill } from '@/components/ui/Pill';
 import { TextButton } from '@/components/ui/TextButton';
 import { ORDER_STATUS_LABELS, ORDER_STATUS_TONES } from '@/constants/labels';
-import { GROUP_ACTIONS } from '@/lib/groupActions';
-import type { OrderStage } from '@/lib/staffOrders';
+import { GROUP_ACTIONS } from '@/lib/kitchen/groupActions';
+import type { OrderStage } from '@/lib/kitchen/staffOrders';
 
 import { StageList, type StageListProps } from './StageList';
 import { useOrderActions } from '../actions/OrderActionsContext';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ILLUSTRATIONS } from '@/constants/illustrations';
-import type { OrderStage } from '@/lib/staffOrders';
+import type { OrderStage } from '@/lib/kitchen/staffOrders';
 import type { Order } from '@/services/generated';
 
 import { OrderList } from './OrderList';

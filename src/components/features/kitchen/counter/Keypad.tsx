@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { PressableCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { appendDigit } from '@/lib/pickupCounter';
+import { appendDigit } from '@/lib/kitchen/pickupCounter';
 
 import { useCounterSize } from './useCounterSize';
 

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 
 import { ListSkeleton } from '@/components/ui/Skeleton';
 import { ILLUSTRATIONS } from '@/constants/illustrations';
-import type { PickupCounterState } from '@/hooks/usePickupCounter';
-import { formatFullName } from '@/lib/orders';
-import { describeOtherDayTicket, describePayment } from '@/lib/pickupCounter';
+import { describeOtherDayTicket, describePayment } from '@/lib/kitchen/pickupCounter';
+import { formatFullName } from '@/lib/orders/orders';
 import { describeError } from '@/services/errorMessages';
 
 import { CounterMessage } from './CounterMessage';
 import { CounterOrderCard } from './CounterOrderCard';
+import type { PickupCounterState } from './usePickupCounter';
 
 function renderLookup(counter: PickupCounterState): ReactNode {
   const { lookup, digits, collectedOrder } = counter;

@@ -6,11 +6,11 @@ import { OrderStatusPill } from '@/components/features/orders/OrderStatusPill';
 import { Divider } from '@/components/ui/Divider';
 import { Text } from '@/components/ui/Text';
 import { MEAL_PERIOD_LABELS } from '@/constants/labels';
-import { useTouchDeferredValue } from '@/hooks/useTouchDeferredValue';
 import type { Order } from '@/services/generated';
 
 import { NoMatchingOrders } from '../NoMatchingOrders';
 import { OrderSummaryRow } from '../OrderSummaryRow';
+import { useTouchDeferredValue } from '../useTouchDeferredValue';
 
 type NameSearchResultsProps = { orders: Order[]; onSelect: (order: Order) => void };
 

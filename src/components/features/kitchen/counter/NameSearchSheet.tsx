@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
-import { partitionByStage, searchOrders, sortByLastName } from '@/lib/staffOrders';
+import { partitionByStage, searchOrders, sortByLastName } from '@/lib/kitchen/staffOrders';
 import type { Order } from '@/services/generated';
 
 import { NameSearchResults } from './NameSearchResults';

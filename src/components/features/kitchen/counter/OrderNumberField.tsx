@@ -5,10 +5,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import type { PickupCounterState } from '@/hooks/usePickupCounter';
 import type { Order } from '@/services/generated';
 
 import { NameSearchSheet } from './NameSearchSheet';
+import type { PickupCounterState } from './usePickupCounter';
 import { useBlockTouches } from '../TouchGuard';
 
 type OrderNumberFieldProps = { counter: PickupCounterState; todaysOrders: Order[] };

@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { usePlatform } from '@/context/PlatformContext';
-import { usePickupCounter } from '@/hooks/usePickupCounter';
 import type { Order } from '@/services/generated';
 
 import { CameraPermissionSheet } from './CameraPermissionSheet';
@@ -10,6 +9,7 @@ import { Keypad } from './Keypad';
 import { LookupResult } from './LookupResult';
 import { OrderNumberField } from './OrderNumberField';
 import { TicketScanner } from './TicketScanner';
+import { usePickupCounter } from './usePickupCounter';
 
 export function PickupCounter({
   todaysOrders,

@@ -5,7 +5,7 @@ import { LineImage } from '@/components/features/menu/ItemImage';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import type { PrepTotal } from '@/lib/prepTotals';
+import type { PrepTotal } from '@/lib/kitchen/prepTotals';
 
 export const PrepTotalRow = memo(function PrepTotalRow({
   menuItemId,

@@ -10,8 +10,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ILLUSTRATIONS } from '@/constants/illustrations';
 import { PAGE_MARGIN } from '@/constants/theme';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
-import { calculatePrepTotals } from '@/lib/prepTotals';
-import { formatPickupTime, groupByPickupTime } from '@/lib/staffOrders';
+import { calculatePrepTotals } from '@/lib/kitchen/prepTotals';
+import { formatPickupTime, groupByPickupTime } from '@/lib/kitchen/staffOrders';
 import type { Order } from '@/services/generated';
 
 import { PrepTotalRow } from './PrepTotalRow';

@@ -6,7 +6,7 @@ import { Divider } from '@/components/ui/Divider';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { Sheet } from '@/components/ui/Sheet';
-import { formatPickupTime, groupByPickupTime, isOrderUnprepared } from '@/lib/staffOrders';
+import { formatPickupTime, groupByPickupTime, isOrderUnprepared } from '@/lib/kitchen/staffOrders';
 import { formatCount } from '@/lib/text';
 import type { Order } from '@/services/generated';
 
