@@ -3,11 +3,11 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { render, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
-import { ACCOUNT_QUERY_KEY } from '@/hooks/useAccount';
 import type { CartLine } from '@/lib/cart/cart';
 import type { PlatformServices } from '@/platform/types';
 import type { Role } from '@/services/generated';
 import { DEVICE_ID_STORAGE_KEY } from '@/services/identity';
+import { buildAccountQueryKey } from '@/services/queryKeys';
 import { saveQueryData } from '@/services/queryStorage';
 import { addCartLine } from '@/store/cartSlice';
 import { updatePreferences, type Preferences } from '@/store/preferencesSlice';
@@ -40,7 +40,7 @@ async function storeSession(server: ControllableServer, services: PlatformServic
 
   // Staff routes exist at launch only if the account is cached.
   await saveQueryData(
-    [...ACCOUNT_QUERY_KEY, credentials.userId],
+    buildAccountQueryKey(credentials.userId),
     server.usersByToken.get(credentials.token),
   );
 }

@@ -1,5 +1,4 @@
-import { SCHOOL_WEEKDAYS } from '@/constants/labels';
-import { addDaysToDate, getWeekday } from '@/lib/dates';
+import { addDaysToDate, getWeekStart, isSchoolDay } from '@/lib/dates';
 
 // The simulated school has no daylight saving time, so that Intl time zones are not needed.
 const UTC_OFFSET = '-08:00';
@@ -7,10 +6,6 @@ const UTC_OFFSET_MS = -8 * 60 * 60 * 1000;
 
 export function buildInstant(date: string, timeOfDay: string): string {
   return `${date}T${timeOfDay}${UTC_OFFSET}`;
-}
-
-export function isSchoolDay(date: string): boolean {
-  return SCHOOL_WEEKDAYS.includes(getWeekday(date));
 }
 
 /** Returns `date` if it is a school day, else the nearest one in the direction of `dayStep`. */
@@ -36,8 +31,7 @@ export class FakeClock {
   }
 
   getWeekStart(): string {
-    const serviceDate = this.getServiceDate();
-    return addDaysToDate(serviceDate, 1 - getWeekday(serviceDate));
+    return getWeekStart(this.getServiceDate());
   }
 
   hasReached(instant: string): boolean {

@@ -1,9 +1,9 @@
 import { MEAL_PERIODS } from '@/constants/labels';
-import { addDaysToDate } from '@/lib/dates';
+import { addDaysToDate, isSchoolDay } from '@/lib/dates';
 import type { Availability, MealPeriod, PeriodAvailability } from '@/services/generated';
 
 import { DEMO_WINDOWS } from './demoData';
-import { buildInstant, findSchoolDay, isSchoolDay, type FakeClock } from './FakeClock';
+import { buildInstant, findSchoolDay, type FakeClock } from './FakeClock';
 
 export function buildPeriodAvailability(
   clock: FakeClock,

@@ -86,6 +86,3 @@ export const ROLE_LABELS: Record<Role, string> = {
   staff: 'Kitchen staff',
   manager: 'Manager',
 };
-
-/** ISO weekday numbers, Monday to Friday. */
-export const SCHOOL_WEEKDAYS = [1, 2, 3, 4, 5];

@@ -1,4 +1,4 @@
-import { onlineManager, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import {
   createContext,
   useCallback,
@@ -12,7 +12,6 @@ import {
 import { useDispatch } from 'react-redux';
 
 import type { Credentials } from '@/platform/types';
-import { createApiClient, type ApiClient } from '@/services/apiClient';
 import type { Identity } from '@/services/identity';
 import { removePrivateQueries } from '@/services/queryCache';
 import { deleteOtherUsersQueries, saveQueriesOnChange } from '@/services/queryStorage';
@@ -86,25 +85,6 @@ export function useSession(): Session {
   return useRequiredContext(SessionContext, 'SessionProvider');
 }
 
-/** Returns a client that calls the API as the current user or guest. */
-export function useApiClient(): ApiClient {
-  const { httpClient, connectivity } = usePlatform();
-  const { deviceId, credentials, expireToken } = useSession();
-  const token = credentials?.token ?? null;
-
-  return useMemo(
-    () =>
-      createApiClient({
-        httpClient,
-        deviceId,
-        token,
-        onResponse: () => onlineManager.setOnline(true),
-        onConnectionError: () => {
-          onlineManager.setOnline(false);
-          connectivity.refresh();
-        },
-        onUnauthorized: () => expireToken(token),
-      }),
-    [httpClient, connectivity, deviceId, token, expireToken],
-  );
+export function useIsSignedIn(): boolean {
+  return useSession().credentials !== null;
 }

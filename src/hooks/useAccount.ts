@@ -1,17 +1,18 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { useApiClient, useSession } from '@/context/SessionContext';
+import { useSession } from '@/context/SessionContext';
 import { fetchAccount } from '@/services/account';
 import type { User } from '@/services/generated';
+import { buildAccountQueryKey } from '@/services/queryKeys';
 
-export const ACCOUNT_QUERY_KEY = ['account'];
+import { useApiClient } from './useApiClient';
 
 /** The signed-in user. The query is disabled for a guest. */
 export function useAccount(): UseQueryResult<User> {
   const api = useApiClient();
   const { credentials } = useSession();
   return useQuery({
-    queryKey: [...ACCOUNT_QUERY_KEY, credentials?.userId],
+    queryKey: buildAccountQueryKey(credentials?.userId),
     queryFn: () => fetchAccount(api),
     enabled: credentials !== null,
   });

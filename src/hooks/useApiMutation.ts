@@ -6,8 +6,9 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 
-import { useApiClient } from '@/context/SessionContext';
 import type { ApiClient } from '@/services/apiClient';
+
+import { useApiClient } from './useApiClient';
 
 export type ApiMutation<Variables, Data = void> = UseMutationResult<Data, Error, Variables>;
 

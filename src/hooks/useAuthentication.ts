@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
-import { useApiClient, useSession } from '@/context/SessionContext';
+import { useSession } from '@/context/SessionContext';
 import { useToast } from '@/context/ToastContext';
 import {
   deleteAccount,
@@ -11,8 +11,9 @@ import {
   type CodeRequest,
 } from '@/services/account';
 import type { SignInResult, VerificationRequest } from '@/services/generated';
+import { buildAccountQueryKey } from '@/services/queryKeys';
 
-import { ACCOUNT_QUERY_KEY } from './useAccount';
+import { useApiClient } from './useApiClient';
 import type { ApiMutation } from './useApiMutation';
 
 export function useRequestSignInCode(): ApiMutation<CodeRequest> {
@@ -40,7 +41,7 @@ export function useSignIn(): ApiMutation<VerificationRequest, SignInResult> {
       // A user who left the screen during a slow request has cancelled, and stays a guest.
       if (!isMounted.current) return;
       await replaceCredentials({ token, userId: user.id });
-      queryClient.setQueryData([...ACCOUNT_QUERY_KEY, user.id], user);
+      queryClient.setQueryData(buildAccountQueryKey(user.id), user);
       showToast({ message: `Welcome, ${user.firstName}` });
     },
   });

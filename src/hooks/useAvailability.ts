@@ -1,12 +1,12 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useSyncExternalStore } from 'react';
 
-import { useApiClient } from '@/context/SessionContext';
 import type { Schedule } from '@/lib/schedule/schedule';
 import { convertToSchoolTime, MILLISECONDS_PER_MINUTE, type SchoolTime } from '@/lib/time';
 import { fetchAvailability, type AvailabilitySnapshot } from '@/services/availability';
+import { AVAILABILITY_QUERY_KEY } from '@/services/queryKeys';
 
-export const AVAILABILITY_QUERY_KEY = ['availability'];
+import { useApiClient } from './useApiClient';
 
 const CLOCK_TICK_MS = 1000;
 

@@ -1,12 +1,14 @@
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { useApiClient } from '@/context/SessionContext';
 import type { Order } from '@/services/generated';
 import { cancelOrder } from '@/services/orders';
+import { MY_ORDERS_QUERY_KEY } from '@/services/queryKeys';
 
-import { MY_ORDERS_QUERY_KEY, useCacheOrder } from './useMyOrders';
+import { useApiClient } from './useApiClient';
+import type { ApiMutation } from './useApiMutation';
+import { useCacheOrder } from './useMyOrders';
 
-export function useCancelOrder(): UseMutationResult<Order, Error, string> {
+export function useCancelOrder(): ApiMutation<string, Order> {
   const api = useApiClient();
   const queryClient = useQueryClient();
   const cacheOrder = useCacheOrder();

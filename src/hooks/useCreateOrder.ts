@@ -1,15 +1,11 @@
-import {
-  useIsMutating,
-  useMutation,
-  useQueryClient,
-  type UseMutationResult,
-} from '@tanstack/react-query';
+import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
-import { useApiClient, useSession } from '@/context/SessionContext';
+import { useIsSignedIn } from '@/context/SessionContext';
 import { ApiError, ConnectionError } from '@/services/errors';
 import type { Order, OrderCreate } from '@/services/generated';
 import { createOrder } from '@/services/orders';
+import { AVAILABILITY_QUERY_KEY, MENU_QUERY_KEY, MY_ORDERS_QUERY_KEY } from '@/services/queryKeys';
 import {
   pendingOrderStorage,
   selectPendingOrder,
@@ -17,9 +13,9 @@ import {
 } from '@/store/pendingOrderSlice';
 import { useAppStore } from '@/store/store';
 
-import { AVAILABILITY_QUERY_KEY } from './useAvailability';
-import { MENU_QUERY_KEY } from './useMenu';
-import { MY_ORDERS_QUERY_KEY, useCacheOrder } from './useMyOrders';
+import { useApiClient } from './useApiClient';
+import type { ApiMutation } from './useApiMutation';
+import { useCacheOrder } from './useMyOrders';
 import { useResolvePendingOrder } from './usePendingOrder';
 
 const CREATE_ORDER_MUTATION_KEY = ['createOrder'];
@@ -38,9 +34,9 @@ export function useIsCreatingOrder(): boolean {
 }
 
 /** Sends an order once, with an idempotency key that is on disk before the request leaves. */
-export function useCreateOrder(): UseMutationResult<Order, Error, OrderAttempt> {
+export function useCreateOrder(): ApiMutation<OrderAttempt, Order> {
   const api = useApiClient();
-  const isSignedIn = useSession().credentials !== null;
+  const isSignedIn = useIsSignedIn();
   const store = useAppStore();
   const queryClient = useQueryClient();
   const cacheOrder = useCacheOrder();

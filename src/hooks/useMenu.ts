@@ -1,11 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { useApiClient } from '@/context/SessionContext';
 import type { Category, Menu, MenuItem } from '@/services/generated';
 import { fetchMenu } from '@/services/menu';
+import { MENU_QUERY_KEY } from '@/services/queryKeys';
 
-export const MENU_QUERY_KEY = ['menu'];
+import { useApiClient } from './useApiClient';
 
 export function useMenu(): UseQueryResult<Menu> {
   const api = useApiClient();

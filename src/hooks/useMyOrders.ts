@@ -6,19 +6,16 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useApiClient, useSession } from '@/context/SessionContext';
+import { useSession } from '@/context/SessionContext';
 import type { Order, OrderPage } from '@/services/generated';
 import { fetchMyOrders } from '@/services/orders';
+import { buildMyOrdersQueryKey, MY_ORDERS_QUERY_KEY } from '@/services/queryKeys';
 
-export const MY_ORDERS_QUERY_KEY = ['orders'];
+import { useApiClient } from './useApiClient';
 
 type OrderPages = InfiniteData<OrderPage, string | null>;
 
 const EMPTY_PAGES: OrderPages = { pages: [{ orders: [], nextCursor: null }], pageParams: [null] };
-
-function useMyOrdersQueryKey(): string[] {
-  return [...MY_ORDERS_QUERY_KEY, useSession().credentials?.userId ?? 'guest'];
-}
 
 function flattenPages({ pages }: OrderPages): Order[] {
   return pages.flatMap((page) => page.orders);
@@ -27,8 +24,9 @@ function flattenPages({ pages }: OrderPages): Order[] {
 /** The loaded orders of the user or guest device, newest first. */
 export function useMyOrders(refetchInterval?: number): UseInfiniteQueryResult<Order[]> {
   const api = useApiClient();
+  const userId = useSession().credentials?.userId;
   return useInfiniteQuery({
-    queryKey: useMyOrdersQueryKey(),
+    queryKey: buildMyOrdersQueryKey(userId),
     queryFn: ({ pageParam }) => fetchMyOrders(api, pageParam),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
@@ -64,8 +62,8 @@ function upsertOrder(data: OrderPages, order: Order): OrderPages {
 /** Returns a function that puts an order from a response into the cache, so it opens offline. */
 export function useCacheOrder(): (order: Order) => Promise<void> {
   const queryClient = useQueryClient();
-  const queryKey = useMyOrdersQueryKey();
   const userId = useSession().credentials?.userId;
+  const queryKey = buildMyOrdersQueryKey(userId);
   return async (order) => {
     // The order's user may have signed out while the request was in flight.
     if (order.userId !== null && order.userId !== userId) return;

@@ -1,19 +1,20 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { useApiClient } from '@/context/SessionContext';
+import type { SpecialKey } from '@/lib/menu/specials';
 import type { WeeklySpecial, WeeklySpecialList, WeeklySpecialUpdate } from '@/services/generated';
+import { STAFF_MENU_QUERY_KEY } from '@/services/queryKeys';
 import {
   copyPreviousWeek,
   deleteSpecial,
   fetchItemSpecials,
   fetchWeekSpecials,
   setSpecial,
-  type SpecialDay,
 } from '@/services/specials';
 
+import { useApiClient } from './useApiClient';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { useErrorToast } from './useErrorToast';
-import { MENU_EDIT_QUERY_KEYS, STAFF_MENU_QUERY_KEY } from './useStaffMenu';
+import { MENU_EDIT_QUERY_KEYS } from './useStaffMenu';
 
 export function useWeekSpecials(weekStart: string): UseQueryResult<WeeklySpecialList> {
   const api = useApiClient();
@@ -33,11 +34,11 @@ export function useItemSpecials(menuItemId: string): UseQueryResult<WeeklySpecia
   });
 }
 
-export function useSetSpecial(): ApiMutation<SpecialDay & WeeklySpecialUpdate, WeeklySpecial> {
+export function useSetSpecial(): ApiMutation<SpecialKey & WeeklySpecialUpdate, WeeklySpecial> {
   return useApiMutation(setSpecial, MENU_EDIT_QUERY_KEYS);
 }
 
-export function useDeleteSpecial(): ApiMutation<SpecialDay> {
+export function useDeleteSpecial(): ApiMutation<SpecialKey> {
   return useApiMutation(deleteSpecial, MENU_EDIT_QUERY_KEYS);
 }
 

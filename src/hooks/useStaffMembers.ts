@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { useApiClient } from '@/context/SessionContext';
 import type { StaffMemberCreate, StaffMemberList, User } from '@/services/generated';
+import { ACCOUNT_QUERY_KEY, STAFF_MEMBERS_QUERY_KEY } from '@/services/queryKeys';
 import {
   addStaffMember,
   changeStaffMemberRole,
@@ -10,10 +10,8 @@ import {
   type RoleChange,
 } from '@/services/staffMembers';
 
-import { ACCOUNT_QUERY_KEY } from './useAccount';
+import { useApiClient } from './useApiClient';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
-
-const STAFF_MEMBERS_QUERY_KEY = ['staff', 'members'];
 
 // The member that a manager edits may be that manager.
 const MEMBER_EDIT_QUERY_KEYS = [STAFF_MEMBERS_QUERY_KEY, ACCOUNT_QUERY_KEY];

@@ -1,16 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { useApiClient } from '@/context/SessionContext';
 import type { StaffMenu } from '@/services/generated';
 import { POLL_INTERVAL_MS } from '@/services/queryCache';
+import { AVAILABILITY_QUERY_KEY, MENU_QUERY_KEY, STAFF_MENU_QUERY_KEY } from '@/services/queryKeys';
 import { fetchStaffMenu } from '@/services/staffMenu';
 
-import { AVAILABILITY_QUERY_KEY, useAvailability } from './useAvailability';
+import { useApiClient } from './useApiClient';
+import { useAvailability } from './useAvailability';
 import { useIsLive } from './useLiveEvents';
-import { MENU_QUERY_KEY } from './useMenu';
-
-export const STAFF_MENU_QUERY_KEY = ['staff', 'menu'];
 
 /** The staff and student queries that a menu edit can change. */
 export const MENU_EDIT_QUERY_KEYS = [STAFF_MENU_QUERY_KEY, MENU_QUERY_KEY, AVAILABILITY_QUERY_KEY];

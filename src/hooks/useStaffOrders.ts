@@ -6,14 +6,13 @@ import {
   useQueryClient,
   type Mutation,
   type QueryClient,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { useApiClient } from '@/context/SessionContext';
 import type { BulkOrderResult, Order } from '@/services/generated';
 import { POLL_INTERVAL_MS } from '@/services/queryCache';
+import { STAFF_ORDERS_QUERY_KEY } from '@/services/queryKeys';
 import {
   fetchStaffOrder,
   fetchStaffOrders,
@@ -24,7 +23,9 @@ import {
   type OrderUpdate,
 } from '@/services/staffOrders';
 
-const STAFF_ORDERS_QUERY_KEY = ['staff', 'orders'];
+import { useApiClient } from './useApiClient';
+import type { ApiMutation } from './useApiMutation';
+
 const LISTS_QUERY_KEY = [...STAFF_ORDERS_QUERY_KEY, 'list'];
 const UPDATE_MUTATION_KEY = [...STAFF_ORDERS_QUERY_KEY, 'update'];
 
@@ -85,7 +86,7 @@ type OrderUpdateCallbacks = {
 export function useUpdateOrder({
   onSuccess,
   onError,
-}: OrderUpdateCallbacks): UseMutationResult<Order, Error, OrderUpdate> {
+}: OrderUpdateCallbacks): ApiMutation<OrderUpdate, Order> {
   const api = useApiClient();
   const queryClient = useQueryClient();
   const mutation = useMutation({
@@ -121,11 +122,7 @@ export function usePendingOrderIds(): string[] {
   });
 }
 
-export function useUpdateOrdersInBulk(): UseMutationResult<
-  BulkOrderResult,
-  Error,
-  BulkOrderUpdate
-> {
+export function useUpdateOrdersInBulk(): ApiMutation<BulkOrderUpdate, BulkOrderResult> {
   const api = useApiClient();
   const queryClient = useQueryClient();
   return useMutation({

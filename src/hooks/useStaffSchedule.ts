@@ -1,6 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { useApiClient } from '@/context/SessionContext';
 import type {
   ClosedDay,
   ClosedDayCreate,
@@ -8,6 +7,7 @@ import type {
   MealWindow,
   OrderingSettings,
 } from '@/services/generated';
+import { AVAILABILITY_QUERY_KEY, STAFF_SCHEDULE_QUERY_KEY } from '@/services/queryKeys';
 import {
   createClosedDay,
   deleteClosedDay,
@@ -17,12 +17,11 @@ import {
   updateOrderingSettings,
 } from '@/services/staffSchedule';
 
+import { useApiClient } from './useApiClient';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
-import { AVAILABILITY_QUERY_KEY } from './useAvailability';
 import { useErrorToast } from './useErrorToast';
 import { MENU_EDIT_QUERY_KEYS } from './useStaffMenu';
 
-const STAFF_SCHEDULE_QUERY_KEY = ['staff', 'schedule'];
 const SCHEDULE_EDIT_QUERY_KEYS = [STAFF_SCHEDULE_QUERY_KEY, AVAILABILITY_QUERY_KEY];
 
 export function useUpdateMealWindow(): ApiMutation<MealWindow, MealWindow> {

@@ -6,9 +6,7 @@ import { isSameMonth } from 'date-fns/isSameMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
-import { SCHOOL_WEEKDAYS } from '@/constants/labels';
-
-import { addDaysToDate, formatDate, formatIsoDate, getWeekday } from './dates';
+import { addDaysToDate, formatDate, formatIsoDate, getWeekStart, SCHOOL_WEEKDAYS } from './dates';
 
 /** Both dates are inclusive. */
 export type DateRange = { startDate: string; endDate: string };
@@ -33,7 +31,7 @@ export function getDateRange(unit: DateUnit, date: string): DateRange {
     case 'day':
       return { startDate: date, endDate: date };
     case 'week': {
-      const startDate = addDaysToDate(date, 1 - getWeekday(date));
+      const startDate = getWeekStart(date);
       return { startDate, endDate: addDaysToDate(startDate, SCHOOL_WEEKDAYS.length - 1) };
     }
     case 'month':

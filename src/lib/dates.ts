@@ -5,6 +5,9 @@ import { format } from 'date-fns/format';
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
 
+/** ISO weekday numbers, Monday to Friday. */
+export const SCHOOL_WEEKDAYS = [1, 2, 3, 4, 5];
+
 const DATE_PATTERNS = {
   long: 'EEEE, MMMM d',
   short: 'EEE, MMM d',
@@ -35,6 +38,15 @@ export function addDaysToDate(date: string, dayCount: number): string {
 /** Returns 1 for Monday to 7 for Sunday. */
 export function getWeekday(date: string): number {
   return getISODay(parseISO(date));
+}
+
+export function isSchoolDay(date: string): boolean {
+  return SCHOOL_WEEKDAYS.includes(getWeekday(date));
+}
+
+/** Returns the Monday of the week of `date`. */
+export function getWeekStart(date: string): string {
+  return addDaysToDate(date, 1 - getWeekday(date));
 }
 
 /** Lists every date from `startDate` to `endDate`, both inclusive. */

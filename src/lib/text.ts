@@ -3,9 +3,14 @@ export function countCodePoints(text: string): number {
   return [...text].length;
 }
 
+/** Formats 1318 as "1,318". */
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en-US');
+}
+
 /** Formats "1 order" or "1,318 orders". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Formats "soy", "soy and wheat" or "soy, wheat and sesame". Hermes has no Intl.ListFormat. */

@@ -3,6 +3,7 @@
  * school's UTC offset, so no function here needs Intl or the phone's time zone.
  */
 
+export const MILLISECONDS_PER_SECOND = 1000;
 export const MILLISECONDS_PER_MINUTE = 60_000;
 
 /** Returns the school's time of day for an `instant` such as "2027-01-13T12:04:09-08:00". */
@@ -38,6 +39,16 @@ export function formatShortTime(timeOfDay: string): string {
 /** Formats "13:05:00" as "1:05 PM". */
 export function formatTime(timeOfDay: string): string {
   return `${formatShortTime(timeOfDay)} ${parseTimeOfDay(timeOfDay).hour < 12 ? 'AM' : 'PM'}`;
+}
+
+/** Formats "2027-01-13T13:05:00-08:00" as "1:05". */
+export function formatShortInstant(instant: string): string {
+  return formatShortTime(getTimeOfDay(instant));
+}
+
+/** Formats "2027-01-13T13:05:00-08:00" as "1:05 PM". */
+export function formatInstant(instant: string): string {
+  return formatTime(getTimeOfDay(instant));
 }
 
 /** Formats two times of day as "12:05–12:10". */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { MealWindow } from '@/services/generated';
 
-import { isWholeNumberInRange } from './wholeNumber';
+import { isWholeNumberInRange } from './fields';
 
 const MAX_SLOT_MINUTES = 60;
 const MAX_SLOT_CAPACITY = 2000;

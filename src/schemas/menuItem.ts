@@ -5,10 +5,8 @@ import { parsePriceCents } from '@/lib/manage/priceInput';
 import { formatCents } from '@/lib/money';
 import type { MenuItem } from '@/services/generated';
 
-import { buildTextSchema } from './fields';
-import { isWholeNumberInRange } from './wholeNumber';
+import { buildTextSchema, isWholeNumberInRange, menuNameSchema } from './fields';
 
-export const MAX_MENU_NAME_LENGTH = 80;
 const MAX_DESCRIPTION_LENGTH = 500;
 const MAX_PRICE_CENTS = 99_999;
 const MAX_CALORIES = 5000;
@@ -38,7 +36,7 @@ function buildOptionalCountSchema(maximum: number): z.ZodType<number | null, str
 export const menuItemSchema = z
   .object({
     illustration: z.string().nullable(),
-    name: buildTextSchema(MAX_MENU_NAME_LENGTH).min(1, 'Enter a name'),
+    name: menuNameSchema,
     price: priceSchema,
     dailyStock: buildOptionalCountSchema(MAX_DAILY_STOCK),
     categoryId: z.string().min(1, 'Choose a category'),

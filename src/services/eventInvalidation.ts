@@ -3,20 +3,27 @@ import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import { coalesceCalls } from '@/lib/coalesceCalls';
 
 import type { EventType } from './generated';
+import {
+  ACCOUNT_QUERY_KEY,
+  AVAILABILITY_QUERY_KEY,
+  MENU_QUERY_KEY,
+  MY_ORDERS_QUERY_KEY,
+  STAFF_MENU_QUERY_KEY,
+  STAFF_ORDERS_QUERY_KEY,
+  STAFF_REPORTS_QUERY_KEY,
+  STAFF_SCHEDULE_QUERY_KEY,
+} from './queryKeys';
 
 export const EVENT_COALESCING_INTERVAL_MS = 500;
 
 /** The key prefixes that each event makes stale. An empty prefix matches every query. */
 const STALE_QUERY_KEYS: Record<EventType, QueryKey[]> = {
   connected: [[]],
-  menu: [['menu'], ['staff', 'menu']],
-  availability: [['availability'], ['staff', 'schedule']],
-  my_orders: [['orders']],
-  staff_orders: [
-    ['staff', 'orders'],
-    ['staff', 'reports'],
-  ],
-  account: [['account']],
+  menu: [MENU_QUERY_KEY, STAFF_MENU_QUERY_KEY],
+  availability: [AVAILABILITY_QUERY_KEY, STAFF_SCHEDULE_QUERY_KEY],
+  my_orders: [MY_ORDERS_QUERY_KEY],
+  staff_orders: [STAFF_ORDERS_QUERY_KEY, STAFF_REPORTS_QUERY_KEY],
+  account: [ACCOUNT_QUERY_KEY],
 };
 
 async function refetchAfterEvent(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {

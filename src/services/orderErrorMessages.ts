@@ -1,6 +1,7 @@
 import { MEAL_PERIOD_LABELS } from '@/constants/labels';
 import { MAX_OPEN_GUEST_ORDERS } from '@/lib/cart/rejectionCauses';
 import { formatDate } from '@/lib/dates';
+import { describeStatusConflict } from '@/lib/kitchen/orderActions';
 import { describeClosedRejection } from '@/lib/schedule/mealPeriods';
 import type { Schedule } from '@/lib/schedule/schedule';
 
@@ -90,4 +91,11 @@ export function describeRecoveredOrder(
     ? 'The connection dropped, but the kitchen received your order.'
     : `It was for ${formatDate(order.serviceDate, 'long')}, not for today.`;
   return isCartRetained ? `${outcome} What's in your cart now has not been sent.` : outcome;
+}
+
+/** Describes a failed update of `order` in the staff's words. */
+export function describeOrderUpdateError(error: unknown, order: Order): string {
+  return error instanceof ApiError && error.body.code === 'status_conflict'
+    ? describeStatusConflict(order.orderNumber, error.body.status)
+    : describeError(error);
 }

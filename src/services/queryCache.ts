@@ -1,10 +1,12 @@
 import { QueryClient } from '@tanstack/react-query';
 
+import { AVAILABILITY_QUERY_KEY, MENU_QUERY_KEY } from './queryKeys';
+
 /** The interval at which staff lists and open tickets refetch, in case an event is lost. */
 export const POLL_INTERVAL_MS = 10_000;
 
 /** A query's scope is the first element of its key. */
-const PUBLIC_SCOPES: unknown[] = ['menu', 'availability'];
+const PUBLIC_SCOPES: unknown[] = [...MENU_QUERY_KEY, ...AVAILABILITY_QUERY_KEY];
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({

@@ -7,6 +7,12 @@ import type { Unsubscribe } from '@/platform/types';
 
 import { zAvailability, zMenu, zOrderPage, zUser } from './generated/zod.gen';
 import { createQueryClient } from './queryCache';
+import {
+  AVAILABILITY_QUERY_KEY,
+  buildAccountQueryKey,
+  buildMyOrdersQueryKey,
+  MENU_QUERY_KEY,
+} from './queryKeys';
 
 const STORAGE_KEY_PREFIX = 'query:';
 
@@ -31,10 +37,10 @@ const storedDataByQuery = new WeakMap<Query, unknown>();
 /** Lists the only queries that are stored. `userId` is undefined for a guest. */
 function listStoredQueries(userId: string | undefined): StoredQuery[] {
   return [
-    { queryKey: ['menu'], schema: zMenu },
-    { queryKey: ['availability'], schema: availabilitySnapshotSchema },
-    { queryKey: ['account', userId], schema: zUser },
-    { queryKey: ['orders', userId ?? 'guest'], schema: orderPagesSchema },
+    { queryKey: MENU_QUERY_KEY, schema: zMenu },
+    { queryKey: AVAILABILITY_QUERY_KEY, schema: availabilitySnapshotSchema },
+    { queryKey: buildAccountQueryKey(userId), schema: zUser },
+    { queryKey: buildMyOrdersQueryKey(userId), schema: orderPagesSchema },
   ];
 }
 

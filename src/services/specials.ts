@@ -1,7 +1,7 @@
+import type { SpecialKey } from '@/lib/menu/specials';
+
 import type { ApiClient } from './apiClient';
 import type { WeeklySpecial, WeeklySpecialList, WeeklySpecialUpdate } from './generated';
-
-export type SpecialDay = Pick<WeeklySpecial, 'weekStart' | 'weekday'>;
 
 export function fetchWeekSpecials(api: ApiClient, weekStart: string): Promise<WeeklySpecialList> {
   return api.request({ url: `/staff/specials/${weekStart}` });
@@ -14,12 +14,12 @@ export function fetchItemSpecials(api: ApiClient, menuItemId: string): Promise<W
 
 export function setSpecial(
   api: ApiClient,
-  { weekStart, weekday, ...data }: SpecialDay & WeeklySpecialUpdate,
+  { weekStart, weekday, ...data }: SpecialKey & WeeklySpecialUpdate,
 ): Promise<WeeklySpecial> {
   return api.request({ method: 'PUT', url: `/staff/specials/${weekStart}/${weekday}`, data });
 }
 
-export function deleteSpecial(api: ApiClient, { weekStart, weekday }: SpecialDay): Promise<void> {
+export function deleteSpecial(api: ApiClient, { weekStart, weekday }: SpecialKey): Promise<void> {
   return api.request({ method: 'DELETE', url: `/staff/specials/${weekStart}/${weekday}` });
 }
 

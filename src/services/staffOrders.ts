@@ -1,8 +1,4 @@
-import { describeStatusConflict } from '@/lib/kitchen/orderActions';
-
 import type { ApiClient } from './apiClient';
-import { describeError } from './errorMessages';
-import { ApiError } from './errors';
 import type {
   BulkAction,
   BulkOrderRequest,
@@ -70,11 +66,4 @@ export async function updateOrdersInBulk(
     result.skipped.push(...skipped);
   }
   return result;
-}
-
-/** Describes a failed update of `order` in the staff's words. */
-export function describeOrderUpdateError(error: unknown, order: Order): string {
-  return error instanceof ApiError && error.body.code === 'status_conflict'
-    ? describeStatusConflict(order.orderNumber, error.body.status)
-    : describeError(error);
 }

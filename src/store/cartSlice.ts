@@ -3,11 +3,12 @@ import { z } from 'zod';
 
 import { MEAL_PERIODS } from '@/constants/labels';
 import {
+  type CartLine,
+  countUnits,
   getLineQuantity,
   getMaxLineQuantity,
-  MAX_LINE_QUANTITY,
-  type CartLine,
   type LineQuantity,
+  MAX_LINE_QUANTITY,
 } from '@/lib/cart/cart';
 import type { OmittedLine } from '@/lib/cart/reorder';
 import type { MealPeriod, Order } from '@/services/generated';
@@ -92,6 +93,7 @@ const cartSlice = createSlice({
   },
   selectors: {
     selectCartLines: (cart) => cart.lines,
+    selectCartUnitCount: (cart) => countUnits(cart.lines),
     selectPreferredMealPeriod: (cart) => cart.preferredMealPeriod,
     selectDefaultSpecialRequest: (cart) => cart.defaultSpecialRequest ?? '',
     selectCartGeneration: (cart) => cart.generation,
@@ -109,6 +111,7 @@ export const {
 } = cartSlice.actions;
 export const {
   selectCartLines,
+  selectCartUnitCount,
   selectPreferredMealPeriod,
   selectDefaultSpecialRequest,
   selectOmittedLines,

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
-import { useSession } from '@/context/SessionContext';
+import { useIsSignedIn } from '@/context/SessionContext';
 import { usePermissions } from '@/hooks/useAccount';
 import { LogInScreen } from '@/screens/LogInScreen';
 import { OrderConfirmationScreen } from '@/screens/OrderConfirmationScreen';
@@ -24,7 +24,7 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 
 /** A screen that the current role may not see is not registered, so it closes when the role ends. */
 export function RootNavigator(): ReactNode {
-  const isSignedIn = useSession().credentials !== null;
+  const isSignedIn = useIsSignedIn();
   const { isStaff, isManager } = usePermissions();
 
   return (

@@ -1,3 +1,5 @@
+import type { MenuItem } from '@/services/generated';
+
 export const MAX_LINE_QUANTITY = 10;
 export const MAX_CART_UNITS = 20;
 
@@ -22,6 +24,10 @@ export function calculateTotalCents(
 
 export function getLineQuantity(lines: LineQuantity[], menuItemId: string): number {
   return lines.find((line) => line.menuItemId === menuItemId)?.quantity ?? 0;
+}
+
+export function listCartItems(items: MenuItem[], lines: CartLine[]): MenuItem[] {
+  return items.filter(({ id }) => getLineQuantity(lines, id) > 0);
 }
 
 /** Compares items and quantities, and ignores prices and the order of the lines. */

@@ -1,7 +1,7 @@
 import { MEAL_PERIODS } from '@/constants/labels';
 import { isOrderUnfinished } from '@/lib/orders/orders';
-import type { Schedule } from '@/lib/schedule/schedule';
-import { formatTime, getTimeOfDay, MILLISECONDS_PER_MINUTE } from '@/lib/time';
+import { findPeriod, type Schedule } from '@/lib/schedule/schedule';
+import { formatInstant, MILLISECONDS_PER_MINUTE } from '@/lib/time';
 import type { MealPeriod, Order } from '@/services/generated';
 
 import { isOrderUnprepared } from './staffOrders';
@@ -16,14 +16,14 @@ function getUpcomingPickupEnd(
   schedule: Schedule | null,
 ): string | null {
   if (schedule === null || serviceDate !== schedule.serviceDate) return null;
-  const endsAt = schedule.periods.find(({ period }) => period === mealPeriod)?.pickupEndsAt;
+  const endsAt = findPeriod(schedule, mealPeriod)?.pickupEndsAt;
   return endsAt !== undefined && schedule.nowMs < Date.parse(endsAt) ? endsAt : null;
 }
 
 /** Says why a ready `order` cannot be marked as a no-show yet. Returns null if it can. */
 export function describeNoShowRestriction(order: Order, schedule: Schedule | null): string | null {
   const endsAt = getUpcomingPickupEnd(order, schedule);
-  return endsAt && `Available once pickup ends at ${formatTime(getTimeOfDay(endsAt))}`;
+  return endsAt && `Available once pickup ends at ${formatInstant(endsAt)}`;
 }
 
 export function isOrderLate(order: Order, schedule: Schedule | null): boolean {

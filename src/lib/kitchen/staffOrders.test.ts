@@ -3,7 +3,6 @@ import type { Order } from '@/services/generated';
 import {
   describeNewOrders,
   describeOrderOutcome,
-  getEffectivePaymentMethod,
   groupByPickupTime,
   partitionByStage,
   searchOrders,
@@ -58,12 +57,6 @@ it.each([
   ];
 
   expect(listNumbers(searchOrders(orders, query))).toEqual(expectedNumbers);
-});
-
-it('prefers the method really used to the one that the student chose', () => {
-  const order = buildOrder({ paymentMethod: 'cash', paid: true, paidMethod: 'card' });
-
-  expect(getEffectivePaymentMethod(order)).toBe('card');
 });
 
 it.each<[Partial<Order>, string]>([

@@ -3,8 +3,8 @@ import { groupBy, type NonEmptyArray } from '@/lib/collections';
 import { formatFullName } from '@/lib/orders/orders';
 import { filterBySearch } from '@/lib/search';
 import { formatCount, formatList } from '@/lib/text';
-import { formatShortTime, formatTime, getTimeOfDay } from '@/lib/time';
-import type { Order, PaymentMethod } from '@/services/generated';
+import { formatInstant, formatShortInstant } from '@/lib/time';
+import type { Order } from '@/services/generated';
 
 export const UNFINISHED_STAGES = ['received', 'preparing', 'ready'] as const;
 
@@ -17,14 +17,9 @@ export function isOrderUnprepared({ status }: Order): boolean {
   return status === 'received' || status === 'preparing';
 }
 
-/** Returns the method really used if `order` is paid, else the one that the student chose. */
-export function getEffectivePaymentMethod(order: Order): PaymentMethod {
-  return order.paidMethod ?? order.paymentMethod;
-}
-
 /** Formats "12:05". */
 export function formatPickupTime({ pickupStartsAt }: Order): string {
-  return formatShortTime(getTimeOfDay(pickupStartsAt));
+  return formatShortInstant(pickupStartsAt);
 }
 
 export function partitionByStage(orders: Order[]): Record<OrderStage, Order[]> {
@@ -60,7 +55,7 @@ export function searchOrders(orders: Order[], query: string): Order[] {
 
 /** Says when or why a collected, cancelled or no-show order ended. */
 export function describeOrderOutcome(order: Order): string {
-  if (order.collectedAt !== null) return `at ${formatTime(getTimeOfDay(order.collectedAt))}`;
+  if (order.collectedAt !== null) return `at ${formatInstant(order.collectedAt)}`;
   if (order.status === 'no_show') return 'Not picked up';
   if (!order.cancelledByStaff) return 'by the student';
   return order.cancellationReason === null ? 'by staff' : `by staff: ${order.cancellationReason}`;

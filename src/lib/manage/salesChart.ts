@@ -1,5 +1,4 @@
-import { SCHOOL_WEEKDAYS } from '@/constants/labels';
-import { formatDate, getWeekday } from '@/lib/dates';
+import { formatDate, getWeekday, isSchoolDay, SCHOOL_WEEKDAYS } from '@/lib/dates';
 import type { DailySales } from '@/services/generated';
 
 export type SalesBar = {
@@ -20,9 +19,7 @@ export function buildSalesBars(
   days: DailySales[],
   highlightedDate = findBusiestDate(days),
 ): SalesBar[] {
-  const schoolDays = days.filter(({ serviceDate }) =>
-    SCHOOL_WEEKDAYS.includes(getWeekday(serviceDate)),
-  );
+  const schoolDays = days.filter(({ serviceDate }) => isSchoolDay(serviceDate));
   const isSingleWeek = schoolDays.length <= SCHOOL_WEEKDAYS.length;
 
   return schoolDays.map(({ serviceDate: date, orderCount }) => {

@@ -1,6 +1,6 @@
 import { getDateRange, shiftDate } from '@/lib/dateRanges';
 import { formatDate } from '@/lib/dates';
-import { getSpecialDate } from '@/lib/menu/itemAvailability';
+import { getSpecialDate } from '@/lib/menu/specials';
 import { formatList } from '@/lib/text';
 import type { WeeklySpecial } from '@/services/generated';
 

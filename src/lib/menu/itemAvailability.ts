@@ -1,16 +1,14 @@
-import { addDaysToDate, formatDate } from '@/lib/dates';
+import { formatDate } from '@/lib/dates';
 import { listOpenPeriods, listPeriodsInState, type Schedule } from '@/lib/schedule/schedule';
 import { formatList } from '@/lib/text';
 import type { MenuItem, WeeklySpecial } from '@/services/generated';
+
+import { getSpecialDate } from './specials';
 
 const LOW_STOCK_THRESHOLD = 5;
 
 /** Why an item cannot be ordered now. `label` is shown to the student. */
 export type ItemRestriction = { kind: 'sold_out' | 'not_served_today' | 'closed'; label: string };
-
-export function getSpecialDate(special: WeeklySpecial): string {
-  return addDaysToDate(special.weekStart, special.weekday - 1);
-}
 
 /** Returns null for an item without a daily stock, and when today's schedule is unknown. */
 export function getRemainingStock(menuItemId: string, schedule: Schedule | null): number | null {

@@ -1,9 +1,7 @@
-import { SCHOOL_WEEKDAYS } from '@/constants/labels';
-import { getDateRange } from '@/lib/dateRanges';
-import { addDaysToDate, formatDate } from '@/lib/dates';
-import type { Menu, MenuItem } from '@/services/generated';
+import { addDaysToDate, formatDate, getWeekStart, SCHOOL_WEEKDAYS } from '@/lib/dates';
+import type { Menu, MenuItem, WeeklySpecial } from '@/services/generated';
 
-import { getSpecialDate } from './itemAvailability';
+export type SpecialKey = Pick<WeeklySpecial, 'weekStart' | 'weekday'>;
 
 /** `item` is undefined on a day without a special. */
 export type SpecialDay = {
@@ -13,16 +11,20 @@ export type SpecialDay = {
   note: string;
 };
 
+export function getSpecialDate({ weekStart, weekday }: SpecialKey): string {
+  return addDaysToDate(weekStart, weekday - 1);
+}
+
 /**
  * Lists Monday to Friday of the week of `today`, or of the menu's week while `today` is unknown.
  * Returns no days if that week has no special, as when the menu was cached in an earlier week.
  */
 export function listSpecialDays(menu: Menu, today: string | undefined): SpecialDay[] {
-  const weekStart = today ? getDateRange('week', today).startDate : menu.specials[0]?.weekStart;
+  const weekStart = today ? getWeekStart(today) : menu.specials[0]?.weekStart;
   if (weekStart === undefined) return [];
 
   const days = SCHOOL_WEEKDAYS.map((weekday) => {
-    const date = addDaysToDate(weekStart, weekday - 1);
+    const date = getSpecialDate({ weekStart, weekday });
     const special = menu.specials.find((candidate) => getSpecialDate(candidate) === date);
     const item = menu.items.find(({ id }) => id === special?.menuItemId);
     return { date, isToday: date === today, item, note: special?.note ?? '' };

@@ -1,6 +1,7 @@
 import {
   formatFullName,
   formatPickupRange,
+  getEffectivePaymentMethod,
   isOrderExpired,
   isOrderOpen,
   isOrderPast,
@@ -61,4 +62,10 @@ it('summarizes lines without a quantity of 1', () => {
   const lines = [buildOrderLine({ quantity: 2 }), buildOrderLine({ nameSnapshot: 'Milk' })];
 
   expect(summarizeOrderLines(lines)).toBe('2 Pepperoni Slice, Milk');
+});
+
+it('prefers the method really used to the one that the student chose', () => {
+  const order = buildOrder({ paymentMethod: 'cash', paid: true, paidMethod: 'card' });
+
+  expect(getEffectivePaymentMethod(order)).toBe('card');
 });

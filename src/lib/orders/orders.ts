@@ -1,5 +1,5 @@
 import { formatTimeRange, getTimeOfDay } from '@/lib/time';
-import type { Order, OrderLine, OrderStatus } from '@/services/generated';
+import type { Order, OrderLine, OrderStatus, PaymentMethod } from '@/services/generated';
 
 const UNFINISHED_STATUSES: OrderStatus[] = ['received', 'preparing', 'ready'];
 
@@ -26,6 +26,11 @@ export function listStatusChanges(previousOrders: Order[], orders: Order[]): Ord
   return orders.filter(
     ({ id, status }) => previousStatuses.has(id) && previousStatuses.get(id) !== status,
   );
+}
+
+/** Returns the method really used if `order` is paid, else the one that the student chose. */
+export function getEffectivePaymentMethod(order: Order): PaymentMethod {
+  return order.paidMethod ?? order.paymentMethod;
 }
 
 /** The names of an order without an account are erased after 30 days. */

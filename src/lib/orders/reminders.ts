@@ -1,4 +1,5 @@
 import { MEAL_PERIOD_LABELS } from '@/constants/labels';
+import { MILLISECONDS_PER_SECOND } from '@/lib/time';
 import type { Order } from '@/services/generated';
 
 import { formatPickupRange } from './orders';
@@ -13,5 +14,6 @@ export function describeReminder(order: Order): { title: string; body: string } 
 
 /** Measured on the server's clock. iOS rejects a delay of less than one second. */
 export function getReminderDelaySeconds(order: Order, serverTimeMs: number): number {
-  return Math.max(1, Math.round((Date.parse(order.pickupStartsAt) - serverTimeMs) / 1000));
+  const delayMs = Date.parse(order.pickupStartsAt) - serverTimeMs;
+  return Math.max(1, Math.round(delayMs / MILLISECONDS_PER_SECOND));
 }

@@ -1,12 +1,8 @@
 import { formatDate } from '@/lib/dates';
-import { formatTime, getTimeOfDay } from '@/lib/time';
+import { formatInstant } from '@/lib/time';
 import type { Order } from '@/services/generated';
 
 export type TicketHeading = { title: string; message: string };
-
-function formatInstant(instant: string): string {
-  return formatTime(getTimeOfDay(instant));
-}
 
 export function describeOrderStatus(order: Order): TicketHeading {
   switch (order.status) {

@@ -1,11 +1,12 @@
 import { MEAL_PERIOD_LABELS } from '@/constants/labels';
 import { formatList } from '@/lib/text';
-import { formatTime, getTimeOfDay } from '@/lib/time';
-import type { MealPeriod, MenuItem, PeriodAvailability } from '@/services/generated';
+import { formatInstant } from '@/lib/time';
+import type { MealPeriod, MenuItem } from '@/services/generated';
 
 import {
   describeOrderingClosed,
   describePeriodClosed,
+  findPeriod,
   getPeriodState,
   listOpenPeriods,
   listPeriodsInState,
@@ -31,13 +32,6 @@ export function getDefaultMealPeriod(
   const openCandidates = listOpenPeriods(schedule).filter((period) => candidates.includes(period));
   if (preferredPeriod && openCandidates.includes(preferredPeriod)) return preferredPeriod;
   return openCandidates.at(-1) ?? candidates.at(-1) ?? null;
-}
-
-export function findPeriod(
-  schedule: Schedule | null,
-  mealPeriod: MealPeriod | null,
-): PeriodAvailability | undefined {
-  return schedule?.periods.find(({ period }) => period === mealPeriod);
 }
 
 /** Says how to continue if `mealPeriod` is not one of `openPeriods`. Returns null if it is. */
@@ -67,13 +61,13 @@ export function describeClosedRejection(mealPeriod: MealPeriod, schedule: Schedu
     return describePeriodClosed(mealPeriod);
   }
   const label = MEAL_PERIOD_LABELS[mealPeriod].toLowerCase();
-  return `Ordering for ${label} opens at ${formatTime(getTimeOfDay(period.opensAt))}`;
+  return `Ordering for ${label} opens at ${formatInstant(period.opensAt)}`;
 }
 
 /** Formats "Lunch orders are open until 11:15 AM.", or says why nothing is open. */
 export function describeOrderingHours(schedule: Schedule): string | null {
   const lastOpenPeriod = listPeriodsInState(schedule, 'open').at(-1);
   if (!lastOpenPeriod) return describeOrderingClosed(schedule);
-  const cutoff = formatTime(getTimeOfDay(lastOpenPeriod.closesAt));
+  const cutoff = formatInstant(lastOpenPeriod.closesAt);
   return `${MEAL_PERIOD_LABELS[lastOpenPeriod.period]} orders are open until ${cutoff}.`;
 }

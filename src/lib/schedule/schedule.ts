@@ -1,12 +1,19 @@
 import { MEAL_PERIOD_LABELS } from '@/constants/labels';
 import { addDaysToDate, formatDate } from '@/lib/dates';
-import { formatTime, getTimeOfDay } from '@/lib/time';
+import { formatInstant, formatTime, getTimeOfDay } from '@/lib/time';
 import type { Availability, MealPeriod, PeriodAvailability } from '@/services/generated';
 
 /** Today's availability, with the server's current time rounded down to the minute. */
 export type Schedule = Availability & { nowMs: number };
 
 export type PeriodState = 'upcoming' | 'open' | 'closed';
+
+export function findPeriod(
+  schedule: Schedule | null,
+  mealPeriod: MealPeriod | null,
+): PeriodAvailability | undefined {
+  return schedule?.periods.find(({ period }) => period === mealPeriod);
+}
 
 export function getPeriodState(schedule: Schedule, period: PeriodAvailability): PeriodState {
   if (schedule.closure !== null || schedule.nowMs >= Date.parse(period.closesAt)) return 'closed';
@@ -43,7 +50,7 @@ function describeNextOpening({ nextOpening, serviceDate }: Schedule): string {
   if (nextOpening === null) return 'Check back soon.';
   const isTomorrow = nextOpening.serviceDate === addDaysToDate(serviceDate, 1);
   const day = isTomorrow ? 'tomorrow' : formatDate(nextOpening.serviceDate, 'long');
-  return `Ordering opens ${day} at ${formatTime(getTimeOfDay(nextOpening.opensAt))}.`;
+  return `Ordering opens ${day} at ${formatInstant(nextOpening.opensAt)}.`;
 }
 
 /** Says why nothing is open and when ordering next opens. Returns null while a period is open. */

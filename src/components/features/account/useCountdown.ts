@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const MILLISECONDS_PER_SECOND = 1000;
+import { MILLISECONDS_PER_SECOND } from '@/lib/time';
 
 type Countdown = { remainingSeconds: number; startCountdown: (seconds: number) => void };
 

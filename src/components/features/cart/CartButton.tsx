@@ -1,15 +1,14 @@
 import { useState, type ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { countUnits } from '@/lib/cart/cart';
 import { formatCount } from '@/lib/text';
-import { selectCartLines } from '@/store/cartSlice';
+import { selectCartUnitCount } from '@/store/cartSlice';
 import { useAppSelector } from '@/store/store';
 
 import { CartPreviewSheet } from './CartPreviewSheet';
 
 export function CartButton(): ReactNode {
-  const unitCount = useAppSelector((state) => countUnits(selectCartLines(state)));
+  const unitCount = useAppSelector(selectCartUnitCount);
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   return (
     <>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { useSession } from '@/context/SessionContext';
+import { useIsSignedIn } from '@/context/SessionContext';
 import { useIsCreatingOrder } from '@/hooks/useCreateOrder';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { calculateTotalCents, type CartLine } from '@/lib/cart/cart';
@@ -32,7 +32,7 @@ export function CheckoutFooter({
 }: CheckoutFooterProps): ReactNode {
   const isOnline = useIsOnline();
   const isCreatingOrder = useIsCreatingOrder();
-  const isSignedIn = useSession().credentials !== null;
+  const isSignedIn = useIsSignedIn();
   const isSignInRequired = !isSignedIn && cartContext.schedule?.guestOrdersAllowed === false;
 
   function getDisabledReason(): string | null {

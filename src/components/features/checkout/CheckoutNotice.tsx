@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useAppNavigation, useOpenStudentTab } from '@/components/navigation/useAppNavigation';
 import { Notice } from '@/components/ui/Notice';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { useSession } from '@/context/SessionContext';
+import { useIsSignedIn } from '@/context/SessionContext';
 import { useSchedule } from '@/hooks/useAvailability';
 import { useMyOrders } from '@/hooks/useMyOrders';
 import { useUnansweredAttempt } from '@/hooks/usePendingOrder';
@@ -26,7 +26,7 @@ export function CheckoutNotice({
   const navigation = useAppNavigation();
   const openStudentTab = useOpenStudentTab();
   const schedule = useSchedule();
-  const isSignedIn = useSession().credentials !== null;
+  const isSignedIn = useIsSignedIn();
   const unansweredAttempt = useUnansweredAttempt();
   const { isSuccess, isFetchedAfterMount } = useMyOrders();
 

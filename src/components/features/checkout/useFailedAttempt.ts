@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { useSession } from '@/context/SessionContext';
+import { useIsSignedIn } from '@/context/SessionContext';
 import { useSchedule } from '@/hooks/useAvailability';
 import type { OrderAttempt } from '@/hooks/useCreateOrder';
 import { useMenu } from '@/hooks/useMenu';
@@ -28,7 +28,7 @@ export function useFailedAttempt(
     menu: useMenu().data,
     schedule: useSchedule(),
     openOrders: useOpenOrders(),
-    isSignedIn: useSession().credentials !== null,
+    isSignedIn: useIsSignedIn(),
   });
 
   // The cache can be older than the rejection, so a cause has ended only if the cache once had it.

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
-import { useSession } from '@/context/SessionContext';
+import { useIsSignedIn, useSession } from '@/context/SessionContext';
 import { useAccount } from '@/hooks/useAccount';
 import { useMyOrders } from '@/hooks/useMyOrders';
 import { orderFormSchema, type OrderFormInput, type OrderFormOutput } from '@/schemas/order';
@@ -15,7 +15,8 @@ export type OrderForm = UseFormReturn<OrderFormInput, unknown, OrderFormOutput>;
 /** False for a guest until their first order has been sent. */
 export function useIsKnownStudent(): boolean {
   const { hasConfirmedStudent } = useAppSelector(selectPreferences);
-  return useSession().credentials !== null || hasConfirmedStudent;
+  const isSignedIn = useIsSignedIn();
+  return isSignedIn || hasConfirmedStudent;
 }
 
 /** Fills in what is known about the student, without overwriting a field that they have edited. */

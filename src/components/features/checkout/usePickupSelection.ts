@@ -1,8 +1,8 @@
 import { useMenu } from '@/hooks/useMenu';
 import { useMyOrders } from '@/hooks/useMyOrders';
 import { getLineQuantity, type CartLine } from '@/lib/cart/cart';
-import { findPeriod, getDefaultMealPeriod } from '@/lib/schedule/mealPeriods';
-import { listOpenPeriods, type Schedule } from '@/lib/schedule/schedule';
+import { getDefaultMealPeriod } from '@/lib/schedule/mealPeriods';
+import { findPeriod, listOpenPeriods, type Schedule } from '@/lib/schedule/schedule';
 import {
   findLastSlotStart,
   getDefaultSlotStart,

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
-import { SCHOOL_WEEKDAYS } from '@/constants/labels';
+import { SCHOOL_WEEKDAYS } from '@/lib/dates';
 
 export function SpecialsSkeleton(): ReactNode {
   return (

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { SCHOOL_WEEKDAYS } from '@/constants/labels';
 import { useToast } from '@/context/ToastContext';
 import { useCopyPreviousWeek } from '@/hooks/useSpecials';
+import { SCHOOL_WEEKDAYS } from '@/lib/dates';
 import { formatCount } from '@/lib/text';
 import type { WeeklySpecialList } from '@/services/generated';
 

@@ -4,7 +4,7 @@ import { DeleteSheet } from '@/components/layout/DeleteSheet';
 import { Button } from '@/components/ui/Button';
 import { useDeleteSpecial } from '@/hooks/useSpecials';
 import { formatDate } from '@/lib/dates';
-import { getSpecialDate } from '@/lib/menu/itemAvailability';
+import { getSpecialDate } from '@/lib/menu/specials';
 import type { WeeklySpecial } from '@/services/generated';
 
 type RemoveSpecialButtonProps = { special: WeeklySpecial; onRemoved: () => void };

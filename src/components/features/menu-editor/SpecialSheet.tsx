@@ -9,8 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { SelectButton } from '@/components/ui/SelectButton';
 import { useSetSpecial } from '@/hooks/useSpecials';
 import { useSuccessToast } from '@/hooks/useSuccessToast';
-import { getDateRange } from '@/lib/dateRanges';
-import { formatDate, getWeekday } from '@/lib/dates';
+import { formatDate, getWeekday, getWeekStart } from '@/lib/dates';
 import { findItemWithCategory } from '@/lib/manage/categories';
 import { isItemHidden } from '@/lib/manage/menuEditorRows';
 import { specialSchema } from '@/schemas/special';
@@ -40,7 +39,7 @@ export function SpecialSheet({ date, special, menu, onClose }: SpecialSheetProps
     name: 'menuItemId',
   }).field;
   const selection = findItemWithCategory(menu, menuItemId);
-  const day = { weekStart: getDateRange('week', date).startDate, weekday: getWeekday(date) };
+  const day = { weekStart: getWeekStart(date), weekday: getWeekday(date) };
 
   function selectItem(selectedId: string): void {
     setMenuItemId(selectedId);

@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { QueryContent } from '@/components/layout/QueryContent';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { RangeStepper } from '@/components/ui/RangeStepper';
-import { SCHOOL_WEEKDAYS } from '@/constants/labels';
 import { useWeekSpecials } from '@/hooks/useSpecials';
-import { addDaysToDate } from '@/lib/dates';
+import { SCHOOL_WEEKDAYS } from '@/lib/dates';
 import { getFirstEditableWeekStart } from '@/lib/manage/specialsEditor';
+import { getSpecialDate } from '@/lib/menu/specials';
 import type { StaffMenu } from '@/services/generated';
 
 import { CopyPreviousWeekButton } from './CopyPreviousWeekButton';
@@ -34,7 +34,7 @@ export function SpecialsSection({ menu, today }: { menu: StaffMenu; today: strin
         {({ specials }) => (
           <>
             {SCHOOL_WEEKDAYS.map((weekday) => {
-              const date = addDaysToDate(weekStart, weekday - 1);
+              const date = getSpecialDate({ weekStart, weekday });
               const special = specials.find((candidate) => candidate.weekday === weekday);
               return (
                 <SpecialDayRow

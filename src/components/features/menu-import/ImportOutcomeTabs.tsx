@@ -6,6 +6,7 @@ import { PressableCard } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { ColorName } from '@/constants/theme';
 import { IMPORT_OUTCOMES, type ImportOutcome } from '@/lib/manage/menuImport';
+import { formatNumber } from '@/lib/text';
 import type { MenuImportResult } from '@/services/generated';
 
 const OUTCOME_APPEARANCES: Record<ImportOutcome, { label: string; color: ColorName }> = {
@@ -40,7 +41,7 @@ export function ImportOutcomeTabs({ result, value, onChange }: ImportOutcomeTabs
             )}
           >
             <Text variant="title" color={rowCount > 0 ? color : 'textTertiary'}>
-              {rowCount.toLocaleString('en-US')}
+              {formatNumber(rowCount)}
             </Text>
             <Text variant="caption" weight="semibold" color="textSecondary">
               {label}

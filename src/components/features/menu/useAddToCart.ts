@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { useOpenStudentTab } from '@/components/navigation/useAppNavigation';
 import { usePlatform } from '@/context/PlatformContext';
 import { useToast } from '@/context/ToastContext';
-import { getLineQuantity } from '@/lib/cart/cart';
+import { listCartItems } from '@/lib/cart/cart';
 import { describeExceededLimit, describePeriodConflict } from '@/lib/cart/cartAddition';
 import { getRemainingStock } from '@/lib/menu/itemAvailability';
 import type { Schedule } from '@/lib/schedule/schedule';
@@ -45,8 +45,7 @@ export function useAddToCart(menu: Menu, schedule: Schedule | null): AddToCart {
       );
       haptics.playImpact();
 
-      const cartItems = menu.items.filter(({ id }) => getLineQuantity(lines, id) > 0);
-      const warning = describePeriodConflict(item, cartItems, schedule);
+      const warning = describePeriodConflict(item, listCartItems(menu.items, lines), schedule);
       showToast({
         kind: warning ? 'error' : 'success',
         message: warning ?? 'Added to cart',

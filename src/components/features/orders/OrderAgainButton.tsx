@@ -7,11 +7,10 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { usePlatform } from '@/context/PlatformContext';
 import { useSchedule } from '@/hooks/useAvailability';
 import { useMenu } from '@/hooks/useMenu';
-import { countUnits } from '@/lib/cart/cart';
 import { buildReorder } from '@/lib/cart/reorder';
 import { formatCount } from '@/lib/text';
 import type { Order } from '@/services/generated';
-import { addOrderLinesToCart, selectCartLines } from '@/store/cartSlice';
+import { addOrderLinesToCart, selectCartUnitCount } from '@/store/cartSlice';
 import { useAppSelector } from '@/store/store';
 
 import { ReorderUnavailableSheet } from './ReorderUnavailableSheet';
@@ -24,7 +23,7 @@ export function OrderAgainButton({ order, ...buttonProps }: OrderAgainButtonProp
   const { haptics } = usePlatform();
   const menu = useMenu().data;
   const schedule = useSchedule();
-  const unitCount = useAppSelector((state) => countUnits(selectCartLines(state)));
+  const unitCount = useAppSelector(selectCartUnitCount);
   const [openSheet, setOpenSheet] = useState<'replace' | 'unavailable' | null>(null);
   if (!menu) return null;
 

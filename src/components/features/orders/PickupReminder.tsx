@@ -6,7 +6,7 @@ import { SwitchRow } from '@/components/ui/Switch';
 import { usePlatform } from '@/context/PlatformContext';
 import { useSchedule } from '@/hooks/useAvailability';
 import { usePickupReminder } from '@/hooks/useReminders';
-import { formatTime, getTimeOfDay } from '@/lib/time';
+import { formatInstant } from '@/lib/time';
 import type { Order } from '@/services/generated';
 
 /** Offers a local notification for an open order, until its pickup starts. */
@@ -16,7 +16,7 @@ export function PickupReminder({ order }: { order: Order }): ReactNode {
   const { isScheduled, isPermissionDenied, isUpdating, setIsScheduled } = usePickupReminder(order);
   if (!schedule || schedule.nowMs >= Date.parse(order.pickupStartsAt)) return null;
 
-  const time = formatTime(getTimeOfDay(order.pickupStartsAt));
+  const time = formatInstant(order.pickupStartsAt);
   return (
     <>
       <Card className="px-3">

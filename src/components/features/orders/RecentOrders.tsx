@@ -6,7 +6,7 @@ import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 import { Heading } from '@/components/ui/Heading';
 import { ListCard } from '@/components/ui/ListCard';
 import { TextButton } from '@/components/ui/TextButton';
-import { useSession } from '@/context/SessionContext';
+import { useIsSignedIn } from '@/context/SessionContext';
 import { useMyOrders } from '@/hooks/useMyOrders';
 import { useToday } from '@/hooks/useToday';
 
@@ -19,7 +19,7 @@ const RECENT_ORDER_COUNT = 4;
 /** Shows a user's newest orders, or all of a guest's orders of today if there are any. */
 export function RecentOrders(): ReactNode {
   const navigation = useAppNavigation();
-  const isSignedIn = useSession().credentials !== null;
+  const isSignedIn = useIsSignedIn();
   const ordersQuery = useMyOrders();
   const today = useToday();
   const orders = ordersQuery.data ?? [];

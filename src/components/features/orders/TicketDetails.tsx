@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { MEAL_PERIOD_LABELS, PAYMENT_METHOD_LABELS } from '@/constants/labels';
 import { calculateTotalCents } from '@/lib/cart/cart';
 import { formatCents } from '@/lib/money';
-import { formatPickupRange } from '@/lib/orders/orders';
+import { formatPickupRange, getEffectivePaymentMethod } from '@/lib/orders/orders';
 import type { Order } from '@/services/generated';
 
 function TicketField({ label, value }: { label: string; value: string }): ReactNode {
@@ -28,7 +28,7 @@ export function TicketDetails({ order }: { order: Order }): ReactNode {
         <TicketField label="Pickup" value={formatPickupRange(order)} />
         <TicketField
           label={order.paid ? 'Paid with' : 'Payment'}
-          value={PAYMENT_METHOD_LABELS[order.paidMethod ?? order.paymentMethod]}
+          value={PAYMENT_METHOD_LABELS[getEffectivePaymentMethod(order)]}
         />
       </View>
       {order.lines.map((line) => (

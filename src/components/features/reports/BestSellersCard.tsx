@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { LineImage } from '@/components/features/menu/ItemImage';
 import { Text } from '@/components/ui/Text';
+import { formatNumber } from '@/lib/text';
 import type { BestSeller } from '@/services/generated';
 
 import { ReportCard } from './ReportCard';
@@ -22,7 +23,7 @@ export function BestSellersCard({ bestSellers }: { bestSellers: BestSeller[] }):
           <LineImage menuItemId={menuItemId} size={34} variant="plain" />
           <Text className="flex-1">{name}</Text>
           <Text weight="semibold" isTabular>
-            {quantity.toLocaleString('en-US')}
+            {formatNumber(quantity)}
           </Text>
         </View>
       ))}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { MetricCard } from '@/components/ui/MetricCard';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { formatCents } from '@/lib/money';
+import { formatNumber } from '@/lib/text';
 import type { SalesReport } from '@/services/generated';
 
 export function SalesMetrics({ report }: { report: SalesReport }): ReactNode {
@@ -33,14 +34,14 @@ export function SalesMetrics({ report }: { report: SalesReport }): ReactNode {
           icon="receipt-outline"
           tone="info"
           label="Orders"
-          value={orderCount.toLocaleString('en-US')}
+          value={formatNumber(orderCount)}
           isIconHidden={isNarrow}
         />
         <MetricCard
           icon="close-circle-outline"
           tone="danger"
           label="No-shows"
-          value={noShowCount.toLocaleString('en-US')}
+          value={formatNumber(noShowCount)}
           isIconHidden={isNarrow}
         />
       </View>

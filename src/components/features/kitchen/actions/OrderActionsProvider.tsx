@@ -4,7 +4,7 @@ import { usePlatform } from '@/context/PlatformContext';
 import { useToast } from '@/context/ToastContext';
 import { useUpdateOrder } from '@/hooks/useStaffOrders';
 import { buildAdvanceRequest } from '@/lib/kitchen/orderActions';
-import { describeOrderUpdateError } from '@/services/staffOrders';
+import { describeOrderUpdateError } from '@/services/orderErrorMessages';
 
 import { GroupActionSheet } from './GroupActionSheet';
 import { GroupMenuSheet } from './GroupMenuSheet';

@@ -10,7 +10,7 @@ import { useSchedule } from '@/hooks/useAvailability';
 import { describeNoShowRestriction } from '@/lib/kitchen/kitchenSchedule';
 import { isOrderUnprepared } from '@/lib/kitchen/staffOrders';
 import { formatFullName, isOrderUnfinished } from '@/lib/orders/orders';
-import { formatTime, getTimeOfDay } from '@/lib/time';
+import { formatInstant } from '@/lib/time';
 import type { Order } from '@/services/generated';
 
 import { useOrderActions } from './OrderActionsContext';
@@ -28,7 +28,7 @@ export function OrderMenuSheet({ order }: { order: Order }): ReactNode {
       onClose={closeSheet}
     >
       <Text color="textSecondary">
-        {`${formatFullName(order)} · ordered at ${formatTime(getTimeOfDay(order.createdAt))}`}
+        {`${formatFullName(order)} · ordered at ${formatInstant(order.createdAt)}`}
       </Text>
       <View>
         {!isOrderUnprepared(order) && (

@@ -4,11 +4,10 @@ import { PaymentMethodPicker } from '@/components/features/orders/PaymentMethodP
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useUpdateOrder } from '@/hooks/useStaffOrders';
 import { GROUP_ACTIONS } from '@/lib/kitchen/groupActions';
-import { getEffectivePaymentMethod } from '@/lib/kitchen/staffOrders';
 import { formatCents } from '@/lib/money';
-import { formatFullName } from '@/lib/orders/orders';
+import { formatFullName, getEffectivePaymentMethod } from '@/lib/orders/orders';
 import type { Order } from '@/services/generated';
-import { describeOrderUpdateError } from '@/services/staffOrders';
+import { describeOrderUpdateError } from '@/services/orderErrorMessages';
 
 import { CancellationSheet } from './CancellationSheet';
 import { useOrderActions } from './OrderActionsContext';

@@ -6,9 +6,9 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { PAYMENT_METHOD_LABELS } from '@/constants/labels';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
-import { formatPickupTime, getEffectivePaymentMethod } from '@/lib/kitchen/staffOrders';
+import { formatPickupTime } from '@/lib/kitchen/staffOrders';
 import { formatCents } from '@/lib/money';
-import { formatFullName } from '@/lib/orders/orders';
+import { formatFullName, getEffectivePaymentMethod } from '@/lib/orders/orders';
 
 import { OrderContents } from '../OrderContents';
 import { OrderNumberTile } from '../OrderNumberTile';

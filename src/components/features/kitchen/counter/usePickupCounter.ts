@@ -4,7 +4,7 @@ import { usePlatform } from '@/context/PlatformContext';
 import { useUpdateOrder } from '@/hooks/useStaffOrders';
 import { buildAdvanceRequest } from '@/lib/kitchen/orderActions';
 import type { Order, PaymentMethod } from '@/services/generated';
-import { describeOrderUpdateError } from '@/services/staffOrders';
+import { describeOrderUpdateError } from '@/services/orderErrorMessages';
 
 import { useOrderLookup, type OrderLookup, type OrderLookupInput } from './useOrderLookup';
 
