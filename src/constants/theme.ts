@@ -109,3 +109,5 @@ export const PAGE_MARGIN = 16;
 export const MAX_CONTENT_WIDTH = 680;
 export const TAB_BAR_HEIGHT = 62;
 export const ANIMATION_DURATION_MS = 200;
+
+export const LIST_CONTENT_STYLE = { paddingHorizontal: PAGE_MARGIN, paddingBottom: PAGE_MARGIN };

@@ -47,7 +47,7 @@ export function DeleteSheet<Variables>({
   return (
     <ConfirmSheet
       {...textProps}
-      errorMessage={mutation.error ? describeError(mutation.error) : undefined}
+      errorMessage={mutation.error && describeError(mutation.error)}
       isLoading={mutation.isPending}
       onConfirm={deleteResource}
       onClose={closeSheet}

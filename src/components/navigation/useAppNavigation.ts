@@ -7,7 +7,7 @@ import { useCallback } from 'react';
 
 import type { MenuTarget } from '@/lib/menu/menuSections';
 
-import type { RootStackParams, StudentTabParams } from './routes';
+import type { MenuEditorSection, RootStackParams, StudentTabParams } from './routes';
 
 /** Works in any screen or sheet. */
 export function useAppNavigation(): NavigationProp<RootStackParams> {
@@ -27,4 +27,16 @@ export function useOpenStudentTab(): (tab: NavigatorScreenParams<StudentTabParam
 export function useOpenMenu(): (target: MenuTarget) => void {
   const openStudentTab = useOpenStudentTab();
   return (target) => openStudentTab({ screen: 'Menu', params: { target } });
+}
+
+export function useOpenOrderDetail(): (orderId: string) => void {
+  const navigation = useAppNavigation();
+  return useCallback((orderId) => navigation.navigate('OrderDetail', { orderId }), [navigation]);
+}
+
+/** Returns a function that opens `section` and closes every screen above the staff tabs. */
+export function useOpenMenuEditor(): (section: MenuEditorSection) => void {
+  const navigation = useAppNavigation();
+  return (section) =>
+    navigation.navigate('Staff', { screen: 'MenuEditor', params: { section } }, { pop: true });
 }

@@ -11,7 +11,7 @@ type ConfirmSheetProps = PropsWithChildren<{
   confirmLabel: string;
   confirmVariant?: ButtonVariant;
   cancelLabel?: string;
-  errorMessage?: string;
+  errorMessage?: string | null;
   isLoading?: boolean;
   onConfirm: () => void;
   onClose: () => void;
@@ -23,7 +23,7 @@ export function ConfirmSheet({
   confirmLabel,
   confirmVariant = 'danger',
   cancelLabel = 'Go back',
-  errorMessage,
+  errorMessage = null,
   isLoading = false,
   onConfirm,
   onClose,
@@ -36,7 +36,7 @@ export function ConfirmSheet({
       onClose={onClose}
       footer={
         <>
-          {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+          {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
           <Button
             label={confirmLabel}
             variant={confirmVariant}

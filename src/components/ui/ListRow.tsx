@@ -4,6 +4,7 @@ import { ActivityIndicator, Pressable, View } from 'react-native';
 import type { ColorName, Tone } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 
+import { DisclosureIcon } from './DisclosureIcon';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -66,7 +67,7 @@ export function ListRow({
         </Text>
       )}
       {isLoading && <ActivityIndicator color={colors.textTertiary} aria-hidden />}
-      {!isLoading && !isDisabled && <Icon name="chevron-forward" size={18} color="textTertiary" />}
+      {!isLoading && !isDisabled && <DisclosureIcon />}
     </Pressable>
   );
 }

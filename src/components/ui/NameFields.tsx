@@ -3,7 +3,7 @@ import type { FieldPathByValue, FieldValues, UseFormReturn } from 'react-hook-fo
 import { View } from 'react-native';
 
 import { FormTextField } from './FormTextField';
-import { FIRST_NAME_INPUT_PROPS, LAST_NAME_INPUT_PROPS } from './inputProps';
+import { NAME_INPUT_PROPS } from './inputProps';
 
 type NameFieldsProps<Values extends FieldValues, Output> = Pick<
   UseFormReturn<Values, unknown, Output>,
@@ -11,26 +11,32 @@ type NameFieldsProps<Values extends FieldValues, Output> = Pick<
 > & {
   /** `next` is the field that the last name's return key focuses. */
   paths: Record<'first' | 'last' | 'next', FieldPathByValue<Values, string>>;
+  isAutofillEnabled?: boolean;
 };
 
 export function NameFields<Values extends FieldValues, Output>({
   control,
   setFocus,
   paths,
+  isAutofillEnabled = true,
 }: NameFieldsProps<Values, Output>): ReactNode {
   return (
     <View className="flex-row gap-3">
       <FormTextField
         control={control}
         name={paths.first}
-        {...FIRST_NAME_INPUT_PROPS}
+        label="First name"
+        {...NAME_INPUT_PROPS}
+        autoComplete={isAutofillEnabled ? 'given-name' : 'off'}
         onSubmitEditing={() => setFocus(paths.last)}
         className="flex-1"
       />
       <FormTextField
         control={control}
         name={paths.last}
-        {...LAST_NAME_INPUT_PROPS}
+        label="Last name"
+        {...NAME_INPUT_PROPS}
+        autoComplete={isAutofillEnabled ? 'family-name' : 'off'}
         onSubmitEditing={() => setFocus(paths.next)}
         className="flex-1"
       />

@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { GradientView } from '@/components/ui/GradientView';
 import { Illustration } from '@/components/ui/Illustration';
 import { FOOD_ILLUSTRATIONS } from '@/constants/foodIllustrations';
 import { ILLUSTRATIONS } from '@/constants/illustrations';
-
-/** Below this window height, the full-size hero would push "Log in" off the screen. */
-const MIN_FULL_SIZE_HEIGHT = 700;
+import { useIsShortLayout } from '@/hooks/useIsShortLayout';
 
 export function AccountHero(): ReactNode {
-  const scale = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT ? 0.5 : 1;
+  const scale = useIsShortLayout() ? 0.5 : 1;
   return (
     <GradientView
       className="flex-row items-center justify-center gap-1 rounded-sheet"

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { OrderSummary } from '@/components/features/orders/OrderSummary';
-import { useOpenOrderDetail } from '@/components/features/orders/useOpenOrderDetail';
+import { useOpenOrderDetail } from '@/components/navigation/useAppNavigation';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';

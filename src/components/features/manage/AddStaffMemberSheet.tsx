@@ -1,16 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { FormField } from '@/components/ui/FormField';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
-import {
-  EMAIL_INPUT_PROPS,
-  FIRST_NAME_INPUT_PROPS,
-  LAST_NAME_INPUT_PROPS,
-} from '@/components/ui/inputProps';
+import { EMAIL_INPUT_PROPS } from '@/components/ui/inputProps';
+import { NameFields } from '@/components/ui/NameFields';
 import { useAddStaffMember } from '@/hooks/useStaffMembers';
 import { useSuccessToast } from '@/hooks/useSuccessToast';
 import { buildStaffMemberSchema } from '@/schemas/staffMember';
@@ -18,9 +14,6 @@ import { describeError } from '@/services/errorMessages';
 import type { StaffMemberCreate, User } from '@/services/generated';
 
 import { RolePicker } from './RolePicker';
-
-// Autofill would offer the manager's own details.
-const AUTO_COMPLETE = 'off';
 
 export function AddStaffMemberSheet({
   members,
@@ -46,30 +39,19 @@ export function AddStaffMemberSheet({
       onSubmit={handleSubmit((fields) => addMutation.mutate(fields, { onSuccess }))}
       onClose={onClose}
     >
-      <View className="flex-row gap-3">
-        <FormTextField
-          {...FIRST_NAME_INPUT_PROPS}
-          control={control}
-          name="firstName"
-          autoComplete={AUTO_COMPLETE}
-          className="flex-1"
-          onSubmitEditing={() => setFocus('lastName')}
-        />
-        <FormTextField
-          {...LAST_NAME_INPUT_PROPS}
-          control={control}
-          name="lastName"
-          autoComplete={AUTO_COMPLETE}
-          className="flex-1"
-          onSubmitEditing={() => setFocus('email')}
-        />
-      </View>
+      {/* Autofill would offer the manager's own name and email. */}
+      <NameFields
+        control={control}
+        setFocus={setFocus}
+        paths={{ first: 'firstName', last: 'lastName', next: 'email' }}
+        isAutofillEnabled={false}
+      />
       <FormTextField
         {...EMAIL_INPUT_PROPS}
         control={control}
         name="email"
         hint="Any address works. They use it to log in from the Account tab."
-        autoComplete={AUTO_COMPLETE}
+        autoComplete="off"
         returnKeyType="done"
       />
       <FormField

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useAppNavigation } from '@/components/navigation/useAppNavigation';
-import { useOpenMenuEditor } from '@/components/navigation/useOpenMenuEditor';
+import { useAppNavigation, useOpenMenuEditor } from '@/components/navigation/useAppNavigation';
 import { Notice } from '@/components/ui/Notice';
 import { useSchedule } from '@/hooks/useAvailability';
 import { useMenu } from '@/hooks/useMenu';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
-import { Icon } from '@/components/ui/Icon';
+import { DisclosureIcon } from '@/components/ui/DisclosureIcon';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { ROLE_LABELS } from '@/constants/labels';
@@ -40,7 +40,7 @@ export function StaffMemberRow({
           {member.email}
         </Text>
       </View>
-      <Icon name="chevron-forward" size={18} color="textTertiary" />
+      <DisclosureIcon />
     </Pressable>
   );
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 import { ILLUSTRATIONS } from '@/constants/illustrations';
-import { PAGE_MARGIN } from '@/constants/theme';
+import { LIST_CONTENT_STYLE } from '@/constants/theme';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { buildEditorRows, type EditorItemRow, type EditorRow } from '@/lib/manage/menuEditorRows';
 import type { Category, StaffMenu } from '@/services/generated';
@@ -59,7 +59,7 @@ export function GroupedItemList({
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
-        contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: PAGE_MARGIN }}
+        contentContainerStyle={LIST_CONTENT_STYLE}
       />
     </View>
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PressableCard } from '@/components/ui/Card';
+import { DisclosureIcon } from '@/components/ui/DisclosureIcon';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/lib/dates';
@@ -47,7 +48,7 @@ export function SpecialDayRow({
       {special && selection ? (
         <>
           <ItemSummary {...selection} detail={special.note} />
-          <Icon name="chevron-forward" size={18} color="textTertiary" />
+          <DisclosureIcon />
         </>
       ) : (
         <View className="min-h-14 flex-1 flex-row items-center justify-center gap-1.5 rounded-control border-[1.5px] border-dashed border-border px-2">

@@ -7,7 +7,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { PAGE_MARGIN } from '@/constants/theme';
+import { LIST_CONTENT_STYLE } from '@/constants/theme';
 import {
   describeNewCategories,
   getInitialOutcome,
@@ -81,7 +81,7 @@ export function ImportPreview({
         </Text>
       }
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: PAGE_MARGIN }}
+      contentContainerStyle={LIST_CONTENT_STYLE}
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
-import { useOpenMenuEditor } from '@/components/navigation/useOpenMenuEditor';
+import { useOpenMenuEditor } from '@/components/navigation/useAppNavigation';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';

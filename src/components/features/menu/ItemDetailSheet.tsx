@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Heading';
@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { DIETARY_TAG_LABELS } from '@/constants/labels';
 import { useSchedule } from '@/hooks/useAvailability';
+import { useIsShortLayout } from '@/hooks/useIsShortLayout';
 import { useToday } from '@/hooks/useToday';
 import { getItemRestriction, getRemainingStock } from '@/lib/menu/itemAvailability';
 import { describeItemSpecial } from '@/lib/menu/specials';
@@ -22,15 +23,12 @@ import { ItemImage } from './ItemImage';
 import { MealPeriodPills } from './MealPeriodPills';
 import { useAddToCart } from './useAddToCart';
 
-/** On a shorter window, the full-size picture would push the allergens out of view. */
-const MIN_TALL_WINDOW_HEIGHT = 700;
-
 type ItemDetailSheetProps = { menu: Menu; item: MenuItem; onClose: () => void };
 
 export function ItemDetailSheet({ menu, item, onClose }: ItemDetailSheetProps): ReactNode {
   const schedule = useSchedule();
   const addToCart = useAddToCart(menu, schedule);
-  const isWindowTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isShort = useIsShortLayout();
   const specialText = describeItemSpecial(menu, item.id, useToday());
   const restriction = getItemRestriction(item, menu.specials, schedule);
   const remainingStock = getRemainingStock(item.id, schedule);
@@ -57,7 +55,7 @@ export function ItemDetailSheet({ menu, item, onClose }: ItemDetailSheetProps): 
       <ItemImage
         item={item}
         variant="banner"
-        size={isWindowTall ? 200 : 112}
+        size={isShort ? 112 : 200}
         isDimmed={restriction?.kind === 'sold_out'}
       />
       <View className="gap-2">

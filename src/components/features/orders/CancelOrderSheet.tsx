@@ -27,7 +27,7 @@ export function CancelOrderSheet({ order, onClose }: CancelOrderSheetProps): Rea
       message={`The kitchen won't make your ${summarizeOrderLines(order.lines)}. This can't be undone.`}
       confirmLabel="Yes, cancel it"
       cancelLabel="Keep my order"
-      errorMessage={cancellation.error ? describeError(cancellation.error) : undefined}
+      errorMessage={cancellation.error && describeError(cancellation.error)}
       isLoading={cancellation.isPending}
       onConfirm={() => cancellation.mutate(order.id, { onSuccess: onClose, onError: handleError })}
       onClose={onClose}

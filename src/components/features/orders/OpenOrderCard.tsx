@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useOpenOrderDetail } from '@/components/navigation/useAppNavigation';
 import { PressableCard } from '@/components/ui/Card';
+import { DisclosureIcon } from '@/components/ui/DisclosureIcon';
 import { GradientView } from '@/components/ui/GradientView';
-import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { MEAL_PERIOD_LABELS } from '@/constants/labels';
 import { ORDER_APPEARANCES } from '@/constants/orderAppearances';
@@ -12,7 +13,6 @@ import { describeOrderStatus } from '@/lib/orders/ticket';
 import type { Order } from '@/services/generated';
 
 import { OrderProgress } from './OrderProgress';
-import { useOpenOrderDetail } from './useOpenOrderDetail';
 
 export function OpenOrderCard({ order }: { order: Order }): ReactNode {
   const openOrderDetail = useOpenOrderDetail();
@@ -40,7 +40,7 @@ export function OpenOrderCard({ order }: { order: Order }): ReactNode {
             {pickup}
           </Text>
         </View>
-        <Icon name="chevron-forward" size={18} color="textTertiary" />
+        <DisclosureIcon />
       </View>
       <OrderProgress status={order.status} />
     </PressableCard>

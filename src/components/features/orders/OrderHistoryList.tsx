@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CardSegment } from '@/components/ui/CardSegment';
 import { Notice } from '@/components/ui/Notice';
-import { PAGE_MARGIN } from '@/constants/theme';
+import { LIST_CONTENT_STYLE } from '@/constants/theme';
 import { useMyOrders } from '@/hooks/useMyOrders';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useToday } from '@/hooks/useToday';
@@ -48,11 +48,7 @@ export function OrderHistoryList({ orders }: { orders: Order[] }): ReactNode {
       ListFooterComponent={hasNextPage ? nextPageState : null}
       onEndReached={loadNextPage}
       refreshControl={refreshControl}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={LIST_CONTENT_STYLE}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: PAGE_MARGIN, paddingBottom: PAGE_MARGIN },
-});

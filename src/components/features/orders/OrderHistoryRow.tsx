@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
+import { useOpenOrderDetail } from '@/components/navigation/useAppNavigation';
+
 import { OrderSummary, type OrderSummaryProps } from './OrderSummary';
-import { useOpenOrderDetail } from './useOpenOrderDetail';
 
 export const OrderHistoryRow = memo(function OrderHistoryRow({
   order,

@@ -1,12 +1,11 @@
 import { useEffect, useRef } from 'react';
 
+import { useOpenOrderDetail } from '@/components/navigation/useAppNavigation';
 import { usePlatform } from '@/context/PlatformContext';
 import { useToast } from '@/context/ToastContext';
 import { useMyOrders } from '@/hooks/useMyOrders';
 import { useToday } from '@/hooks/useToday';
 import { listStatusChanges } from '@/lib/orders/orders';
-
-import { useOpenOrderDetail } from './useOpenOrderDetail';
 
 /** Announces on any screen that one of today's orders is ready, or cancelled by the kitchen. */
 export function useOrderStatusToasts(): void {

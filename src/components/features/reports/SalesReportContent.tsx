@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { QueryContent } from '@/components/layout/QueryContent';
-import { useOpenMenuEditor } from '@/components/navigation/useOpenMenuEditor';
+import { useOpenMenuEditor } from '@/components/navigation/useAppNavigation';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';

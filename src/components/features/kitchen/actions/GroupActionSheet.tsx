@@ -61,7 +61,7 @@ export function GroupActionSheet({
       message={groupTitle && !isExtended ? `${groupTitle}. ${warning}` : warning}
       confirmLabel={command}
       confirmVariant={bulkAction === 'advance' ? 'primary' : 'danger'}
-      errorMessage={error ? describeError(error) : undefined}
+      errorMessage={error && describeError(error)}
       isLoading={isPending}
       onConfirm={(reason?: string) =>
         updateOrders(

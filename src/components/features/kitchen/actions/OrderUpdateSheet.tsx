@@ -25,7 +25,7 @@ export function OrderUpdateSheet({ name, order }: OrderUpdateSheetProps): ReactN
   const total = formatCents(order.totalCents);
   const sheetProps = {
     isLoading: isPending,
-    errorMessage: error ? describeOrderUpdateError(error, order) : undefined,
+    errorMessage: error && describeOrderUpdateError(error, order),
     onClose: closeSheet,
   };
 

@@ -8,7 +8,7 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ILLUSTRATIONS } from '@/constants/illustrations';
-import { PAGE_MARGIN } from '@/constants/theme';
+import { LIST_CONTENT_STYLE } from '@/constants/theme';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { calculatePrepTotals } from '@/lib/kitchen/prepTotals';
 import { formatPickupTime, groupByPickupTime } from '@/lib/kitchen/staffOrders';
@@ -70,7 +70,7 @@ export function PrepTotals({ periodOrders }: { periodOrders: Order[] }): ReactNo
             maintainVisibleContentPosition={{ disabled: true }}
             refreshControl={refreshControl}
             tabIndex={0}
-            contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: PAGE_MARGIN }}
+            contentContainerStyle={LIST_CONTENT_STYLE}
           />
         )}
       </View>
