@@ -52,8 +52,10 @@ export class ControllableServer extends InMemoryServer {
   override async handleRequest(request: ApiRequest): Promise<ApiResponse> {
     if (!this.isOnline) throw buildNetworkError();
     this.requests.push(request);
-    const [, stub] = [...this.stubs].find(([route]) => matchesRoute(request, route)) ?? [];
-    return stub ? stub(request) : super.handleRequest(request);
+    for (const [route, stub] of this.stubs) {
+      if (matchesRoute(request, route)) return stub(request);
+    }
+    return super.handleRequest(request);
   }
 
   override openEventSocket(handlers: EventSocketHandlers): EventSocket {

@@ -3,8 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { fillField } from './formActions';
 import { flushUpdates } from './timers';
 
-export async function searchMenu(query: string) {
-  await fillField('Search the menu', query);
+export async function searchMenu(searchText: string) {
+  await fillField('Search the menu', searchText);
 }
 
 export function getAddButton(itemName: string) {

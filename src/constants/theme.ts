@@ -9,7 +9,7 @@ const SCHEME_INDEPENDENT_COLORS = {
   warningIndicator: '#F59E0B',
   neutralIndicator: '#8A99AF',
   gradientHighlight: '#FFFFFF1F',
-  // Scanners need dark modules on a light ground in both schemes.
+  // Scanners need dark modules on a light background in both schemes.
   qrForeground: '#111827',
   qrBackground: '#FFFFFF',
 };

@@ -33,7 +33,7 @@ export function useIsCreatingOrder(): boolean {
   return useIsMutating({ mutationKey: CREATE_ORDER_MUTATION_KEY }) > 0;
 }
 
-/** Sends an order once, with an idempotency key that is on disk before the request leaves. */
+/** Stores the idempotency key before it sends the request, and never retries by itself. */
 export function useCreateOrder(): ApiMutation<OrderAttempt, Order> {
   const api = useApiClient();
   const isSignedIn = useIsSignedIn();
@@ -42,7 +42,7 @@ export function useCreateOrder(): ApiMutation<OrderAttempt, Order> {
   const cacheOrder = useCacheOrder();
   const resolvePendingOrder = useResolvePendingOrder();
 
-  async function sendAttempt({ request, serviceDate }: OrderAttempt): Promise<Order> {
+  async function createIdempotentOrder({ request, serviceDate }: OrderAttempt): Promise<Order> {
     const previous = selectPendingOrder(store.getState());
     const idempotencyKey = previous.idempotencyKey ?? randomUUID();
     const pendingOrder = { idempotencyKey, unansweredAttempt: { serviceDate, isSignedIn } };
@@ -60,7 +60,7 @@ export function useCreateOrder(): ApiMutation<OrderAttempt, Order> {
 
   return useMutation({
     mutationKey: CREATE_ORDER_MUTATION_KEY,
-    mutationFn: sendAttempt,
+    mutationFn: createIdempotentOrder,
     onSuccess: async (order) => {
       await cacheOrder(order);
       resolvePendingOrder(order, { shouldClearCart: true });

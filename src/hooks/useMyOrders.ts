@@ -35,19 +35,18 @@ export function useMyOrders(refetchInterval?: number): UseInfiniteQueryResult<Or
   });
 }
 
+function keepFirstPage(data: OrderPages | undefined): OrderPages | undefined {
+  return data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+}
+
 /** Drops all but the first page on unmount, because each refetch requests every loaded page. */
 export function useOrderPageCleanup(): void {
   const queryClient = useQueryClient();
-  useEffect(
-    () => () => {
-      queryClient.setQueriesData<OrderPages>(
-        { queryKey: MY_ORDERS_QUERY_KEY },
-        (data) =>
-          data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
-      );
-    },
-    [queryClient],
-  );
+  useEffect(() => {
+    return () => {
+      queryClient.setQueriesData({ queryKey: MY_ORDERS_QUERY_KEY }, keepFirstPage);
+    };
+  }, [queryClient]);
 }
 
 function upsertOrder(data: OrderPages, order: Order): OrderPages {

@@ -12,9 +12,12 @@ export function coalesceCalls(task: () => Promise<unknown>, intervalMs: number):
   }
 
   function requestRun(): void {
-    hasPendingCall = isBusy;
-    if (isBusy) return;
+    if (isBusy) {
+      hasPendingCall = true;
+      return;
+    }
     isBusy = true;
+    hasPendingCall = false;
     void task().finally(() => setTimeout(endInterval, intervalMs));
   }
 

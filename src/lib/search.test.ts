@@ -2,20 +2,20 @@ import { filterBySearch } from './search';
 
 const NAMES = ['Jalapeño Poppers', 'Phở Đặc Biệt', 'Chef’s Salad (large)', '김밥', 'Creme Brulee'];
 
-function searchNames(query: string) {
-  return filterBySearch(NAMES, query, (name) => name);
+function searchNames(searchText: string) {
+  return filterBySearch(NAMES, searchText, (name) => name);
 }
 
 it.each([
   ['letter case', 'POPPERS', 'Jalapeño Poppers'],
   ['accents in the text', 'jalapeno', 'Jalapeño Poppers'],
-  ['accents in the query', 'crème', 'Creme Brulee'],
+  ['accents in the search text', 'crème', 'Creme Brulee'],
   ['combining marks', 'jalapen\u0303o', 'Jalapeño Poppers'],
   ['strokes and stacked accents', 'pho dac', 'Phở Đặc Biệt'],
   ['the kind of apostrophe', "chef's", 'Chef’s Salad (large)'],
   ['word order and extra spaces', ' poppers  jala ', 'Jalapeño Poppers'],
-])('ignores %s', (_difference, query, expectedName) => {
-  expect(searchNames(query)).toEqual([expectedName]);
+])('ignores %s', (_difference, searchText, expectedName) => {
+  expect(searchNames(searchText)).toEqual([expectedName]);
 });
 
 it('matches text in another script', () => {
@@ -30,6 +30,6 @@ it('requires every word to match', () => {
   expect(searchNames('jalapeno salad')).toEqual([]);
 });
 
-it('keeps every entry for a blank query', () => {
+it('keeps every entry for a blank search text', () => {
   expect(searchNames('  ')).toBe(NAMES);
 });

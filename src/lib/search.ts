@@ -11,13 +11,13 @@ function normalizeForSearch(text: string): string {
   return text.toLowerCase().replace(NON_ASCII_CHARACTER, removeAccents);
 }
 
-/** Keeps the entries whose text contains every word of `query`, ignoring case and accents. */
+/** Keeps the entries whose text contains every word of `searchText`, ignoring case and accents. */
 export function filterBySearch<Entry>(
   entries: Entry[],
-  query: string,
+  searchText: string,
   getText: (entry: Entry) => string,
 ): Entry[] {
-  const words = normalizeForSearch(query).split(/\s+/).filter(Boolean);
+  const words = normalizeForSearch(searchText).split(/\s+/).filter(Boolean);
   if (words.length === 0) return entries;
   return entries.filter((entry) => {
     const text = normalizeForSearch(getText(entry));

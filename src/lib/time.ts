@@ -16,8 +16,8 @@ export type SchoolTime = { date: string; timeOfDay: string };
 
 /** Converts `epochMs` using the UTC offset of `schoolInstant`. */
 export function convertToSchoolTime(epochMs: number, schoolInstant: string): SchoolTime {
-  const utcOffsetMs =
-    Date.parse(schoolInstant.replace(/[+-]\d\d:\d\d$/, 'Z')) - Date.parse(schoolInstant);
+  const wallClockAsUtc = schoolInstant.replace(/[+-]\d\d:\d\d$/, 'Z');
+  const utcOffsetMs = Date.parse(wallClockAsUtc) - Date.parse(schoolInstant);
   const localInstant = new Date(epochMs + utcOffsetMs).toISOString();
   return {
     date: localInstant.slice(0, 'YYYY-MM-DD'.length),

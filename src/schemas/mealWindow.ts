@@ -55,7 +55,7 @@ export const mealWindowSchema = z
   }));
 
 export type MealWindowFormValues = z.input<typeof mealWindowSchema>;
-export type MealWindowFields = z.output<typeof mealWindowSchema>;
+export type MealWindowFormOutput = z.output<typeof mealWindowSchema>;
 
 export function buildMealWindowFormValues(mealWindow: MealWindow): MealWindowFormValues {
   const { orderOpen, orderCutoff, pickupStart, pickupEnd, slotMinutes, slotCapacity } = mealWindow;

@@ -56,7 +56,7 @@ export const menuItemSchema = z
   }));
 
 export type MenuItemFormValues = z.input<typeof menuItemSchema>;
-export type MenuItemFields = z.output<typeof menuItemSchema>;
+export type MenuItemFormOutput = z.output<typeof menuItemSchema>;
 
 export function buildMenuItemFormValues(item: Partial<MenuItem> = {}): MenuItemFormValues {
   return {

@@ -16,5 +16,5 @@ export const orderFormSchema = z.object({
   isStudent: z.boolean().refine((isStudent) => isStudent, "Confirm that you're a student here"),
 });
 
-export type OrderFormInput = z.input<typeof orderFormSchema>;
+export type OrderFormValues = z.input<typeof orderFormSchema>;
 export type OrderFormOutput = z.output<typeof orderFormSchema>;

@@ -6,7 +6,7 @@ import { SpecialsSkeleton } from '@/components/features/home/SpecialsSkeleton';
 import { WeeklySpecials } from '@/components/features/home/WeeklySpecials';
 import { OrderingClosedNotice } from '@/components/features/menu/OrderingClosedNotice';
 import { OpenOrderCards } from '@/components/features/orders/OpenOrderCards';
-import { OrderAgainCard } from '@/components/features/orders/OrderAgainCard';
+import { ReorderCard } from '@/components/features/orders/ReorderCard';
 import { QueryContent } from '@/components/layout/QueryContent';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
@@ -34,7 +34,7 @@ export function HomeScreen(): ReactNode {
           icon="easel-outline"
           message="Check the cafeteria whiteboard to confirm today's special."
         />
-        <OrderAgainCard />
+        <ReorderCard />
       </ScreenScrollView>
     </Screen>
   );

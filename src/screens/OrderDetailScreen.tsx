@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { OrderAgainButton } from '@/components/features/orders/OrderAgainButton';
 import { OrderLoader } from '@/components/features/orders/OrderLoader';
+import { ReorderButton } from '@/components/features/orders/ReorderButton';
 import { Ticket } from '@/components/features/orders/Ticket';
 import type { RootScreenProps } from '@/components/navigation/routes';
 import { Button } from '@/components/ui/Button';
@@ -20,7 +20,7 @@ export function OrderDetailScreen({
           order={order}
           footer={
             isOrderPast(order, today) ? (
-              <OrderAgainButton order={order} label="Order again" icon="repeat" />
+              <ReorderButton order={order} label="Order again" icon="repeat" />
             ) : (
               <Button label="Done" variant="tonal" onPress={navigation.goBack} />
             )

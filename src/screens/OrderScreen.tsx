@@ -27,5 +27,6 @@ function OrderDraft(): ReactNode {
 }
 
 export function OrderScreen(): ReactNode {
-  return <OrderDraft key={useAppSelector(selectCartGeneration)} />;
+  const cartGeneration = useAppSelector(selectCartGeneration);
+  return <OrderDraft key={cartGeneration} />;
 }

@@ -55,9 +55,15 @@ export function subscribeToEvents(options: EventSubscriptionOptions): Unsubscrib
   function openSocket(): void {
     // A socket can still call its handlers after it has been replaced.
     const socket: EventSocket = options.openEventSocket({
-      onOpen: () => socket === activeSocket && socket.send(JSON.stringify({ token, deviceId })),
-      onMessage: (data) => socket === activeSocket && handleMessage(data),
-      onClose: (code) => socket === activeSocket && handleClose(code),
+      onOpen: () => {
+        if (socket === activeSocket) socket.send(JSON.stringify({ token, deviceId }));
+      },
+      onMessage: (data) => {
+        if (socket === activeSocket) handleMessage(data);
+      },
+      onClose: (code) => {
+        if (socket === activeSocket) handleClose(code);
+      },
     });
     activeSocket = socket;
     timeoutId = setTimeout(scheduleReconnect, HANDSHAKE_TIMEOUT_MS);

@@ -5,12 +5,10 @@ import { DiscardChangesSheet } from '@/components/ui/DiscardChangesSheet';
 
 import { useAppNavigation } from './useAppNavigation';
 
+type UnsavedChangesGuardProps = { hasUnsavedChanges: boolean };
+
 /** Asks before the back button or a swipe closes a screen that has unsaved changes. */
-export function UnsavedChangesGuard({
-  hasUnsavedChanges,
-}: {
-  hasUnsavedChanges: boolean;
-}): ReactNode {
+export function UnsavedChangesGuard({ hasUnsavedChanges }: UnsavedChangesGuardProps): ReactNode {
   const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));

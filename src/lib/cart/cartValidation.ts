@@ -8,7 +8,7 @@ import type { CartLine } from './cart';
 /** Why a cart line prevents sending. `message` is shown on the line. */
 export type LineError = { kind: 'unavailable' | 'meal_period' | 'stock'; message: string };
 
-export type CartContext = {
+export type CartValidationContext = {
   menu: Menu | undefined;
   schedule: Schedule | null;
   mealPeriod: MealPeriod | null;
@@ -18,7 +18,7 @@ export type CartContext = {
 
 function isLineUnavailable(
   menuItemId: string,
-  { menu, schedule, rejection }: CartContext,
+  { menu, schedule, rejection }: CartValidationContext,
 ): boolean {
   if (rejection?.code === 'sold_out' && rejection.menuItemIds.includes(menuItemId)) return true;
   if (!menu) return false;
@@ -28,7 +28,11 @@ function isLineUnavailable(
   return restriction !== null && restriction.kind !== 'closed';
 }
 
-function isLineServed(menuItemId: string, period: MealPeriod, context: CartContext): boolean {
+function isLineServed(
+  menuItemId: string,
+  period: MealPeriod,
+  context: CartValidationContext,
+): boolean {
   const { menu, rejection } = context;
   if (rejection?.code === 'meal_period_mismatch')
     return !rejection.menuItemIds.includes(menuItemId);
@@ -38,13 +42,13 @@ function isLineServed(menuItemId: string, period: MealPeriod, context: CartConte
 /** Returns null for an item without a daily stock. */
 export function getLineStock(
   menuItemId: string,
-  { schedule, rejection }: CartContext,
+  { schedule, rejection }: CartValidationContext,
 ): number | null {
   const rejectedStock = rejection?.code === 'insufficient_stock' ? rejection.remainingStock : {};
   return rejectedStock[menuItemId] ?? getRemainingStock(menuItemId, schedule);
 }
 
-export function getLineError(line: CartLine, context: CartContext): LineError | null {
+export function getLineError(line: CartLine, context: CartValidationContext): LineError | null {
   const { mealPeriod } = context;
   if (isLineUnavailable(line.menuItemId, context)) {
     return { kind: 'unavailable', message: 'No longer available' };
@@ -61,7 +65,10 @@ export function getLineError(line: CartLine, context: CartContext): LineError | 
 }
 
 /** Says what must change before `lines` can be sent. Returns null if nothing must. */
-export function describeCartError(lines: CartLine[], context: CartContext): string | null {
+export function describeCartError(
+  lines: CartLine[],
+  context: CartValidationContext,
+): string | null {
   const errorKinds = lines.map((line) => getLineError(line, context)?.kind);
   const unavailableCount = errorKinds.filter((kind) => kind === 'unavailable').length;
   if (unavailableCount > 0) {

@@ -2,9 +2,9 @@ import { listOpenPeriods } from '@/lib/schedule/schedule';
 import type { ApiErrorBody, Order } from '@/services/generated';
 
 import type { CartLine } from './cart';
-import { describeCartError, type CartContext } from './cartValidation';
+import { describeCartError, type CartValidationContext } from './cartValidation';
 
-type CheckoutState = Omit<CartContext, 'rejection'> & {
+type CheckoutState = Omit<CartValidationContext, 'rejection'> & {
   lines: CartLine[];
   openOrders: Order[];
   isSignedIn: boolean;

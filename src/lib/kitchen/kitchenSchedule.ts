@@ -23,7 +23,7 @@ function getUpcomingPickupEnd(
 /** Says why a ready `order` cannot be marked as a no-show yet. Returns null if it can. */
 export function describeNoShowRestriction(order: Order, schedule: Schedule | null): string | null {
   const endsAt = getUpcomingPickupEnd(order, schedule);
-  return endsAt && `Available once pickup ends at ${formatInstant(endsAt)}`;
+  return endsAt === null ? null : `Available once pickup ends at ${formatInstant(endsAt)}`;
 }
 
 export function isOrderLate(order: Order, schedule: Schedule | null): boolean {
@@ -34,6 +34,10 @@ export function isOrderLate(order: Order, schedule: Schedule | null): boolean {
 export function isOrderNew(order: Order, schedule: Schedule | null): boolean {
   if (schedule === null || order.status !== 'received') return false;
   return schedule.nowMs - Date.parse(order.createdAt) < NEW_ORDER_DURATION_MS;
+}
+
+function listPeriods(orders: Order[]): MealPeriod[] {
+  return MEAL_PERIODS.filter((period) => orders.some(({ mealPeriod }) => mealPeriod === period));
 }
 
 type WorkingPeriodOptions = {
@@ -70,8 +74,4 @@ export function selectWorkingPeriod({
     orderedPeriods.at(-1) ??
     'lunch'
   );
-}
-
-function listPeriods(orders: Order[]): MealPeriod[] {
-  return MEAL_PERIODS.filter((period) => orders.some(({ mealPeriod }) => mealPeriod === period));
 }

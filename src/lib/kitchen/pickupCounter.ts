@@ -26,7 +26,7 @@ export function describeOtherDayTicket({ orderNumber, serviceDate }: Order): str
   return `This is order ${orderNumber} from ${formatDate(serviceDate, 'long')}. Ask for today's ticket, or search by name.`;
 }
 
-/** Says why one of today's orders cannot be handed over. Returns null if it can. */
+/** Says why one of today's orders cannot be collected. Returns null if it can. */
 export function describeCollectionRestriction(order: Order): string | null {
   switch (order.status) {
     case 'ready':

@@ -43,7 +43,7 @@ function renderDocument(title: string, css: string, bodyHtml: string): string {
 }
 
 function renderSpecialRequest({ specialRequest }: Order): string {
-  return specialRequest && `<p class="request">${escapeHtml(specialRequest)}</p>`;
+  return specialRequest === '' ? '' : `<p class="request">${escapeHtml(specialRequest)}</p>`;
 }
 
 /** Omits the payment method, since other students see the bag. */

@@ -50,13 +50,13 @@ it.each([
   ['THAO nguyen', [14]],
   ["o'brien", [142]],
   ['7', []],
-])('searches for %j and finds orders %j', (query, expectedNumbers) => {
+])('searches for %j and finds orders %j', (searchText, expectedNumbers) => {
   const orders = [
     buildOrder({ orderNumber: 14, firstName: 'Thảo', lastName: 'Nguyễn' }),
     buildOrder({ orderNumber: 142, firstName: 'Zoë', lastName: 'O’Brien' }),
   ];
 
-  expect(listNumbers(searchOrders(orders, query))).toEqual(expectedNumbers);
+  expect(listNumbers(searchOrders(orders, searchText))).toEqual(expectedNumbers);
 });
 
 it.each<[Partial<Order>, string]>([

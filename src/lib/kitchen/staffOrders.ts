@@ -22,11 +22,13 @@ export function formatPickupTime({ pickupStartsAt }: Order): string {
   return formatShortInstant(pickupStartsAt);
 }
 
+function getOrderStage({ status }: Order): OrderStage {
+  return UNFINISHED_STAGES.find((stage) => stage === status) ?? 'done';
+}
+
 export function partitionByStage(orders: Order[]): Record<OrderStage, Order[]> {
   const stages: Record<OrderStage, Order[]> = { received: [], preparing: [], ready: [], done: [] };
-  for (const order of orders) {
-    stages[UNFINISHED_STAGES.find((stage) => stage === order.status) ?? 'done'].push(order);
-  }
+  for (const order of orders) stages[getOrderStage(order)].push(order);
   return stages;
 }
 
@@ -46,10 +48,10 @@ export function sortByLastName(orders: Order[]): Order[] {
 }
 
 /** Matches a whole order number, or any part of a name. */
-export function searchOrders(orders: Order[], query: string): Order[] {
-  const digits = /^#?(\d+)$/.exec(query.trim())?.[1];
+export function searchOrders(orders: Order[], searchText: string): Order[] {
+  const digits = /^#?(\d+)$/.exec(searchText.trim())?.[1];
   return digits === undefined
-    ? filterBySearch(orders, query, formatFullName)
+    ? filterBySearch(orders, searchText, formatFullName)
     : orders.filter(({ orderNumber }) => orderNumber === Number(digits));
 }
 
@@ -63,12 +65,9 @@ export function describeOrderOutcome(order: Order): string {
 
 /** Formats "1 new snack order and 2 new lunch orders", or "" for no orders. */
 export function describeNewOrders(orders: Order[]): string {
-  return formatList(
-    groupBy(orders, ({ mealPeriod }) => mealPeriod).map((group) =>
-      formatCount(
-        group.length,
-        `new ${MEAL_PERIOD_LABELS[group[0].mealPeriod].toLowerCase()} order`,
-      ),
-    ),
-  );
+  const counts = groupBy(orders, ({ mealPeriod }) => mealPeriod).map((group) => {
+    const periodName = MEAL_PERIOD_LABELS[group[0].mealPeriod].toLowerCase();
+    return formatCount(group.length, `new ${periodName} order`);
+  });
+  return formatList(counts);
 }

@@ -7,8 +7,8 @@ const menu = {
   windows: [],
 };
 
-function listRowNames(query: string) {
-  return buildEditorRows(menu, query).map(
+function listRowNames(searchText: string) {
+  return buildEditorRows(menu, searchText).map(
     (row) => (row.kind === 'item' ? row.item : row.category).name,
   );
 }

@@ -12,11 +12,15 @@ export type EditorItemRow = {
 
 export type EditorRow = { kind: 'category'; category: Category } | EditorItemRow;
 
-/** Lists each category that has items matching `query`, followed by those items. */
-export function buildEditorRows({ categories, items }: StaffMenu, query: string): EditorRow[] {
+/** Lists each category that has items matching `searchText`, followed by those items. */
+export function buildEditorRows({ categories, items }: StaffMenu, searchText: string): EditorRow[] {
   return categories.flatMap((category): EditorRow[] => {
     const categoryItems = items.filter((item) => item.categoryId === category.id);
-    const matches = filterBySearch(categoryItems, query, ({ name }) => `${name} ${category.name}`);
+    const matches = filterBySearch(
+      categoryItems,
+      searchText,
+      ({ name }) => `${name} ${category.name}`,
+    );
     const itemRows = matches.map((item, index): EditorItemRow => ({
       kind: 'item',
       category,

@@ -14,5 +14,6 @@ export function mayContainAvoidedAllergen(item: MenuItem, avoidedAllergens: Alle
 
 /** Formats "Contains soy and sesame". */
 export function describeAllergens(allergens: Allergen[]): string {
-  return `Contains ${formatList(allergens.map((allergen) => ALLERGEN_LABELS[allergen].toLowerCase()))}`;
+  const names = allergens.map((allergen) => ALLERGEN_LABELS[allergen].toLowerCase());
+  return `Contains ${formatList(names)}`;
 }

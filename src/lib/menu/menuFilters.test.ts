@@ -30,11 +30,11 @@ describe('filterMenuItems', () => {
   }
 
   it('searches the name and the description', () => {
-    expect(applyFilters({ searchQuery: 'falafel jalapeno' })).toEqual([falafel]);
+    expect(applyFilters({ searchText: 'falafel jalapeno' })).toEqual([falafel]);
   });
 
   it("searches the category's name", () => {
-    expect(applyFilters({ searchQuery: 'pizza' })).toEqual([bagel, falafel]);
+    expect(applyFilters({ searchText: 'pizza' })).toEqual([bagel, falafel]);
   });
 
   it('keeps the items of one meal period', () => {
@@ -61,7 +61,7 @@ describe('filterMenuItems', () => {
 describe('countActiveFilters', () => {
   it('counts each choice except the search', () => {
     const filters: MenuFilters = {
-      searchQuery: 'soup',
+      searchText: 'soup',
       mealPeriod: 'lunch',
       dietaryTags: ['vegan', 'halal'],
       hidesAvoidedAllergens: true,
@@ -72,7 +72,7 @@ describe('countActiveFilters', () => {
 });
 
 describe('relaxFiltersForTarget', () => {
-  const filters: MenuFilters = { ...EMPTY_MENU_FILTERS, searchQuery: 'x', dietaryTags: ['vegan'] };
+  const filters: MenuFilters = { ...EMPTY_MENU_FILTERS, searchText: 'x', dietaryTags: ['vegan'] };
 
   it.each([
     ['the top', {}],
@@ -81,7 +81,7 @@ describe('relaxFiltersForTarget', () => {
   ])('keeps the filters but not the search for %s', (_description, target) => {
     expect(relaxFiltersForTarget(menu, filters, [], target)).toEqual({
       ...filters,
-      searchQuery: '',
+      searchText: '',
     });
   });
 

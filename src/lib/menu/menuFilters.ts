@@ -5,7 +5,7 @@ import { mayContainAvoidedAllergen } from './allergens';
 import { includesTarget, type MenuTarget } from './menuSections';
 
 export type MenuFilters = {
-  searchQuery: string;
+  searchText: string;
   mealPeriod: MealPeriod | null;
   /** An item must have every one of these. */
   dietaryTags: DietaryTag[];
@@ -13,16 +13,17 @@ export type MenuFilters = {
 };
 
 export const EMPTY_MENU_FILTERS: MenuFilters = {
-  searchQuery: '',
+  searchText: '',
   mealPeriod: null,
   dietaryTags: [],
   hidesAvoidedAllergens: false,
 };
 
-/** Counts the choices made in the filter sheet, which do not include `searchQuery`. */
+/** Counts the choices made in the filter sheet, which do not include `searchText`. */
 export function countActiveFilters(filters: MenuFilters): number {
-  return [filters.mealPeriod, filters.hidesAvoidedAllergens, ...filters.dietaryTags].filter(Boolean)
-    .length;
+  const periodFilterCount = filters.mealPeriod === null ? 0 : 1;
+  const allergenFilterCount = filters.hidesAvoidedAllergens ? 1 : 0;
+  return periodFilterCount + allergenFilterCount + filters.dietaryTags.length;
 }
 
 /** A vegan item is also vegetarian, whether or not the manager set both tags. */
@@ -33,7 +34,7 @@ function hasDietaryTag({ dietaryTags }: MenuItem, tag: DietaryTag): boolean {
 /** The search includes the category's name, so that "pizza" finds a Pepperoni Slice. */
 export function filterMenuItems(
   { items, categories }: Menu,
-  { searchQuery, mealPeriod, dietaryTags, hidesAvoidedAllergens }: MenuFilters,
+  { searchText, mealPeriod, dietaryTags, hidesAvoidedAllergens }: MenuFilters,
   avoidedAllergens: Allergen[],
 ): MenuItem[] {
   const filteredItems = items
@@ -41,7 +42,7 @@ export function filterMenuItems(
     .filter((item) => dietaryTags.every((tag) => hasDietaryTag(item, tag)))
     .filter((item) => !hidesAvoidedAllergens || !mayContainAvoidedAllergen(item, avoidedAllergens));
   const categoryNames = new Map(categories.map(({ id, name }) => [id, name]));
-  return filterBySearch(filteredItems, searchQuery, (item) =>
+  return filterBySearch(filteredItems, searchText, (item) =>
     [item.name, item.description, categoryNames.get(item.categoryId)].join(' '),
   );
 }
@@ -53,7 +54,7 @@ export function relaxFiltersForTarget(
   avoidedAllergens: Allergen[],
   target: MenuTarget,
 ): MenuFilters {
-  const filtersWithoutSearch = { ...filters, searchQuery: '' };
+  const filtersWithoutSearch = { ...filters, searchText: '' };
   const filteredItems = filterMenuItems(menu, filtersWithoutSearch, avoidedAllergens);
   return includesTarget(filteredItems, target) ? filtersWithoutSearch : EMPTY_MENU_FILTERS;
 }

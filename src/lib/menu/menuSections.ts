@@ -44,10 +44,8 @@ export function buildMenuListRows(sections: MenuSection[]): MenuListRow[] {
 /** Returns 0 for the top of the menu, and for a `target` that is not in `rows`. */
 export function findTargetRowIndex(rows: MenuListRow[], target: MenuTarget): number {
   const targetId = target.menuItemId ?? target.categoryId;
-  return Math.max(
-    0,
-    rows.findIndex(({ id }) => id === targetId),
-  );
+  const index = rows.findIndex(({ id }) => id === targetId);
+  return index === -1 ? 0 : index;
 }
 
 export function includesTarget(items: MenuItem[], { categoryId, menuItemId }: MenuTarget): boolean {

@@ -1,7 +1,7 @@
 import {
   describeClosedRejection,
   describeClosedSelection,
-  describeOrderingHours,
+  describeOrderingWindow,
   getDefaultMealPeriod,
 } from './mealPeriods';
 import { buildMenuItem, buildScheduleAt } from '../../../test/factories';
@@ -46,7 +46,7 @@ it.each([
   ['07:00', 'Lunch orders are open until 11:15 AM.'],
   ['11:15', 'Ordering has closed for today. Ordering opens tomorrow at 6:00 AM.'],
 ])('describes the ordering hours at %s', (timeOfDay, expected) => {
-  expect(describeOrderingHours(buildScheduleAt(timeOfDay))).toBe(expected);
+  expect(describeOrderingWindow(buildScheduleAt(timeOfDay))).toBe(expected);
 });
 
 it.each([

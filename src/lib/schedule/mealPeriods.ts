@@ -65,7 +65,7 @@ export function describeClosedRejection(mealPeriod: MealPeriod, schedule: Schedu
 }
 
 /** Formats "Lunch orders are open until 11:15 AM.", or says why nothing is open. */
-export function describeOrderingHours(schedule: Schedule): string | null {
+export function describeOrderingWindow(schedule: Schedule): string | null {
   const lastOpenPeriod = listPeriodsInState(schedule, 'open').at(-1);
   if (!lastOpenPeriod) return describeOrderingClosed(schedule);
   const cutoff = formatInstant(lastOpenPeriod.closesAt);

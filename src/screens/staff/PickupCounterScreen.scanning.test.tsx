@@ -26,7 +26,7 @@ it("keeps a scanned order on screen when the next student's ticket comes into vi
   expect(screen.getByRole('button', { name: 'Paid and collected order 2' })).toBeOnTheScreen();
 });
 
-describe('after a scanned hand-over', () => {
+describe('after a scanned collection', () => {
   async function collectFirstOrder() {
     const { orders } = await startScanning();
     await scanCode(orders[0].id);
@@ -52,7 +52,7 @@ describe('after a scanned hand-over', () => {
   });
 });
 
-it('ignores a ticket that stays in view through its hand-over', async () => {
+it('ignores a ticket that stays in view through its collection', async () => {
   const { orders } = await startScanning();
   await scanCode(orders[0].id);
   await pressButton('Paid and collected order 1');

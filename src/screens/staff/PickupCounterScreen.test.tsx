@@ -55,7 +55,7 @@ it('says when another counter collected the order first', async () => {
   expect(screen.getByRole('alert', { name: /^Already collected at 12:06 PM/ })).toBeOnTheScreen();
 });
 
-it('keeps the order on screen when the hand-over fails', async () => {
+it('keeps the order on screen when the collection fails', async () => {
   const { server } = await showReadyOrder();
   server.stubError(ADVANCE_ROUTE);
 
@@ -65,7 +65,7 @@ it('keeps the order on screen when the hand-over fails', async () => {
   expect(screen.getByRole('button', { name: 'Paid and collected order 1' })).toBeEnabled();
 });
 
-it('does not report its own hand-over as already collected', async () => {
+it('does not report its own collection as already collected', async () => {
   const { server, orders } = await showReadyOrder();
   server.stallRequests(ADVANCE_ROUTE);
   await pressButton('Paid and collected order 1');
@@ -76,7 +76,7 @@ it('does not report its own hand-over as already collected', async () => {
   expect(screen.getByRole('button', { name: 'Paid and collected order 1' })).toBeBusy();
 });
 
-it('offers the hand-over once a preparing order is marked ready', async () => {
+it('offers the collection once a preparing order is marked ready', async () => {
   await renderKitchen('PickupCounter', [{ status: 'preparing' }]);
   await pressButton('1');
 
@@ -114,7 +114,7 @@ it('finds an order by name', async () => {
   expect(screen.getByRole('button', { name: 'Paid and collected order 2' })).toBeOnTheScreen();
 });
 
-it('does not hand over on a double tap on a search result', async () => {
+it('does not collect on a double tap on a search result', async () => {
   const { orders } = await renderKitchen('PickupCounter', [{ status: 'ready' }]);
   await pressButton('Search by name');
 
@@ -124,7 +124,7 @@ it('does not hand over on a double tap on a search result', async () => {
   expect(orders[0].status).toBe('ready');
 });
 
-it('does not hand over on a double tap on "Mark ready"', async () => {
+it('does not collect on a double tap on "Mark ready"', async () => {
   const { orders } = await renderKitchen('PickupCounter', [{ status: 'preparing' }]);
   await pressButton('1');
 

@@ -7,16 +7,16 @@ import { describeError } from '@/services/errorMessages';
 import { OpenOrdersNotice } from './OpenOrdersNotice';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const deletion = useDeleteAccount();
+  const deleteMutation = useDeleteAccount();
   return (
     <ConfirmSheet
       title="Delete your account?"
       message="You'll lose your profile and your order history. This can't be undone."
       confirmLabel="Delete account"
       cancelLabel="Keep my account"
-      errorMessage={deletion.error && describeError(deletion.error)}
-      isLoading={deletion.isPending}
-      onConfirm={deletion.mutate}
+      errorMessage={deleteMutation.error && describeError(deleteMutation.error)}
+      isLoading={deleteMutation.isPending}
+      onConfirm={deleteMutation.mutate}
       onClose={onClose}
     >
       <OpenOrdersNotice />

@@ -15,7 +15,7 @@ export function SignInCodeForm({
   request,
   wasEmailSent,
 }: RootStackParams['SignInCode']): ReactNode {
-  const signIn = useSignIn();
+  const signInMutation = useSignIn();
   const [code, setCode] = useState('');
 
   function clearRejectedCode(error: Error): void {
@@ -23,35 +23,40 @@ export function SignInCodeForm({
   }
 
   function submitCode(completeCode: string): void {
-    signIn.mutate({ email: request.email, code: completeCode }, { onError: clearRejectedCode });
+    signInMutation.mutate(
+      { email: request.email, code: completeCode },
+      { onError: clearRejectedCode },
+    );
   }
 
   function handleCodeChange(nextCode: string): void {
     // The input stays editable while verifying, or the keyboard would close.
-    if (signIn.isPending || nextCode === code) return;
+    if (signInMutation.isPending || nextCode === code) return;
     setCode(nextCode);
     if (nextCode.length === SIGN_IN_CODE_LENGTH) submitCode(nextCode);
-    else signIn.reset();
+    else signInMutation.reset();
   }
 
   function resetForm(): void {
     setCode('');
-    signIn.reset();
+    signInMutation.reset();
   }
 
   return (
     <>
-      <Field errorMessage={signIn.isError ? describeError(signIn.error) : undefined}>
+      <Field
+        errorMessage={signInMutation.isError ? describeError(signInMutation.error) : undefined}
+      >
         <SignInCodeInput
           code={code}
-          isInvalid={hasErrorCode(signIn.error, 'invalid_code')}
+          isInvalid={hasErrorCode(signInMutation.error, 'invalid_code')}
           onChange={handleCodeChange}
         />
       </Field>
       <Button
         label="Continue"
         isDisabled={code.length < SIGN_IN_CODE_LENGTH}
-        isLoading={signIn.isPending}
+        isLoading={signInMutation.isPending}
         onPress={() => submitCode(code)}
         className="mt-2"
       />

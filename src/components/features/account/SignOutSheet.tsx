@@ -6,7 +6,7 @@ import { useSignOut } from '@/hooks/useAuthentication';
 import { OpenOrdersNotice } from './OpenOrdersNotice';
 
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const signOut = useSignOut();
+  const signOutMutation = useSignOut();
   return (
     <ConfirmSheet
       title="Sign out?"
@@ -14,8 +14,8 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
       confirmLabel="Sign out"
       confirmVariant="primary"
       cancelLabel="Stay signed in"
-      isLoading={signOut.isPending}
-      onConfirm={signOut.mutate}
+      isLoading={signOutMutation.isPending}
+      onConfirm={signOutMutation.mutate}
       onClose={onClose}
     >
       <OpenOrdersNotice />

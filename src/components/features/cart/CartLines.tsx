@@ -15,13 +15,13 @@ import {
   describeCartError,
   getLineError,
   getLineStock,
-  type CartContext,
+  type CartValidationContext,
 } from '@/lib/cart/cartValidation';
 
 import { CartLineRow } from './CartLineRow';
 import { TotalRow } from './TotalRow';
 
-type CartLinesProps = { lines: CartLine[]; context: CartContext };
+type CartLinesProps = { lines: CartLine[]; context: CartValidationContext };
 
 export function CartLines({ lines, context }: CartLinesProps): ReactNode {
   const viewRef = useRef<View>(null);

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ILLUSTRATIONS } from '@/constants/illustrations';
 import { useSchedule } from '@/hooks/useAvailability';
-import { describeOrderingHours } from '@/lib/schedule/mealPeriods';
+import { describeOrderingWindow } from '@/lib/schedule/mealPeriods';
 
 import { BrowseMenuButton } from './BrowseMenuButton';
 
@@ -11,7 +11,7 @@ type EmptyCartProps = { isCompact?: boolean; onBrowseMenu?: () => void };
 
 export function EmptyCart({ isCompact, onBrowseMenu }: EmptyCartProps): ReactNode {
   const schedule = useSchedule();
-  const message = schedule && describeOrderingHours(schedule);
+  const message = schedule && describeOrderingWindow(schedule);
   return (
     <EmptyState
       illustration={ILLUSTRATIONS.shoppingBags}

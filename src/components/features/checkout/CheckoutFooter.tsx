@@ -7,7 +7,7 @@ import { useIsSignedIn } from '@/context/SessionContext';
 import { useIsCreatingOrder } from '@/hooks/useCreateOrder';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { calculateTotalCents, type CartLine } from '@/lib/cart/cart';
-import { describeCartError, type CartContext } from '@/lib/cart/cartValidation';
+import { describeCartError, type CartValidationContext } from '@/lib/cart/cartValidation';
 import { formatCents } from '@/lib/money';
 import { listAvailableSlotStarts } from '@/lib/schedule/slotSelection';
 import type { PickupSlot } from '@/services/generated';
@@ -17,7 +17,7 @@ import type { FailedAttempt } from './useFailedAttempt';
 
 type CheckoutFooterProps = {
   lines: CartLine[];
-  cartContext: CartContext;
+  cartContext: CartValidationContext;
   slots: PickupSlot[];
   failedAttempt: FailedAttempt | null;
   onSubmit: () => void;

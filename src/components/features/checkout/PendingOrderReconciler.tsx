@@ -21,8 +21,8 @@ export function PendingOrderReconciler(): ReactNode {
 
   // A live event can deliver the order before the response to the request in flight does.
   const isSearching = idempotencyKey !== null && !isCreatingOrder && recovered === null;
-  const order = isSearching && orders?.find((entry) => entry.idempotencyKey === idempotencyKey);
-  if (order) {
+  const order = orders?.find((candidate) => candidate.idempotencyKey === idempotencyKey);
+  if (isSearching && order) {
     const isCartRetained = lines.length > 0 && !hasSameQuantities(lines, order.lines);
     setRecovered({ order, isCartRetained });
   }

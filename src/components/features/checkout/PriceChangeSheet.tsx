@@ -10,13 +10,9 @@ import type { CartLine } from '@/lib/cart/cart';
 import { formatCents } from '@/lib/money';
 import type { PriceChangedBody } from '@/services/generated';
 
-function ChangedLine({
-  line,
-  newPriceCents,
-}: {
-  line: CartLine;
-  newPriceCents: number;
-}): ReactNode {
+type ChangedLineProps = { line: CartLine; newPriceCents: number };
+
+function ChangedLine({ line, newPriceCents }: ChangedLineProps): ReactNode {
   if (newPriceCents === line.unitPriceCents) return null;
   const oldPrice = formatCents(line.unitPriceCents);
   const newPrice = formatCents(newPriceCents);

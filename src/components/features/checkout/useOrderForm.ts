@@ -5,12 +5,12 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useIsSignedIn, useSession } from '@/context/SessionContext';
 import { useAccount } from '@/hooks/useAccount';
 import { useMyOrders } from '@/hooks/useMyOrders';
-import { orderFormSchema, type OrderFormInput, type OrderFormOutput } from '@/schemas/order';
+import { orderFormSchema, type OrderFormValues, type OrderFormOutput } from '@/schemas/order';
 import { selectDefaultSpecialRequest } from '@/store/cartSlice';
 import { selectPreferences } from '@/store/preferencesSlice';
 import { useAppSelector } from '@/store/store';
 
-export type OrderForm = UseFormReturn<OrderFormInput, unknown, OrderFormOutput>;
+export type OrderForm = UseFormReturn<OrderFormValues, unknown, OrderFormOutput>;
 
 /** False for a guest until their first order has been sent. */
 export function useIsKnownStudent(): boolean {

@@ -48,10 +48,11 @@ export function usePickupSelection(lines: CartLine[], schedule: Schedule | null)
 
   const period = findPeriod(schedule, mealPeriod);
   const slots = period && openPeriods.includes(period.period) ? period.slots : [];
+  const lastSlotStart = useLastSlotStart(mealPeriod);
   const [selectedSlotStart, selectSlotStart] = useStableSelection({
     resetKey: `${schedule?.serviceDate}/${mealPeriod}`,
     availableValues: listAvailableSlotStarts(slots),
-    defaultValue: getDefaultSlotStart(slots, useLastSlotStart(mealPeriod)),
+    defaultValue: getDefaultSlotStart(slots, lastSlotStart),
   });
   const slotStart = slots.length > 0 ? selectedSlotStart : null;
 

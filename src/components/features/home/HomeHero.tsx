@@ -11,12 +11,12 @@ import { formatCents } from '@/lib/money';
 
 import { HeroCard } from './HeroCard';
 
-/** Shows the special of `today`. Without one, and on a closed day, it leads to the whole menu. */
-export function HomeHero({ today }: { today: SpecialDay | undefined }): ReactNode {
+/** Shows today's special. Without one, and on a closed day, it leads to the whole menu. */
+export function HomeHero({ day }: { day: SpecialDay | undefined }): ReactNode {
   const schedule = useSchedule();
   const openMenu = useOpenMenu();
 
-  if (!today?.item || schedule?.closure?.kind === 'closed_day') {
+  if (!day?.item || schedule?.closure?.kind === 'closed_day') {
     return (
       <HeroCard
         title="Order ahead"
@@ -30,7 +30,7 @@ export function HomeHero({ today }: { today: SpecialDay | undefined }): ReactNod
     );
   }
 
-  const { item, note } = today;
+  const { item, note } = day;
   return (
     <HeroCard
       title={item.name}

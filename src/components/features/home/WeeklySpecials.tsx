@@ -29,12 +29,13 @@ function useFitsInColumns(days: SpecialDay[]): boolean {
 }
 
 export function WeeklySpecials({ menu }: { menu: Menu }): ReactNode {
-  const days = listSpecialDays(menu, useToday());
+  const today = useToday();
+  const days = listSpecialDays(menu, today);
   const fitsInColumns = useFitsInColumns(days);
 
   return (
     <>
-      <HomeHero today={days.find(({ isToday }) => isToday)} />
+      <HomeHero day={days.find(({ isToday }) => isToday)} />
       <Heading className="mt-1">This week&apos;s specials</Heading>
       {days.length > 0 ? (
         <View className={clsx('gap-1.5', fitsInColumns && 'flex-row')}>

@@ -36,7 +36,8 @@ export function ItemImageCard({
     control,
     name: 'illustration',
   }).field;
-  const category = findCategory(menu, useWatch({ control, name: 'categoryId' }));
+  const categoryId = useWatch({ control, name: 'categoryId' });
+  const category = findCategory(menu, categoryId);
   const photoId = photoChange === null ? savedPhotoId : null;
   const hasPhoto = photoId !== null || photoChange?.status === 'picked';
 

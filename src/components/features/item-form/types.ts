@@ -1,5 +1,5 @@
 import type { Control } from 'react-hook-form';
 
-import type { MenuItemFields, MenuItemFormValues } from '@/schemas/menuItem';
+import type { MenuItemFormOutput, MenuItemFormValues } from '@/schemas/menuItem';
 
-export type ItemFormControl = Control<MenuItemFormValues, unknown, MenuItemFields>;
+export type ItemFormControl = Control<MenuItemFormValues, unknown, MenuItemFormOutput>;

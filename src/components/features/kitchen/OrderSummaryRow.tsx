@@ -7,13 +7,9 @@ import type { Order } from '@/services/generated';
 
 import { OrderNumberTile } from './OrderNumberTile';
 
-export function OrderSummaryRow({
-  order,
-  accessory,
-}: {
-  order: Order;
-  accessory: ReactNode;
-}): ReactNode {
+type OrderSummaryRowProps = { order: Order; accessory: ReactNode };
+
+export function OrderSummaryRow({ order, accessory }: OrderSummaryRowProps): ReactNode {
   return (
     <View className="flex-row items-center gap-2.5">
       <OrderNumberTile orderNumber={order.orderNumber} />

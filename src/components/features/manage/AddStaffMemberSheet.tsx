@@ -15,13 +15,9 @@ import type { StaffMemberCreate, User } from '@/services/generated';
 
 import { RolePicker } from './RolePicker';
 
-export function AddStaffMemberSheet({
-  members,
-  onClose,
-}: {
-  members: User[];
-  onClose: () => void;
-}): ReactNode {
+type AddStaffMemberSheetProps = { members: User[]; onClose: () => void };
+
+export function AddStaffMemberSheet({ members, onClose }: AddStaffMemberSheetProps): ReactNode {
   const addMutation = useAddStaffMember();
   const onSuccess = useSuccessToast('Added. They can log in now.', onClose);
   const { control, formState, handleSubmit, setFocus } = useForm<StaffMemberCreate>({

@@ -15,13 +15,9 @@ import { formatCount } from '@/lib/text';
 import { closedDaySchema } from '@/schemas/closedDay';
 import { describeError } from '@/services/errorMessages';
 
-export function ClosedDaySheet({
-  today,
-  onClose,
-}: {
-  today: string;
-  onClose: () => void;
-}): ReactNode {
+type ClosedDaySheetProps = { today: string; onClose: () => void };
+
+export function ClosedDaySheet({ today, onClose }: ClosedDaySheetProps): ReactNode {
   const createMutation = useCreateClosedDay();
   const onSuccess = useSuccessToast('Closed days saved', onClose);
   const openOrderCount = useTodaySalesReport().data?.openCount ?? 0;

@@ -8,6 +8,7 @@ import type { ClosedDay } from '@/services/generated';
 type RemoveClosedDaySheetProps = { closedDay: ClosedDay; onClose: () => void };
 
 export function RemoveClosedDaySheet({ closedDay, onClose }: RemoveClosedDaySheetProps): ReactNode {
+  const deleteMutation = useDeleteClosedDay();
   const dates = formatDateRange(closedDay);
   return (
     <DeleteSheet
@@ -15,7 +16,7 @@ export function RemoveClosedDaySheet({ closedDay, onClose }: RemoveClosedDayShee
       message={`“${closedDay.reason}” comes off the list, and students can order as usual.`}
       confirmLabel="Reopen"
       successMessage={`Reopened ${dates}`}
-      mutation={useDeleteClosedDay()}
+      mutation={deleteMutation}
       variables={closedDay.id}
       onDeleted={onClose}
       onClose={onClose}

@@ -12,13 +12,9 @@ const ROLE_DESCRIPTIONS: Record<StaffRole, string> = {
   manager: 'Also edits the menu, hours and team, and sees sales.',
 };
 
-export function RolePicker({
-  value,
-  onChange,
-}: {
-  value: StaffRole;
-  onChange: (role: StaffRole) => void;
-}): ReactNode {
+type RolePickerProps = { value: StaffRole; onChange: (role: StaffRole) => void };
+
+export function RolePicker({ value, onChange }: RolePickerProps): ReactNode {
   return (
     <Field label="Role" hint={ROLE_DESCRIPTIONS[value]}>
       <SegmentedControl

@@ -10,13 +10,9 @@ import { useAccount } from '@/hooks/useAccount';
 import { formatFullName } from '@/lib/orders/orders';
 import type { User } from '@/services/generated';
 
-export function StaffMemberRow({
-  member,
-  onPress,
-}: {
-  member: User;
-  onPress: () => void;
-}): ReactNode {
+type StaffMemberRowProps = { member: User; onPress: () => void };
+
+export function StaffMemberRow({ member, onPress }: StaffMemberRowProps): ReactNode {
   const isCurrentUser = useAccount().data?.id === member.id;
   return (
     <Pressable

@@ -22,13 +22,13 @@ export function GroupedItemList({
   renderCategory,
   renderItem,
 }: GroupedItemListProps): ReactNode {
-  const [query, setQuery] = useState('');
-  const rows = useMemo(() => buildEditorRows(menu, query), [menu, query]);
+  const [searchText, setSearchText] = useState('');
+  const rows = useMemo(() => buildEditorRows(menu, searchText), [menu, searchText]);
   const listRef = useRef<FlashListRef<EditorRow>>(null);
   const refreshControl = useRefreshControl();
 
-  function changeQuery(nextQuery: string): void {
-    setQuery(nextQuery);
+  function changeSearchText(text: string): void {
+    setSearchText(text);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
@@ -36,8 +36,8 @@ export function GroupedItemList({
     <View className="flex-1 gap-1">
       <SearchField
         placeholder="Search items"
-        value={query}
-        onChangeText={changeQuery}
+        value={searchText}
+        onChangeText={changeSearchText}
         className="mx-4"
       />
       <FlashList

@@ -18,13 +18,9 @@ const PERIOD_ILLUSTRATIONS: Record<MealPeriod, string> = {
   lunch: 'bento',
 };
 
-export function MealWindowCard({
-  mealWindow,
-  onPress,
-}: {
-  mealWindow: MealWindow;
-  onPress: () => void;
-}): ReactNode {
+type MealWindowCardProps = { mealWindow: MealWindow; onPress: () => void };
+
+export function MealWindowCard({ mealWindow, onPress }: MealWindowCardProps): ReactNode {
   const { period, orderOpen, orderCutoff, pickupStart, pickupEnd, slotMinutes, slotCapacity } =
     mealWindow;
   return (

@@ -5,10 +5,10 @@ import { FormField } from '@/components/ui/FormField';
 import { SelectButton } from '@/components/ui/SelectButton';
 import { usePlatform } from '@/context/PlatformContext';
 import { formatTime } from '@/lib/time';
-import type { MealWindowFields, MealWindowFormValues } from '@/schemas/mealWindow';
+import type { MealWindowFormOutput, MealWindowFormValues } from '@/schemas/mealWindow';
 
 type MealWindowTimeFieldProps = {
-  control: Control<MealWindowFormValues, unknown, MealWindowFields>;
+  control: Control<MealWindowFormValues, unknown, MealWindowFormOutput>;
   name: 'orderOpen' | 'orderCutoff' | 'pickupStart' | 'pickupEnd';
   label: string;
   onPicked: () => void;

@@ -42,7 +42,8 @@ export function AllergenList({ item }: { item: MenuItem }): ReactNode {
 }
 
 export function AllergenWarning({ item }: { item: MenuItem }): ReactNode {
-  const matchedAllergens = listAvoidedAllergens(item, useAppSelector(selectAvoidedAllergens));
+  const avoidedAllergens = useAppSelector(selectAvoidedAllergens);
+  const matchedAllergens = listAvoidedAllergens(item, avoidedAllergens);
   if (item.allergens === null) {
     return (
       <Notice

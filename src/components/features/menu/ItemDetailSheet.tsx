@@ -26,10 +26,11 @@ import { useAddToCart } from './useAddToCart';
 type ItemDetailSheetProps = { menu: Menu; item: MenuItem; onClose: () => void };
 
 export function ItemDetailSheet({ menu, item, onClose }: ItemDetailSheetProps): ReactNode {
+  const today = useToday();
   const schedule = useSchedule();
   const addToCart = useAddToCart(menu, schedule);
   const isShort = useIsShortLayout();
-  const specialText = describeItemSpecial(menu, item.id, useToday());
+  const specialText = describeItemSpecial(menu, item.id, today);
   const restriction = getItemRestriction(item, menu.specials, schedule);
   const remainingStock = getRemainingStock(item.id, schedule);
 

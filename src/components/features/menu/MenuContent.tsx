@@ -18,7 +18,7 @@ export function MenuContent({ menu, view }: { menu: Menu; view: MenuView }): Rea
   if (sections.length === 0) return <MenuEmptyState hasItems={menu.items.length > 0} view={view} />;
 
   const categories = sections.map(({ category }) => category);
-  const isSearching = view.filters.searchQuery !== '';
+  const isSearching = view.filters.searchText !== '';
   const { detailItem } = view;
 
   return (
@@ -33,7 +33,7 @@ export function MenuContent({ menu, view }: { menu: Menu; view: MenuView }): Rea
       </View>
       {/* Each set of filters has its own list, or FlashList would follow the first visible row. */}
       <MenuList
-        key={JSON.stringify({ ...view.filters, searchQuery: isSearching })}
+        key={JSON.stringify({ ...view.filters, searchText: isSearching })}
         menu={menu}
         sections={sections}
         scrollRequest={view.scrollRequest}

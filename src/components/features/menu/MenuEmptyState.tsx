@@ -8,14 +8,10 @@ import { countActiveFilters, EMPTY_MENU_FILTERS } from '@/lib/menu/menuFilters';
 
 import type { MenuView } from './useMenuView';
 
+type MenuEmptyStateProps = { hasItems: boolean; view: MenuView };
+
 /** `hasItems` is true when the menu has items and the filters of `view` hide them all. */
-export function MenuEmptyState({
-  hasItems,
-  view,
-}: {
-  hasItems: boolean;
-  view: MenuView;
-}): ReactNode {
+export function MenuEmptyState({ hasItems, view }: MenuEmptyStateProps): ReactNode {
   const hasFilters = countActiveFilters(view.filters) > 0;
   return (
     <ScreenScrollView isRefreshable>

@@ -40,7 +40,7 @@ export function MenuFilterSheet({
           <TextButton
             label="Reset"
             className="-my-2.5"
-            onPress={() => onChange({ ...EMPTY_MENU_FILTERS, searchQuery: filters.searchQuery })}
+            onPress={() => onChange({ ...EMPTY_MENU_FILTERS, searchText: filters.searchText })}
           />
         )
       }

@@ -5,15 +5,13 @@ import { Text } from '@/components/ui/Text';
 
 const MIN_ITEM_ROW_HEIGHT = 96;
 
-/** The least that the header, search field, chips, section header and tab bar occupy together. */
+/** The combined height of the header, search field, chips, section header and tab bar. */
 const MIN_CHROME_HEIGHT = 260;
 
+type MenuListFooterProps = { lastSectionItemCount: number };
+
 /** Is tall enough for a short last section to scroll to the top of the list. */
-export function MenuListFooter({
-  lastSectionItemCount,
-}: {
-  lastSectionItemCount: number;
-}): ReactNode {
+export function MenuListFooter({ lastSectionItemCount }: MenuListFooterProps): ReactNode {
   const { height: windowHeight } = useWindowDimensions();
   const unfilledHeight =
     windowHeight - MIN_CHROME_HEIGHT - lastSectionItemCount * MIN_ITEM_ROW_HEIGHT;

@@ -17,8 +17,8 @@ export function MenuSearchBar({ view }: { view: MenuView }): ReactNode {
     <View className="flex-row items-center gap-2">
       <SearchField
         placeholder="Search the menu"
-        value={filters.searchQuery}
-        onChangeText={(searchQuery) => updateFilters({ searchQuery })}
+        value={filters.searchText}
+        onChangeText={(searchText) => updateFilters({ searchText })}
         className="flex-1"
       />
       <IconButton

@@ -12,7 +12,7 @@ type CancelOrderSheetProps = { order: Order; onClose: () => void };
 
 export function CancelOrderSheet({ order, onClose }: CancelOrderSheetProps): ReactNode {
   const { showToast } = useToast();
-  const cancellation = useCancelOrder();
+  const cancelMutation = useCancelOrder();
 
   function handleError(error: Error): void {
     if (!(error instanceof ApiError) || error.body.code !== 'status_conflict') return;
@@ -27,9 +27,11 @@ export function CancelOrderSheet({ order, onClose }: CancelOrderSheetProps): Rea
       message={`The kitchen won't make your ${summarizeOrderLines(order.lines)}. This can't be undone.`}
       confirmLabel="Yes, cancel it"
       cancelLabel="Keep my order"
-      errorMessage={cancellation.error && describeError(cancellation.error)}
-      isLoading={cancellation.isPending}
-      onConfirm={() => cancellation.mutate(order.id, { onSuccess: onClose, onError: handleError })}
+      errorMessage={cancelMutation.error && describeError(cancelMutation.error)}
+      isLoading={cancelMutation.isPending}
+      onConfirm={() =>
+        cancelMutation.mutate(order.id, { onSuccess: onClose, onError: handleError })
+      }
       onClose={onClose}
     />
   );

@@ -18,7 +18,7 @@ export function GroupActionSheet({
   actionName,
   groupTitle,
   orders,
-  listOrders,
+  displayedOrders,
 }: GroupActionRequest): ReactNode {
   const { closeSheet } = useOrderActions();
   const { showToast } = useToast();
@@ -26,7 +26,7 @@ export function GroupActionSheet({
   const [isExtended, setIsExtended] = useState(false);
 
   const { bulkAction, warning, describeCommand, describeResult } = GROUP_ACTIONS[actionName];
-  const sameStatusOrders = listOrders.filter(({ status }) => status === orders[0]?.status);
+  const sameStatusOrders = displayedOrders.filter(({ status }) => status === orders[0]?.status);
   const otherOrderCount = sameStatusOrders.length - orders.length;
   const hasOtherDays = sameStatusOrders.some(
     ({ serviceDate }) => serviceDate !== orders[0]?.serviceDate,

@@ -13,16 +13,17 @@ import type { Order } from '@/services/generated';
 import { useOrderActions } from './OrderActionsContext';
 import { PrintLabelsRow } from './PrintLabelsRow';
 
-type GroupMenuSheetProps = { group: OrderGroup; listOrders: Order[] };
+type GroupMenuSheetProps = { group: OrderGroup; displayedOrders: Order[] };
 
-export function GroupMenuSheet({ group, listOrders }: GroupMenuSheetProps): ReactNode {
+export function GroupMenuSheet({ group, displayedOrders }: GroupMenuSheetProps): ReactNode {
   const { openSheet, closeSheet } = useOrderActions();
+  const schedule = useSchedule();
   const { title, orders } = group;
   const [{ status }] = orders;
-  const noShowRestriction = describeNoShowRestriction(orders[0], useSchedule());
+  const noShowRestriction = describeNoShowRestriction(orders[0], schedule);
 
   function confirmAction(actionName: GroupActionName): void {
-    openSheet({ name: 'groupAction', actionName, groupTitle: title, orders, listOrders });
+    openSheet({ name: 'groupAction', actionName, groupTitle: title, orders, displayedOrders });
   }
 
   return (

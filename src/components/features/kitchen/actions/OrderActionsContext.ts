@@ -10,14 +10,14 @@ export type GroupActionRequest = {
   groupTitle?: string;
   orders: Order[];
   /** The orders of every group in the same list. */
-  listOrders: Order[];
+  displayedOrders: Order[];
 };
 
 /** A sheet holds its orders as staff saw them, which gives each update its expected status. */
 export type OrderSheet =
   | { name: 'orderMenu' | 'payment' | 'cancel' | 'noShow' | 'collectUnpaid'; order: Order }
   | { name: 'print'; periodOrders: Order[] }
-  | { name: 'groupMenu'; group: OrderGroup; listOrders: Order[] }
+  | { name: 'groupMenu'; group: OrderGroup; displayedOrders: Order[] }
   | ({ name: 'groupAction' } & GroupActionRequest);
 
 export type OrderActions = {

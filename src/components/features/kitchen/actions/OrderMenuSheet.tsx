@@ -18,7 +18,8 @@ import { PrintLabelsRow } from './PrintLabelsRow';
 
 export function OrderMenuSheet({ order }: { order: Order }): ReactNode {
   const { openSheet, closeSheet } = useOrderActions();
-  const noShowRestriction = describeNoShowRestriction(order, useSchedule());
+  const schedule = useSchedule();
+  const noShowRestriction = describeNoShowRestriction(order, schedule);
   const { status, paid, paidMethod } = order;
 
   return (

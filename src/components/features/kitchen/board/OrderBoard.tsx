@@ -45,9 +45,10 @@ export function OrderBoard({
     );
   }
 
+  const separator = isNarrow ? '\n' : ' ';
   const unfinishedSegments = UNFINISHED_STAGES.map((value) => ({
     value,
-    label: [ORDER_STATUS_LABELS[value], ordersByStage[value].length].join(isNarrow ? '\n' : ' '),
+    label: `${ORDER_STATUS_LABELS[value]}${separator}${ordersByStage[value].length}`,
   }));
   return (
     <>

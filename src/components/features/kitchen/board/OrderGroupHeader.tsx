@@ -14,14 +14,14 @@ import { useOrderActions } from '../actions/OrderActionsContext';
 
 type OrderGroupHeaderProps = {
   group: OrderGroup;
-  listOrders: Order[];
+  displayedOrders: Order[];
   schedule: Schedule | null;
   hasActions: boolean;
 };
 
 export function OrderGroupHeader({
   group,
-  listOrders,
+  displayedOrders,
   schedule,
   hasActions,
 }: OrderGroupHeaderProps): ReactNode {
@@ -40,7 +40,13 @@ export function OrderGroupHeader({
           label={GROUP_ACTIONS[actionName].label}
           accessibilityLabel={`${GROUP_ACTIONS[actionName].label}, ${title}`}
           onPress={() =>
-            openSheet({ name: 'groupAction', actionName, groupTitle: title, orders, listOrders })
+            openSheet({
+              name: 'groupAction',
+              actionName,
+              groupTitle: title,
+              orders,
+              displayedOrders,
+            })
           }
         />
       )}
@@ -49,7 +55,7 @@ export function OrderGroupHeader({
           icon="ellipsis-horizontal"
           color="textSecondary"
           label={`More for ${title}`}
-          onPress={() => openSheet({ name: 'groupMenu', group, listOrders })}
+          onPress={() => openSheet({ name: 'groupMenu', group, displayedOrders })}
         />
       )}
     </View>

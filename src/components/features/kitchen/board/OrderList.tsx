@@ -45,10 +45,10 @@ export function OrderList({
   const schedule = useSchedule();
   const pendingOrderIds = usePendingOrderIds();
   const refreshControl = useRefreshControl();
-  const { deferredValue: listOrders, scrollViewProps } = useTouchDeferredValue(orders);
+  const { deferredValue: displayedOrders, scrollViewProps } = useTouchDeferredValue(orders);
   const rows = useMemo(
-    () => buildOrderListRows(buildGroups(listOrders)),
-    [buildGroups, listOrders],
+    () => buildOrderListRows(buildGroups(displayedOrders)),
+    [buildGroups, displayedOrders],
   );
   const statusesById = useMemo(
     () => new Map(allOrders.map(({ id, status }) => [id, status])),
@@ -65,7 +65,7 @@ export function OrderList({
       return (
         <OrderGroupHeader
           group={row.group}
-          listOrders={listOrders}
+          displayedOrders={displayedOrders}
           schedule={schedule}
           hasActions={hasGroupActions}
         />

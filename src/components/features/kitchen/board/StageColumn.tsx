@@ -27,7 +27,9 @@ export function StageColumn({ onStageChange, ...listProps }: StageColumnProps): 
     return (
       <TextButton
         label={GROUP_ACTIONS[actionName].label}
-        onPress={() => openSheet({ name: 'groupAction', actionName, orders, listOrders: orders })}
+        onPress={() =>
+          openSheet({ name: 'groupAction', actionName, orders, displayedOrders: orders })
+        }
       />
     );
   }

@@ -15,7 +15,7 @@ import { useTouchDeferredValue } from '../useTouchDeferredValue';
 type NameSearchResultsProps = { orders: Order[]; onSelect: (order: Order) => void };
 
 export function NameSearchResults({ orders, onSelect }: NameSearchResultsProps): ReactNode {
-  const { deferredValue: listOrders, scrollViewProps } = useTouchDeferredValue(orders);
+  const { deferredValue: displayedOrders, scrollViewProps } = useTouchDeferredValue(orders);
 
   function renderOrder({ item: order }: { item: Order }): ReactElement {
     return (
@@ -38,7 +38,7 @@ export function NameSearchResults({ orders, onSelect }: NameSearchResultsProps):
   return (
     <FlashList
       {...scrollViewProps}
-      data={listOrders}
+      data={displayedOrders}
       renderItem={renderOrder}
       keyExtractor={(order) => order.id}
       ItemSeparatorComponent={Divider}

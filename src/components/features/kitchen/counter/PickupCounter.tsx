@@ -11,13 +11,9 @@ import { OrderNumberField } from './OrderNumberField';
 import { TicketScanner } from './TicketScanner';
 import { usePickupCounter } from './usePickupCounter';
 
-export function PickupCounter({
-  todaysOrders,
-  isLandscape,
-}: {
-  todaysOrders: Order[];
-  isLandscape: boolean;
-}): ReactNode {
+type PickupCounterProps = { todaysOrders: Order[]; isLandscape: boolean };
+
+export function PickupCounter({ todaysOrders, isLandscape }: PickupCounterProps): ReactNode {
   const { scanner } = usePlatform();
   const counter = usePickupCounter(todaysOrders);
   const [cameraState, setCameraState] = useState<'off' | 'on' | 'denied'>('off');

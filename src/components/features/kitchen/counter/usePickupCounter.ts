@@ -12,7 +12,7 @@ export type PickupCounterState = {
   /** The typed digits, or the number of a scanned order of today. */
   digits: string;
   lookup: OrderLookup;
-  /** The order that this counter has just handed over, until the next input. */
+  /** The order that this counter has just marked collected, until the next input. */
   collectedOrder: Order | null;
   isPending: boolean;
   errorMessage: string | null;
@@ -36,7 +36,7 @@ export function usePickupCounter(todaysOrders: Order[]): PickupCounterState {
   const isErrorCurrent = error !== null && variables.order.status === foundOrder?.status;
 
   function enterInput(nextInput: OrderLookupInput): void {
-    // Staff must see whether a hand-over was recorded before they start the next.
+    // Staff must see whether a collection was recorded before they start the next.
     if (isPending) return;
     reset();
     setInput(nextInput);

@@ -9,10 +9,10 @@ import { useToday } from '@/hooks/useToday';
 import { findOrderToRepeat } from '@/lib/cart/reorder';
 import { summarizeOrderLines } from '@/lib/orders/orders';
 
-import { OrderAgainButton } from './OrderAgainButton';
+import { ReorderButton } from './ReorderButton';
 
 /** Renders nothing until the student has a past order. */
-export function OrderAgainCard(): ReactNode {
+export function ReorderCard(): ReactNode {
   const orders = useMyOrders().data ?? [];
   const menu = useMenu().data;
   const schedule = useSchedule();
@@ -29,7 +29,7 @@ export function OrderAgainCard(): ReactNode {
         subtitle={summary}
         subtitleLineCount={1}
       >
-        <OrderAgainButton
+        <ReorderButton
           order={order}
           label="Add"
           accessibilityLabel={`Order again: add ${summary}`}

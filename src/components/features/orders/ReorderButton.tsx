@@ -15,9 +15,9 @@ import { useAppSelector } from '@/store/store';
 
 import { ReorderUnavailableSheet } from './ReorderUnavailableSheet';
 
-type OrderAgainButtonProps = Omit<ComponentProps<typeof Button>, 'onPress'> & { order: Order };
+type ReorderButtonProps = Omit<ComponentProps<typeof Button>, 'onPress'> & { order: Order };
 
-export function OrderAgainButton({ order, ...buttonProps }: OrderAgainButtonProps): ReactNode {
+export function ReorderButton({ order, ...buttonProps }: ReorderButtonProps): ReactNode {
   const dispatch = useDispatch();
   const openStudentTab = useOpenStudentTab();
   const { haptics } = usePlatform();
