@@ -9,13 +9,11 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { useDispatch } from 'react-redux';
 
 import type { Credentials } from '@/platform/types';
 import type { Identity } from '@/services/identity';
 import { removePrivateQueries } from '@/services/queryCache';
 import { deleteOtherUsersQueries, saveQueriesOnChange } from '@/services/queryStorage';
-import { clearDefaultSpecialRequest } from '@/store/cartSlice';
 
 import { usePlatform } from './PlatformContext';
 import { useToast } from './ToastContext';
@@ -37,7 +35,6 @@ export function SessionProvider({
   const { tokenStorage, crashReporter } = usePlatform();
   const { showToast } = useToast();
   const queryClient = useQueryClient();
-  const dispatch = useDispatch();
   const [credentials, setCredentials] = useState(identity.credentials);
   const currentToken = useRef(identity.credentials?.token);
   const userId = credentials?.userId;
@@ -54,14 +51,13 @@ export function SessionProvider({
       if (nextCredentials) {
         await tokenStorage.saveCredentials(nextCredentials).catch(crashReporter.recordError);
       } else {
-        dispatch(clearDefaultSpecialRequest());
         await tokenStorage.deleteCredentials().catch(crashReporter.recordError);
       }
       setCredentials(nextCredentials);
       removePrivateQueries(queryClient);
       await deleteOtherUsersQueries(nextCredentials?.userId).catch(crashReporter.recordError);
     },
-    [queryClient, dispatch, tokenStorage, crashReporter],
+    [queryClient, tokenStorage, crashReporter],
   );
 
   const expireToken = useCallback(

@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
+import { useDispatch } from 'react-redux';
 
 import { useSession } from '@/context/SessionContext';
 import { useToast } from '@/context/ToastContext';
@@ -12,6 +13,7 @@ import {
 } from '@/services/account';
 import type { SignInResult, VerificationRequest } from '@/services/generated';
 import { buildAccountQueryKey } from '@/services/queryKeys';
+import { resetOrderForm } from '@/store/cartSlice';
 
 import { useApiClient } from './useApiClient';
 import type { ApiMutation } from './useApiMutation';
@@ -47,13 +49,23 @@ export function useSignIn(): ApiMutation<VerificationRequest, SignInResult> {
   });
 }
 
+/** Unlike an expired token, this also resets the order form: the next user may be someone else. */
+function useClearSession(): () => Promise<void> {
+  const dispatch = useDispatch();
+  const { replaceCredentials } = useSession();
+  return async () => {
+    dispatch(resetOrderForm());
+    await replaceCredentials(null);
+  };
+}
+
 export function useSignOut(): ApiMutation<void> {
   const api = useApiClient();
-  const { replaceCredentials } = useSession();
+  const clearSession = useClearSession();
   const { showToast } = useToast();
   return useMutation({
     mutationFn: async () => {
-      await replaceCredentials(null);
+      await clearSession();
       // Offline, the session stays on the server until it expires, but its token no longer exists.
       revokeSession(api).catch(() => undefined);
     },
@@ -63,12 +75,12 @@ export function useSignOut(): ApiMutation<void> {
 
 export function useDeleteAccount(): ApiMutation<void> {
   const api = useApiClient();
-  const { replaceCredentials } = useSession();
+  const clearSession = useClearSession();
   const { showToast } = useToast();
   return useMutation({
     mutationFn: () => deleteAccount(api),
     onSuccess: async () => {
-      await replaceCredentials(null);
+      await clearSession();
       showToast({ message: 'Your account was deleted' });
     },
   });

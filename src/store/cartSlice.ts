@@ -36,7 +36,7 @@ export type CartState = {
   defaultSpecialRequest?: string;
   /** What "Order again" left out. The reasons are short-lived, so `cartSchema` drops them. */
   omittedLines?: OmittedLine[];
-  /** Counts the carts sent or replaced since launch. A change resets the order form. */
+  /** Counts the order form's resets since launch, and is that form's key. */
   generation?: number;
 };
 
@@ -84,8 +84,10 @@ const cartSlice = createSlice({
       ...payload,
       generation: (cart.generation ?? 0) + 1,
     }),
-    clearDefaultSpecialRequest(cart) {
+    /** Discards the order form's values, and keeps the lines. */
+    resetOrderForm(cart) {
       delete cart.defaultSpecialRequest;
+      cart.generation = (cart.generation ?? 0) + 1;
     },
     dismissOmittedLines(cart) {
       delete cart.omittedLines;
@@ -106,7 +108,7 @@ export const {
   setCartLineQuantity,
   removeOrderedLines,
   addOrderLinesToCart,
-  clearDefaultSpecialRequest,
+  resetOrderForm,
   dismissOmittedLines,
 } = cartSlice.actions;
 export const {

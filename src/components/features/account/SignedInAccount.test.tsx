@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { renderCheckout } from '../../../../test/checkoutActions';
 import { ControllableServer } from '../../../../test/ControllableServer';
 import { buildUser, DEVICE_ID } from '../../../../test/factories';
-import { pressButton, pressControl } from '../../../../test/formActions';
+import { fillField, pressButton, pressControl } from '../../../../test/formActions';
 import { renderApp } from '../../../../test/renderApp';
 import { dumpStorage } from '../../../../test/storage';
 
@@ -40,6 +41,17 @@ describe.each(['Sign out', 'Delete account'])('%s', (action) => {
 
     expect(await dumpStorage()).not.toMatch(new RegExp(`maya|student_id|${userId}`, 'i'));
     expect(await services.tokenStorage.loadCredentials()).toBeNull();
+  });
+
+  it('clears the special request that the user had typed', async () => {
+    await renderCheckout();
+    await fillField('Special request (optional)', 'Lactose free');
+    await pressControl('tab', 'Account');
+
+    await confirmAction(action);
+    await pressControl('tab', 'Order');
+
+    expect(screen.getByLabelText('Special request (optional)')).toHaveDisplayValue('');
   });
 
   it('ends the session on the server', async () => {

@@ -5,6 +5,7 @@ import { ControllableServer } from '../../../../test/ControllableServer';
 import { buildCartLine, buildOrderLine } from '../../../../test/factories';
 import { pressButton, pressControl } from '../../../../test/formActions';
 import { buildSchoolInstant } from '../../../../test/schoolTime';
+import { dumpStorage } from '../../../../test/storage';
 
 const pastOrder = {
   serviceDate: '2027-01-12',
@@ -42,14 +43,15 @@ describe('with a special request', () => {
     expect(server.orders[1].specialRequest).toBe('No cheese');
   });
 
-  it('removes the request from the form at sign-out', async () => {
-    const { server } = await renderTicket(orderWithRequest);
+  it('removes the request from storage at sign-out', async () => {
+    await renderTicket(orderWithRequest);
     await pressButton('Order again');
 
-    server.usersByToken.clear();
-    await server.emitEvent('my_orders');
+    await pressControl('tab', 'Account');
+    await pressButton('Sign out');
+    await pressButton('Sign out');
 
-    expect(screen.getByLabelText('Special request (optional)')).toHaveDisplayValue('');
+    expect(await dumpStorage()).not.toContain('No cheese');
   });
 });
 
