@@ -9,6 +9,7 @@ import { UnfinishedOrdersNotice } from '@/components/features/kitchen/board/Unfi
 import { KitchenFilterChips } from '@/components/features/kitchen/KitchenFilterChips';
 import { useKitchenFilter } from '@/components/features/kitchen/KitchenFilterContext';
 import { KitchenScreen } from '@/components/features/kitchen/KitchenScreen';
+import { FirstRunNotice } from '@/components/features/manage/FirstRunNotice';
 import { QueryContent } from '@/components/layout/QueryContent';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
@@ -71,6 +72,7 @@ export function StaffOrdersScreen(): ReactNode {
       headerControls={headerControls}
       isFullWidth={hasColumns}
     >
+      <FirstRunNotice />
       {!hasColumns && (
         <View className="pb-2">
           {isSearchOpen ? (
