@@ -32,6 +32,7 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/no-explicit-any': 'error',
+      curly: ['error', 'multi-line'],
       'no-nested-ternary': 'error',
       'import/order': [
         'error',
@@ -56,6 +57,7 @@ module.exports = defineConfig([
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   restrictImports('src', []),
   restrictImports('src/components/features', ['screens']),
+  restrictImports('src/components/layout', ['screens', 'components/features']),
   restrictImports('src/components/ui', [
     'screens',
     'components/features',
@@ -65,7 +67,10 @@ module.exports = defineConfig([
     'store',
   ]),
   restrictImports('src/hooks', VIEW_LAYERS),
+  restrictImports('src/context', ['screens', 'components/features', 'hooks']),
   restrictImports('src/services', [...REACT_LAYERS, 'store']),
   restrictImports('src/store', REACT_LAYERS),
-  restrictImports('src/lib', [...REACT_LAYERS, 'store', 'platform']),
+  restrictImports('src/schemas', REACT_LAYERS),
+  restrictImports('src/lib', [...REACT_LAYERS, 'store', 'schemas', 'platform']),
+  restrictImports('src/constants', [...REACT_LAYERS, 'store', 'schemas', 'platform']),
 ]);

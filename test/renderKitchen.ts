@@ -3,7 +3,7 @@ import type { RouteName } from './navigationState';
 import { renderApp } from './renderApp';
 import type { StoredOrder } from '../dev/in-memory-server/types';
 
-/** Opens `route` as kitchen staff, with one stored order, numbered from 1, for each of `orderFields`. */
+/** Opens `route` as kitchen staff, with an order (numbered from 1) for each of `orderFields`. */
 export async function renderKitchen(
   route: RouteName,
   orderFields: Partial<StoredOrder>[],

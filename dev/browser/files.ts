@@ -27,8 +27,9 @@ export function createBrowserFiles(requestCameraPermission: () => Promise<boolea
       return file && buildUploadFile(file);
     },
     async pickPhoto(source) {
-      if (source === 'camera' && !(await requestCameraPermission()))
+      if (source === 'camera' && !(await requestCameraPermission())) {
         return { status: 'permission_denied' };
+      }
       const file = await chooseFile('image/*');
       if (file === null) return { status: 'cancelled' };
       return {

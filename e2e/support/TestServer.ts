@@ -18,7 +18,7 @@ import { DEFAULT_NOW } from '../../test/schoolTime';
 export type Caller = Role | 'guest';
 
 /** `empty` has only the manager, `menu` adds the logins and menu, and `demo` adds orders. */
-export type Dataset = 'empty' | 'menu' | 'demo';
+type Dataset = 'empty' | 'menu' | 'demo';
 
 type OrderOptions = Partial<Omit<OrderCreate, 'lines'>> & {
   caller?: Caller;
@@ -41,8 +41,9 @@ export class TestServer {
     deviceId: string = randomUUID(),
   ): Promise<Data> {
     const headers = new Headers({ 'Content-Type': 'application/json', 'X-Device-Id': deviceId });
-    if (caller !== 'guest')
+    if (caller !== 'guest') {
       headers.set('Authorization', `Bearer ${(await this.getSession(caller)).token}`);
+    }
 
     const response = await fetch(this.url + path, { method, headers, body: JSON.stringify(body) });
     const text = await response.text();

@@ -18,7 +18,7 @@ export const LONGEST_CATEGORY_NAME = repeatToLength(
   MAX_NAME_LENGTH,
 );
 
-/** Gives Wednesday's special, its item and its category the longest text and highest price allowed. */
+/** Gives Wednesday's special, its item and its category the longest text and highest price. */
 export async function applyLongestNames(server: TestServer): Promise<void> {
   const item = await server.findItem('Chicken Katsu Curry');
   await server.callApi('manager', 'PATCH', `/staff/items/${item.id}`, {

@@ -56,7 +56,7 @@ import cocoa from '@lobehub/fluent-emoji-3d/assets/2615.webp';
 
 import type { ColorName } from './theme';
 
-export type FoodIllustration = { source: number; tint: ColorName; label: string };
+type FoodIllustration = { source: number; tint: ColorName; label: string };
 
 /** The keys are stored in the database: add keys, but never rename or remove one. */
 export const FOOD_ILLUSTRATIONS = {

@@ -8,7 +8,7 @@ const SCHEME_INDEPENDENT_COLORS = {
   successIndicator: '#22C55E',
   warningIndicator: '#F59E0B',
   neutralIndicator: '#8A99AF',
-  gradientHighlight: '#FFFFFF1F',
+  heroHighlight: '#FFFFFF1F',
   // Scanners need dark modules on a light background in both schemes.
   qrForeground: '#111827',
   qrBackground: '#FFFFFF',

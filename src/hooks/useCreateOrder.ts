@@ -22,7 +22,10 @@ const CREATE_ORDER_MUTATION_KEY = ['createOrder'];
 
 export type OrderAttempt = { request: OrderCreate; serviceDate: string };
 
-/** The server looks up the key before any order rule, so a rejection also answers earlier attempts. */
+/**
+ * The server looks up the idempotency key before any order rule, so a rejection by a rule proves
+ * that no earlier attempt created an order.
+ */
 function wasKeyChecked(error: unknown): boolean {
   return (
     error instanceof ApiError && !['unauthorized', 'database_unavailable'].includes(error.body.code)

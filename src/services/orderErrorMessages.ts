@@ -30,7 +30,7 @@ function describeOrderLimit({ mealPeriod, isSignedIn }: RejectionContext): strin
     : `Guests can have ${MAX_OPEN_GUEST_ORDERS} open orders. Collect or cancel one first.`;
 }
 
-/** Returns null for an error that is shown on a cart line, in a sheet or as an unanswered attempt. */
+/** Returns null for an error shown on a cart line, in a sheet or as an unanswered attempt. */
 export function describeRejection(error: unknown, context: RejectionContext): OrderNotice | null {
   if (error instanceof ConnectionError) return null;
   const body = error instanceof ApiError ? error.body : null;

@@ -30,7 +30,7 @@ const cartSchema = z.object({
   defaultSpecialRequest: z.string().optional(),
 });
 
-export type CartState = {
+type CartState = {
   lines: CartLine[];
   preferredMealPeriod: MealPeriod | null;
   defaultSpecialRequest?: string;

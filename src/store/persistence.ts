@@ -6,12 +6,12 @@ const storedValueSchema = z.object({ version: z.int().positive(), state: z.unkno
 type StateStorageOptions<State> = {
   key: string;
   schema: z.ZodType<State>;
-  /** `migrations[0]` converts version 1 to version 2, and so on. Append one when `schema` changes. */
+  /** `migrations[0]` converts version 1 to 2, and so on. Append one when `schema` changes. */
   migrations: ((state: unknown) => unknown)[];
 };
 
 export type StateStorage<State> = {
-  /** Resolves to undefined if nothing is stored, or if the stored value is unreadable or damaged. */
+  /** Resolves to undefined if the stored value is missing, unreadable or invalid. */
   loadState: () => Promise<State | undefined>;
   saveState: (state: State) => Promise<void>;
 };

@@ -5,7 +5,7 @@ import { updatePreferences } from './preferencesSlice';
 import { loadStore } from './store';
 import { buildCartLine } from '../../test/factories';
 
-/** What phones hold in format version 1. A later format adds a migration, and leaves this as it is. */
+/** The stored state in format version 1. A later format adds a migration, and never edits this. */
 const VERSION_1_STATES = {
   cart: {
     lines: [

@@ -22,7 +22,7 @@ import { StudentNavigator } from './StudentNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
-/** A screen that the current role may not see is not registered, so it closes when the role ends. */
+/** Registers only the current role's screens, so a screen closes when its role is revoked. */
 export function RootNavigator(): ReactNode {
   const isSignedIn = useIsSignedIn();
   const { isStaff, isManager } = usePermissions();

@@ -34,8 +34,9 @@ function isLineServed(
   context: CartValidationContext,
 ): boolean {
   const { menu, rejection } = context;
-  if (rejection?.code === 'meal_period_mismatch')
+  if (rejection?.code === 'meal_period_mismatch') {
     return !rejection.menuItemIds.includes(menuItemId);
+  }
   return menu?.items.find(({ id }) => id === menuItemId)?.mealPeriods.includes(period) ?? true;
 }
 

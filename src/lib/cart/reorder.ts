@@ -9,7 +9,7 @@ import type { CartLine } from './cart';
 /** The units of a past order that cannot be ordered now. `reason` is shown to the student. */
 export type OmittedLine = { menuItemId: string; name: string; quantity: number; reason: string };
 
-export type Reorder = { lines: CartLine[]; omittedLines: OmittedLine[] };
+type Reorder = { lines: CartLine[]; omittedLines: OmittedLine[] };
 
 function buildLineReorder(line: OrderLine, menu: Menu, schedule: Schedule | null): Reorder {
   const { menuItemId, quantity } = line;

@@ -9,7 +9,7 @@ const menu = {
 
 function listRowNames(searchText: string) {
   return buildEditorRows(menu, searchText).map(
-    (row) => (row.kind === 'item' ? row.item : row.category).name,
+    (row) => (row.type === 'item' ? row.item : row.category).name,
   );
 }
 

@@ -3,14 +3,14 @@ import { filterBySearch } from '@/lib/search';
 import type { Category, MenuItem, StaffMenu } from '@/services/generated';
 
 export type EditorItemRow = {
-  kind: 'item';
+  type: 'item';
   category: Category;
   item: MenuItem;
   isFirst: boolean;
   isLast: boolean;
 };
 
-export type EditorRow = { kind: 'category'; category: Category } | EditorItemRow;
+export type EditorRow = { type: 'header'; category: Category } | EditorItemRow;
 
 /** Lists each category that has items matching `searchText`, followed by those items. */
 export function buildEditorRows({ categories, items }: StaffMenu, searchText: string): EditorRow[] {
@@ -22,13 +22,13 @@ export function buildEditorRows({ categories, items }: StaffMenu, searchText: st
       ({ name }) => `${name} ${category.name}`,
     );
     const itemRows = matches.map((item, index): EditorItemRow => ({
-      kind: 'item',
+      type: 'item',
       category,
       item,
       isFirst: index === 0,
       isLast: index === matches.length - 1,
     }));
-    return itemRows.length > 0 ? [{ kind: 'category', category }, ...itemRows] : [];
+    return itemRows.length > 0 ? [{ type: 'header', category }, ...itemRows] : [];
   });
 }
 

@@ -30,7 +30,7 @@ function buildSectionRows({ category, items }: MenuSection): MenuListRow[] {
   return [{ type: 'header', id: category.id, category }, ...itemRows];
 }
 
-/** The footer is a row because FlashList's `scrollToIndex` never scrolls into `ListFooterComponent`. */
+/** The footer is a row because `scrollToIndex` never scrolls into `ListFooterComponent`. */
 export function buildMenuListRows(sections: MenuSection[]): MenuListRow[] {
   const lastSection = sections.at(-1);
   if (!lastSection) return [];

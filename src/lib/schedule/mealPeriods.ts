@@ -49,8 +49,9 @@ export function describeClosedSelection(
     .map(({ name }) => name);
 
   const cause = `${MEAL_PERIOD_LABELS[mealPeriod]} isn't open now`;
-  if (closedItemNames.length > 0)
+  if (closedItemNames.length > 0) {
     return `${cause}, so you can't order ${formatList(closedItemNames)}.`;
+  }
   return `${cause}. Tap ${alternatives.join(' or ') || 'another meal'} to switch.`;
 }
 

@@ -10,8 +10,9 @@ import { useStaffMenu } from '@/hooks/useStaffMenu';
 
 export function ItemFormScreen({ route }: RootScreenProps<'ItemForm'>): ReactNode {
   const menuQuery = useStaffMenu();
-  if (menuQuery.data)
+  if (menuQuery.data) {
     return <ItemForm menu={menuQuery.data} menuItemId={route.params?.menuItemId} />;
+  }
   return (
     <Screen header={<BackHeader />}>
       <QueryContent query={menuQuery} subject="the menu" skeleton={<ScreenSkeleton />}>

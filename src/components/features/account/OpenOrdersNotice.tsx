@@ -4,7 +4,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useOpenOrders } from '@/hooks/useOpenOrders';
 import { formatList } from '@/lib/text';
 
-/** Gives the numbers of the account's open orders, whose tickets will be removed from the device. */
+/** Lists the account's open orders, whose tickets will be removed from the device. */
 export function OpenOrdersNotice(): ReactNode {
   const orderNumbers = useOpenOrders()
     .filter(({ userId }) => userId !== null)

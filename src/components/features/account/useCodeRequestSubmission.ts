@@ -40,8 +40,9 @@ export function useCodeRequestSubmission(onEmailRejected: () => void): CodeReque
   }
 
   function enterExistingCode(): void {
-    if (lastRequest)
+    if (lastRequest) {
       navigation.navigate('SignInCode', { request: lastRequest, wasEmailSent: false });
+    }
   }
 
   return { isPending, error: isEmailError(error) ? null : error, submitRequest, enterExistingCode };

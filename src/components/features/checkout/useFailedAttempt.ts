@@ -41,7 +41,13 @@ export function useFailedAttempt(
     const hasCauseEnded = confirmedAttempt === attempt && !hasCause;
     if (isEdited || hasCauseEnded) setAttempt(null);
   }
-  useFocusEffect(useCallback(() => () => setAttempt(null), []));
+
+  useFocusEffect(
+    useCallback(() => {
+      // The cleanup runs when the screen loses focus.
+      return () => setAttempt(null);
+    }, []),
+  );
 
   return [attempt, setAttempt];
 }

@@ -1,6 +1,6 @@
 import { useMenu } from '@/hooks/useMenu';
 import { useMyOrders } from '@/hooks/useMyOrders';
-import { getLineQuantity, type CartLine } from '@/lib/cart/cart';
+import { type CartLine, listCartItems } from '@/lib/cart/cart';
 import { getDefaultMealPeriod } from '@/lib/schedule/mealPeriods';
 import { findPeriod, listOpenPeriods, type Schedule } from '@/lib/schedule/schedule';
 import {
@@ -37,7 +37,8 @@ function useLastSlotStart(mealPeriod: MealPeriod | null): string | undefined {
 
 export function usePickupSelection(lines: CartLine[], schedule: Schedule | null): PickupSelection {
   const preferredPeriod = useAppSelector(selectPreferredMealPeriod);
-  const items = useMenu().data?.items.filter(({ id }) => getLineQuantity(lines, id) > 0) ?? [];
+  const menu = useMenu().data;
+  const items = listCartItems(menu?.items ?? [], lines);
   const openPeriods = schedule ? listOpenPeriods(schedule) : [];
 
   const [mealPeriod, selectMealPeriod] = useStableSelection({

@@ -31,7 +31,7 @@ export function HeroCard({
       <GradientView className="min-h-[168px] flex-row items-center gap-2 rounded-sheet p-[18px] pr-3">
         <View
           className={clsx(
-            'absolute h-56 w-56 rounded-full bg-gradientHighlight',
+            'absolute h-56 w-56 rounded-full bg-heroHighlight',
             isNarrow ? '-right-24' : '-right-14',
           )}
         />

@@ -43,10 +43,10 @@ export function GroupedItemList({
       <FlashList
         ref={listRef}
         data={rows}
-        keyExtractor={(row) => (row.kind === 'item' ? row.item.id : row.category.id)}
-        getItemType={(row) => row.kind}
+        keyExtractor={(row) => (row.type === 'item' ? row.item.id : row.category.id)}
+        getItemType={(row) => row.type}
         renderItem={({ item: row }) =>
-          row.kind === 'item' ? renderItem(row) : renderCategory(row.category)
+          row.type === 'item' ? renderItem(row) : renderCategory(row.category)
         }
         ListEmptyComponent={
           <EmptyState

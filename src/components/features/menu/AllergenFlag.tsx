@@ -14,8 +14,9 @@ import { useAppSelector } from '@/store/store';
 export function AllergenFlag({ item }: { item: MenuItem }): ReactNode {
   const avoidedAllergens = useAppSelector(selectAvoidedAllergens);
   if (!mayContainAvoidedAllergen(item, avoidedAllergens)) return null;
-  if (item.allergens === null)
+  if (item.allergens === null) {
     return <Pill tone="warning" icon="help-circle" label="Allergens not listed" />;
+  }
 
   const label = describeAllergens(listAvoidedAllergens(item, avoidedAllergens));
   return <Pill tone="danger" icon="alert-circle" label={label} />;

@@ -16,8 +16,9 @@ export function AvailabilityPill({
   restriction,
   remainingStock,
 }: AvailabilityPillProps): ReactNode {
-  if (restriction)
+  if (restriction) {
     return <Pill label={restriction.label} {...RESTRICTION_APPEARANCES[restriction.kind]} />;
+  }
   const stockLabel = describeLowStock(remainingStock);
   return stockLabel === null ? null : <Pill label={stockLabel} tone="warning" />;
 }

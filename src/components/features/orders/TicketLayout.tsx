@@ -14,7 +14,7 @@ type TicketLayoutProps = PropsWithChildren<{
   footer: ReactNode;
 }>;
 
-/** A screen whose `hero` extends under the status bar, with `children` overlapping its lower edge. */
+/** A screen whose `hero` extends under the status bar. `children` overlap its lower edge. */
 export function TicketLayout({ gradient, hero, footer, children }: TicketLayoutProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();

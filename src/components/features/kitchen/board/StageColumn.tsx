@@ -18,10 +18,12 @@ export function StageColumn({ onStageChange, ...listProps }: StageColumnProps): 
   const { openSheet } = useOrderActions();
 
   function renderAction(): ReactNode {
-    if (stage === 'ready')
+    if (stage === 'ready') {
       return <TextButton label="See done" onPress={() => onStageChange('done')} />;
-    if (stage === 'done')
+    }
+    if (stage === 'done') {
       return <TextButton label="See ready" onPress={() => onStageChange('ready')} />;
+    }
     if (orders.length === 0) return null;
     const actionName = stage === 'received' ? 'start' : 'markReady';
     return (

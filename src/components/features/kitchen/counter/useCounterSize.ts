@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 const MIN_MEDIUM_HEIGHT = 760;
 const MIN_LARGE_SIZE = 600;
 
-export type CounterSize = 'compact' | 'medium' | 'large';
+type CounterSize = 'compact' | 'medium' | 'large';
 
 export function useCounterSize(): CounterSize {
   const { width, height, fontScale } = useWindowDimensions();

@@ -66,7 +66,7 @@ export function PrepTotals({ periodOrders }: { periodOrders: Order[] }): ReactNo
               </CardSegment>
             )}
             keyExtractor={(total) => total.menuItemId}
-            // The default would scroll after the first visible row whenever the totals are re-sorted.
+            // The default would follow the first visible row when the totals are re-sorted.
             maintainVisibleContentPosition={{ disabled: true }}
             refreshControl={refreshControl}
             tabIndex={0}
