@@ -13,7 +13,7 @@ test('acceptance check 9: order history', async ({ page, server, openApp }) => {
   await openTab(page, 'Account');
 
   await pressButton(page, /^Today · Lunch.*Received$/);
-  await pressButton(page, 'Cancel order');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Yes, cancel it');
 
   await expectText(page, 'Order cancelled');

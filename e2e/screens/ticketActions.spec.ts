@@ -60,21 +60,21 @@ test.describe('with an open ticket', () => {
   });
 
   test('ticket cancel confirmation', async ({ page }) => {
-    await pressButton(page, 'Cancel order');
+    await pressButton(page, 'Cancel');
     await expectSheet(page, 'Cancel order #1?');
     await captureScreen(page);
   });
 
   test('ticket cancel error', async ({ page }) => {
     await failRequests(page, `/orders/${order.id}/cancel`);
-    await pressButton(page, 'Cancel order');
+    await pressButton(page, 'Cancel');
     await pressButton(page, 'Yes, cancel it');
     await expectText(page, /The cafeteria system is busy/);
     await captureScreen(page);
   });
 
   test('ticket cancel too late', async ({ page, server }) => {
-    await pressButton(page, 'Cancel order');
+    await pressButton(page, 'Cancel');
     await server.advanceOrder(order, 'preparing');
     await pressButton(page, 'Yes, cancel it');
     await expectText(page, /too late to cancel/);

@@ -1,7 +1,10 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { TextButton } from '@/components/ui/TextButton';
+import { Text } from '@/components/ui/Text';
 import type { Order } from '@/services/generated';
 
 import { CancelOrderSheet } from './CancelOrderSheet';
@@ -17,11 +20,20 @@ export function OpenOrderActions({ order }: { order: Order }): ReactNode {
       />
       <PickupReminder order={order} />
       {order.status === 'received' && (
-        <TextButton
-          label="Cancel order"
-          color="dangerText"
-          onPress={() => setIsCancelSheetOpen(true)}
-        />
+        <Card className="flex-row items-center gap-3 px-4 py-3">
+          <View className="flex-1">
+            <Text weight="semibold">Changed your mind?</Text>
+            <Text variant="small" color="textTertiary">
+              Cancel until the kitchen starts
+            </Text>
+          </View>
+          <Button
+            label="Cancel"
+            variant="dangerTonal"
+            size="small"
+            onPress={() => setIsCancelSheetOpen(true)}
+          />
+        </Card>
       )}
       {isCancelSheetOpen && (
         <CancelOrderSheet order={order} onClose={() => setIsCancelSheetOpen(false)} />

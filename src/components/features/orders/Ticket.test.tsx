@@ -80,7 +80,7 @@ describe('cancellation', () => {
       { role: undefined },
     );
 
-    await pressButton('Cancel order');
+    await pressButton('Cancel');
     expect(order.status).toBe('received');
 
     await pressButton('Yes, cancel it');
@@ -89,20 +89,20 @@ describe('cancellation', () => {
 
   it('explains a conflict, and shows the current status without Cancel', async () => {
     const { order } = await renderTicket();
-    await pressButton('Cancel order');
+    await pressButton('Cancel');
     order.status = 'preparing';
 
     await pressButton('Yes, cancel it');
 
     expect(screen.getByText(/too late to cancel/)).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Being prepared' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Cancel order' })).not.toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Cancel' })).not.toBeOnTheScreen();
   });
 
   it('fails while offline, and is not sent on reconnect', async () => {
     const { server, order } = await renderTicket();
     await server.setOnline(false);
-    await pressButton('Cancel order');
+    await pressButton('Cancel');
 
     await pressButton('Yes, cancel it');
     await server.setOnline(true);
