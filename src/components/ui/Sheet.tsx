@@ -47,7 +47,6 @@ function OpenSheet({
   children,
 }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
-  // On iOS, Paper applies `maxWidth` to an inner view, which leaves the sheet off centre.
   const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
   const { hideToast } = useToast();
   const { panelStyle, backdropStyle, dragGesture, dismissSheet } = useSheetAnimation(
@@ -75,14 +74,14 @@ function OpenSheet({
             onDismiss={dismissSheet}
             overlayAccessibilityLabel="Close"
             style={[styles.modal, { marginTop: insets.top + PAGE_MARGIN }]}
-            contentContainerStyle={[styles.panel, isFullHeight && styles.fullHeight, { width }]}
+            contentContainerStyle={[isFullHeight ? styles.fullSurface : styles.surface, { width }]}
           >
-            <Animated.View style={[styles.panel, isFullHeight && styles.fullHeight, panelStyle]}>
+            <Animated.View style={[styles.panel, isFullHeight && styles.fullPanel, panelStyle]}>
               <View
                 role="dialog"
                 aria-label={title}
                 className="shrink grow rounded-t-sheet bg-surface"
-                style={{ paddingBottom: Math.max(insets.bottom, PAGE_MARGIN) }}
+                style={{ paddingBottom: Math.max(insets.bottom + PAGE_MARGIN / 2, PAGE_MARGIN) }}
               >
                 <GestureDetector gesture={dragGesture.enabled(isDismissible)}>
                   <View collapsable={false} className="px-5 pb-3 pt-2.5">
@@ -119,6 +118,10 @@ export function Sheet(props: SheetProps): ReactNode {
 
 const styles = StyleSheet.create({
   modal: { justifyContent: 'flex-end', alignItems: 'center', marginBottom: 0 },
+  // On iOS, Paper's surface is two nested views. Flex styles reach only the outer one, and
+  // `maxWidth` only the inner one, so the surface is sized with neither.
+  surface: { maxHeight: '100%' },
+  fullSurface: { height: '100%' },
   panel: { flexShrink: 1 },
-  fullHeight: { flex: 1 },
+  fullPanel: { flex: 1 },
 });
