@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FieldPathByValue, FieldValues, UseFormReturn } from 'react-hook-form';
-import { View } from 'react-native';
 
+import { FieldRow } from './FieldRow';
 import { FormTextField } from './FormTextField';
 import { NAME_INPUT_PROPS } from './inputProps';
 
@@ -21,7 +21,7 @@ export function NameFields<Values extends FieldValues, Output>({
   isAutofillEnabled = true,
 }: NameFieldsProps<Values, Output>): ReactNode {
   return (
-    <View className="flex-row gap-3">
+    <FieldRow>
       <FormTextField
         control={control}
         name={paths.first}
@@ -29,7 +29,6 @@ export function NameFields<Values extends FieldValues, Output>({
         {...NAME_INPUT_PROPS}
         autoComplete={isAutofillEnabled ? 'given-name' : 'off'}
         onSubmitEditing={() => setFocus(paths.last)}
-        className="flex-1"
       />
       <FormTextField
         control={control}
@@ -38,8 +37,7 @@ export function NameFields<Values extends FieldValues, Output>({
         {...NAME_INPUT_PROPS}
         autoComplete={isAutofillEnabled ? 'family-name' : 'off'}
         onSubmitEditing={() => setFocus(paths.next)}
-        className="flex-1"
       />
-    </View>
+    </FieldRow>
   );
 }

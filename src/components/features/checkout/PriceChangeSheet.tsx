@@ -6,6 +6,7 @@ import { LineImage } from '@/components/features/menu/ItemImage';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Divider } from '@/components/ui/Divider';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { CartLine } from '@/lib/cart/cart';
 import { formatCents } from '@/lib/money';
 import type { PriceChangedBody } from '@/services/generated';
@@ -13,6 +14,7 @@ import type { PriceChangedBody } from '@/services/generated';
 type ChangedLineProps = { line: CartLine; newPriceCents: number };
 
 function ChangedLine({ line, newPriceCents }: ChangedLineProps): ReactNode {
+  const isNarrow = useIsNarrowLayout();
   if (newPriceCents === line.unitPriceCents) return null;
   const oldPrice = formatCents(line.unitPriceCents);
   const newPrice = formatCents(newPriceCents);
@@ -23,11 +25,11 @@ function ChangedLine({ line, newPriceCents }: ChangedLineProps): ReactNode {
       aria-label={`${line.name} was ${oldPrice} and is now ${newPrice}`}
       className="flex-row items-center gap-2.5"
     >
-      <LineImage menuItemId={line.menuItemId} size={38} />
+      {!isNarrow && <LineImage menuItemId={line.menuItemId} size={38} />}
       <Text weight="semibold" className="flex-1">
         {line.name}
       </Text>
-      <View className="max-w-[45%] flex-row flex-wrap justify-end gap-x-2.5">
+      <View className={isNarrow ? 'items-end' : 'flex-row gap-2.5'}>
         <Text color="textTertiary" isTabular className="line-through">
           {oldPrice}
         </Text>

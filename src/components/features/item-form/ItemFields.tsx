@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { FieldRow } from '@/components/ui/FieldRow';
 import { FormField } from '@/components/ui/FormField';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { MultiSelectChips } from '@/components/ui/MultiSelectChips';
@@ -30,7 +30,7 @@ export function ItemFields({ control, menu, onNameSubmit }: ItemFieldsProps): Re
         submitBehavior="submit"
         onSubmitEditing={onNameSubmit}
       />
-      <View className="flex-row gap-3">
+      <FieldRow>
         <FormTextField
           control={control}
           name="price"
@@ -39,7 +39,6 @@ export function ItemFields({ control, menu, onNameSubmit }: ItemFieldsProps): Re
           keyboardType="decimal-pad"
           returnKeyType="done"
           selectTextOnFocus
-          className="flex-1"
         />
         <FormTextField
           control={control}
@@ -48,9 +47,8 @@ export function ItemFields({ control, menu, onNameSubmit }: ItemFieldsProps): Re
           placeholder="No limit"
           keyboardType="number-pad"
           returnKeyType="done"
-          className="flex-1"
         />
-      </View>
+      </FieldRow>
       <FormField
         control={control}
         name="categoryId"

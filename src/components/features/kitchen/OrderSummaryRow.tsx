@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { formatFullName, summarizeOrderLines } from '@/lib/orders/orders';
 import type { Order } from '@/services/generated';
 
@@ -10,6 +11,7 @@ import { OrderNumberTile } from './OrderNumberTile';
 type OrderSummaryRowProps = { order: Order; accessory: ReactNode };
 
 export function OrderSummaryRow({ order, accessory }: OrderSummaryRowProps): ReactNode {
+  const isNarrow = useIsNarrowLayout();
   return (
     <View className="flex-row items-center gap-2.5">
       <OrderNumberTile orderNumber={order.orderNumber} />
@@ -18,8 +20,11 @@ export function OrderSummaryRow({ order, accessory }: OrderSummaryRowProps): Rea
         <Text variant="small" color="textTertiary">
           {summarizeOrderLines(order.lines)}
         </Text>
+        {isNarrow && (
+          <View className="mt-1 flex-row flex-wrap items-center gap-x-2">{accessory}</View>
+        )}
       </View>
-      {accessory}
+      {!isNarrow && <View className="items-end gap-0.5">{accessory}</View>}
     </View>
   );
 }

@@ -23,7 +23,7 @@ export function StaffMemberRow({ member, onPress }: StaffMemberRowProps): ReactN
       <Avatar firstName={member.firstName} lastName={member.lastName} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text weight="semibold" className="shrink">
+          <Text weight="semibold" className="min-w-0 shrink">
             {formatFullName(member)}
             {isCurrentUser && ' (you)'}
           </Text>

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 
+import { FieldRow } from '@/components/ui/FieldRow';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormSwitchRow } from '@/components/ui/FormSwitchRow';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -43,14 +43,14 @@ export function MealWindowSheet({ mealWindow, onClose }: MealWindowSheetProps): 
       onSubmit={handleSubmit((fields) => saveMutation.mutate({ period, ...fields }, { onSuccess }))}
       onClose={onClose}
     >
-      <View className="flex-row gap-3">
+      <FieldRow>
         <MealWindowTimeField {...timeFieldProps} name="orderOpen" label="Ordering opens" />
         <MealWindowTimeField {...timeFieldProps} name="orderCutoff" label="Ordering closes" />
-      </View>
-      <View className="flex-row gap-3">
+      </FieldRow>
+      <FieldRow>
         <MealWindowTimeField {...timeFieldProps} name="pickupStart" label="Pickup starts" />
         <MealWindowTimeField {...timeFieldProps} name="pickupEnd" label="Pickup ends" />
-      </View>
+      </FieldRow>
       <FormSwitchRow
         control={control}
         name="hasSlots"
@@ -58,14 +58,13 @@ export function MealWindowSheet({ mealWindow, onClose }: MealWindowSheetProps): 
         description="Spread students out to shorten the line"
       />
       {values.hasSlots && (
-        <View className="flex-row gap-3">
+        <FieldRow>
           <FormTextField
             control={control}
             name="slotMinutes"
             label="Minutes each"
             keyboardType="number-pad"
             returnKeyType="done"
-            className="flex-1"
           />
           <FormTextField
             control={control}
@@ -73,9 +72,8 @@ export function MealWindowSheet({ mealWindow, onClose }: MealWindowSheetProps): 
             label="Orders each"
             keyboardType="number-pad"
             returnKeyType="done"
-            className="flex-1"
           />
-        </View>
+        </FieldRow>
       )}
       {slotTotals !== null && <Notice icon="people-outline" message={slotTotals} />}
     </FormSheet>

@@ -27,7 +27,6 @@ export function MealWindowTimeField({
       control={control}
       name={name}
       label={label}
-      className="flex-1"
       renderControl={(value, onChange) => (
         <>
           <SelectButton

@@ -29,6 +29,7 @@ export function OrderProgress({ status }: { status: OrderStatus }): ReactNode {
             weight={index === currentIndex ? 'bold' : 'regular'}
             color={index === currentIndex ? 'text' : 'textTertiary'}
             numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
             adjustsFontSizeToFit
             className="text-center"
           >

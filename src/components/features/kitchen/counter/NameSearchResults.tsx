@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { OrderStatusPill } from '@/components/features/orders/OrderStatusPill';
 import { Divider } from '@/components/ui/Divider';
@@ -23,12 +23,12 @@ export function NameSearchResults({ orders, onSelect }: NameSearchResultsProps):
         <OrderSummaryRow
           order={order}
           accessory={
-            <View className="items-end gap-0.5">
+            <>
               <OrderStatusPill status={order.status} />
               <Text variant="caption" color="textTertiary">
                 {MEAL_PERIOD_LABELS[order.mealPeriod]}
               </Text>
-            </View>
+            </>
           }
         />
       </Pressable>

@@ -5,6 +5,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { Order } from '@/services/generated';
 
 import { NameSearchSheet } from './NameSearchSheet';
@@ -16,7 +17,9 @@ type OrderNumberFieldProps = { counter: PickupCounterState; todaysOrders: Order[
 export function OrderNumberField({ counter, todaysOrders }: OrderNumberFieldProps): ReactNode {
   const { digits, lookup, enterInput } = counter;
   const blockTouches = useBlockTouches();
+  const isNarrow = useIsNarrowLayout();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const searchButtonProps = { label: 'Search by name', onPress: () => setIsSearchOpen(true) };
   useAnnouncement(digits);
 
   function selectOrder({ orderNumber }: Order): void {
@@ -44,11 +47,13 @@ export function OrderNumberField({ counter, todaysOrders }: OrderNumberFieldProp
           onPress={() => enterInput({ digits: '' })}
         />
       )}
-      <TextButton
-        label="Search by name"
-        className="ml-auto max-w-[50%]"
-        onPress={() => setIsSearchOpen(true)}
-      />
+      <View className="ml-auto">
+        {isNarrow ? (
+          <IconButton icon="search" color="infoText" {...searchButtonProps} />
+        ) : (
+          <TextButton {...searchButtonProps} />
+        )}
+      </View>
       {isSearchOpen && (
         <NameSearchSheet
           orders={todaysOrders}
