@@ -64,7 +64,9 @@ test('order again replacing the cart', async ({ page, server, openApp }) => {
 test('order again with omitted lines', async ({ page, server, openApp }) => {
   await server.updateItem('Apple Juice', { soldOut: true });
   await openApp({ caller: 'student' });
-  await pressButton(page, /^Order again/);
+  await openTab(page, 'Account');
+  await pressButton(page, /^Tue, Jan 12 · Lunch/);
+  await pressButton(page, 'Order again');
   await expectText(page, 'Left out: 1 × Apple Juice (Sold out).');
   await captureScreen(page);
 });
