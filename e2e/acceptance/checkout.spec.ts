@@ -44,6 +44,14 @@ test('acceptance check 4: quantity and total', async ({ page, server, openApp })
 test.describe('with a stored cart', () => {
   test.beforeEach(({ page, server }) => storeCart(page, server));
 
+  test('the last pickup time shows without scrolling', async ({ page, openApp }) => {
+    await openApp();
+
+    await openTab(page, 'Order');
+
+    await expect(page.getByRole('radio', { name: '12:30' })).toBeInViewport();
+  });
+
   test('acceptance check 5: name required', async ({ page, server, openApp }) => {
     await openApp();
     await fillGuestForm(page, 'Maya', '');
