@@ -1,11 +1,14 @@
+from alembic import command
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 from sqlalchemy import inspect, select, text
 
-from dev.databases import capture_snapshot
+from dev.databases import capture_snapshot, create_temporary_database
+from lunchbell.database import Database
 from lunchbell.menu.models import Category
-from lunchbell.migrations.runner import migrate_database
+from lunchbell.migrations.runner import build_alembic_config, migrate_database
 from lunchbell.models import Base
+from tests.factories import Factory, build_settings
 
 
 def find_schema_differences(connection):
@@ -14,6 +17,10 @@ def find_schema_differences(connection):
 
 def get_check_constraints(connection):
     return inspect(connection).get_multi_check_constraints(filter_names=list(Base.metadata.tables))
+
+
+def upgrade_to_revision(connection, revision):
+    command.upgrade(build_alembic_config(connection), revision)
 
 
 async def test_migrations_match_models(database):
@@ -40,6 +47,22 @@ async def test_repeated_migration_changes_no_row(database, factory, pizza):
     await migrate_database(database)
 
     assert await capture_snapshot(database) == expected_snapshot
+
+
+async def test_upgrade_from_first_revision_changes_no_row(clock):
+    async with create_temporary_database("lunchbell_test") as database_url:
+        database = Database(build_settings(database_url=database_url))
+        async with database.engine.begin() as connection:
+            await connection.run_sync(upgrade_to_revision, "0001")
+        factory = Factory(database, clock)
+        user = await factory.create_user()
+        await factory.create_order(await factory.create_menu_item(), user_id=user.id)
+        expected_snapshot = await capture_snapshot(database)
+
+        await migrate_database(database)
+
+        assert await capture_snapshot(database) == expected_snapshot
+        await database.close_connections()
 
 
 async def test_new_database_has_default_categories(database):

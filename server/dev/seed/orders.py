@@ -27,7 +27,8 @@ async def seed_orders(
     school_time: SchoolTime,
 ) -> None:
     items = await load_items_by_name(session)
-    windows = (await get_daily_schedule(session, service_date=school_time.service_date)).windows
+    connection = await session.connection()
+    windows = (await get_daily_schedule(connection, service_date=school_time.service_date)).windows
     user_ids = {user.email: user.id for user in await session.scalars(select(User))}
     for service_date, demo_orders in orders_by_date.items():
         session.add(OrderCounter(service_date=service_date, last_order_number=len(demo_orders)))

@@ -23,7 +23,10 @@ from lunchbell.events.schemas import ServerEvent
 from lunchbell.jobs import schedule_jobs
 from lunchbell.mailer import Mailer
 from lunchbell.menu import router as menu
+from lunchbell.menu.cache import MenuCache
 from lunchbell.orders import router as orders
+from lunchbell.orders import staff_router as staff_orders
+from lunchbell.orders.catalog import CatalogCache
 from lunchbell.rate_limits import AddressRateLimiter
 from lunchbell.reports import router as reports
 from lunchbell.schedule import router as schedule
@@ -50,6 +53,8 @@ def create_app(
     app.state.settings = settings
     app.state.clock = clock
     app.state.database = database
+    app.state.menu_cache = MenuCache(settings, database)
+    app.state.catalog_cache = CatalogCache()
     app.state.event_listener = EventListener(settings)
     app.state.sign_in_context = SignInContext(settings, database, clock, mailer, code_generator)
     app.state.sign_in_email_limiter = AddressRateLimiter(
@@ -77,9 +82,12 @@ def create_api() -> FastAPI:
         # Both documentation pages load their scripts from a CDN.
         docs_url=None,
         redoc_url=None,
+        # OpenTelemetry would record exception messages, which can quote personal data.
+        telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
     )
     add_error_handler(app)
-    for module in (health, accounts, menu, schedule, orders, reports, events):
+    # Routers are tried in order, so the most requested come first.
+    for module in (orders, staff_orders, menu, schedule, health, accounts, reports, events):
         app.include_router(module.router)
     return app
 

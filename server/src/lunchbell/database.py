@@ -4,19 +4,16 @@ import asyncio
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from typing import TypeVarTuple
 
 import asyncpg
-from sqlalchemy import CursorResult, exc
-from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
-from sqlalchemy.sql.selectable import TypedReturnsRows
+from pydantic_core import from_json, to_json
+from sqlalchemy import exc
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession, create_async_engine
 
 from lunchbell.errors import DatabaseUnavailableError
 from lunchbell.settings import DatabaseSettings
 
 logger = logging.getLogger(__name__)
-
-Columns = TypeVarTuple("Columns")
 
 
 async def open_connection(settings: DatabaseSettings) -> "asyncpg.Connection[asyncpg.Record]":
@@ -41,8 +38,10 @@ class Database:
             max_overflow=0,
             # Parameters hold names and emails, which must stay out of logged errors.
             hide_parameters=True,
+            # Unlike the json module, pydantic encodes UUIDs, dates and times.
+            json_serializer=lambda value: to_json(value).decode(),
+            json_deserializer=from_json,
         )
-        self._session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
         self._timeout_seconds = settings.database_timeout_seconds
         # The pool gives a returned connection to whoever asks first, so in a burst new requests
         # would starve waiting ones. A semaphore of the same size admits them in arrival order.
@@ -51,10 +50,17 @@ class Database:
     @asynccontextmanager
     async def begin_transaction(self) -> AsyncIterator[AsyncSession]:
         """Yield a session that commits when the block ends, or rolls back if it raises."""
+        async with self.begin_core_transaction() as connection, open_session(connection) as session:
+            yield session
+
+    @asynccontextmanager
+    async def begin_core_transaction(self) -> AsyncIterator[AsyncConnection]:
+        """Like `begin_transaction`, but without the CPU time that the ORM adds."""
         await self._acquire_semaphore()
         try:
-            async with self._session_factory.begin() as session:
-                yield session
+            async with self.engine.connect() as connection:
+                yield connection
+                await connection.commit()
         except exc.DBAPIError as error:
             if error.connection_invalidated:
                 raise DatabaseUnavailableError from error
@@ -73,12 +79,10 @@ class Database:
             raise DatabaseUnavailableError from error
 
 
-async def execute_core_statement(
-    session: AsyncSession, statement: TypedReturnsRows[*Columns], **parameters: object
-) -> CursorResult[*Columns]:
-    """Run `statement` in the transaction of `session`, without the ORM's loading or autoflush.
-
-    For the statements of every order, where the ORM would add half to their CPU time.
-    """
-    connection = await session.connection()
-    return await connection.execute(statement, parameters)
+@asynccontextmanager
+async def open_session(connection: AsyncConnection) -> AsyncIterator[AsyncSession]:
+    """Yield an ORM session that shares the transaction of `connection`."""
+    async with AsyncSession(connection, expire_on_commit=False) as session:
+        yield session
+        # Only flushes if `connection` began the transaction, and leaves the commit to it.
+        await session.commit()

@@ -36,7 +36,7 @@ async def apply_retention_rules(database: Database, clock: Clock, time_zone: Zon
     school_time = SchoolTime(clock.get_time(), time_zone)
     async with database.begin_transaction() as session:
         # Workers start together, so their jobs are due together and could deadlock.
-        await acquire_locks(session, "retention")
+        await acquire_locks(await session.connection(), "retention")
         await retention.delete_expired_challenges(session, now=school_time.now)
         await retention.anonymize_old_orders(session, service_date=school_time.service_date)
         await retention.delete_expired_sessions(session, now=school_time.now)

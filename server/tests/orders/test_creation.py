@@ -48,10 +48,9 @@ async def test_created_order_is_returned_in_school_time(client, pizza):
     }
 
 
-async def test_stored_order_equals_created_order(student_client, pizza):
-    order = await create_order(
-        student_client, pizza, specialRequest="'); -- <b>🍕</b>", idempotency_key=uuid4()
-    )
+@pytest.mark.parametrize("text", ["'); -- <b>🍕</b>", '", "paid": true}]', r"\u0000 \n \\", "null"])
+async def test_stored_order_equals_created_order(student_client, pizza, text):
+    order = await create_order(student_client, pizza, specialRequest=text, idempotency_key=uuid4())
 
     assert await list_my_orders(student_client) == [order]
 

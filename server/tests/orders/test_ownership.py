@@ -6,6 +6,7 @@ import pytest
 from lunchbell.clock import SchoolTime
 from lunchbell.errors import UnauthorizedError
 from lunchbell.orders import creation
+from lunchbell.orders.catalog import CatalogCache
 from lunchbell.orders.owner import OrderOwner
 from lunchbell.orders.schemas import OrderCreate
 from tests.factories import SCHOOL_TIME_ZONE, build_order_request
@@ -61,8 +62,8 @@ async def test_order_of_user_deleted_after_authentication_is_unauthorized(databa
     )
 
     with pytest.raises(UnauthorizedError):
-        async with database.begin_transaction() as session:
-            await creation.create_order(session, attempt)
+        async with database.begin_core_transaction() as connection:
+            await creation.create_order(connection, attempt, catalog_cache=CatalogCache())
 
 
 async def test_history_is_paged_newest_first(student_client, student, factory, pizza):

@@ -27,10 +27,13 @@ def create_orders(factory, student):
 
 
 @pytest.mark.parametrize("line_count", [1, 20])
-async def test_guest_order_takes_five_statements(client, factory, count_statements, line_count):
+async def test_guest_order_on_unchanged_menu_takes_three_statements(
+    client, factory, count_statements, line_count
+):
     lines = [build_order_line(await factory.create_menu_item()) for _ in range(line_count)]
+    await create_order(client, lines=lines)
 
-    assert await count_statements(create_order(client, lines=lines)) == 5
+    assert await count_statements(create_order(client, lines=lines)) == 3
 
 
 @pytest.mark.parametrize("path", ["/availability", "/orders/mine", "/staff/orders"])

@@ -8,8 +8,8 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from lunchbell.accounts.models import STAFF_ROLES, Role
 from lunchbell.accounts.sessions import AuthenticatedUser, authenticate_user
-from lunchbell.accounts.tokens import decode_token
-from lunchbell.dependencies import DatabaseSession
+from lunchbell.accounts.tokens import TokenClaims, decode_token
+from lunchbell.dependencies import DatabaseConnection
 from lunchbell.errors import ForbiddenError, UnauthorizedError
 
 DeviceId = Annotated[UUID, Header(alias="X-Device-Id")]
@@ -18,26 +18,26 @@ BearerCredentials = Annotated[
 ]
 
 
-async def get_optional_user(
-    request: Request, bearer: BearerCredentials, session: DatabaseSession
-) -> AuthenticatedUser | None:
-    """Return None for a guest. A malformed or expired token is a 401, never a guest."""
+async def get_token_claims(request: Request, bearer: BearerCredentials) -> TokenClaims | None:
+    """Return None for a guest. A malformed token is a 401, never a guest."""
     if bearer is None:
         if "Authorization" in request.headers:
             raise UnauthorizedError
         return None
-    state = request.app.state
-    claims = decode_token(bearer.credentials, state.settings.secret_key)
-    return await authenticate_user(session, claims=claims, now=state.clock.get_time())
+    return decode_token(bearer.credentials, request.app.state.settings.secret_key)
 
 
-OptionalUser = Annotated[AuthenticatedUser | None, Depends(get_optional_user)]
+# Not yet an identity: `authenticate_user` checks that the session is still active.
+OptionalClaims = Annotated[TokenClaims | None, Depends(get_token_claims)]
 
 
-async def require_user(user: OptionalUser) -> AuthenticatedUser:
-    if user is None:
+async def require_user(
+    request: Request, claims: OptionalClaims, connection: DatabaseConnection
+) -> AuthenticatedUser:
+    if claims is None:
         raise UnauthorizedError
-    return user
+    now = request.app.state.clock.get_time()
+    return await authenticate_user(connection, claims=claims, now=now)
 
 
 CurrentUser = Annotated[AuthenticatedUser, Depends(require_user)]

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from lunchbell.accounts.models import Role, User, UserSession
 from lunchbell.accounts.tokens import TokenClaims, encode_token
@@ -42,10 +42,10 @@ async def create_session_token(
 
 
 async def authenticate_user(
-    session: AsyncSession, *, claims: TokenClaims, now: datetime
+    connection: AsyncConnection, *, claims: TokenClaims, now: datetime
 ) -> AuthenticatedUser:
     parameters = {"session_id": claims.session_id, "now": now}
-    row = (await session.execute(ACTIVE_SESSION_QUERY, parameters)).first()
+    row = (await connection.execute(ACTIVE_SESSION_QUERY, parameters)).first()
     if row is None:
         raise UnauthorizedError
     return AuthenticatedUser(

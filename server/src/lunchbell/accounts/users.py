@@ -53,7 +53,7 @@ async def get_or_create_user(
 
 async def lock_roles(session: AsyncSession) -> None:
     """Serialize role changes and deletions, so that two managers cannot remove each other."""
-    await acquire_locks(session, "roles")
+    await acquire_locks(await session.connection(), "roles")
 
 
 async def validate_not_last_manager(session: AsyncSession, user: User) -> None:

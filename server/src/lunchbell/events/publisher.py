@@ -28,6 +28,7 @@ class Event:
 
 EVENT_ADAPTER = TypeAdapter(Event)
 MENU_EVENT = Event(type=EventType.MENU)
+STAFF_ORDERS_EVENT = Event(type=EventType.STAFF_ORDERS)
 AVAILABILITY_EVENT = Event(type=EventType.AVAILABILITY)
 
 

@@ -11,7 +11,7 @@ from lunchbell.clock import Clock
 from lunchbell.database import Database
 from lunchbell.errors import DatabaseUnavailableError, UnauthorizedError
 from lunchbell.events.listener import RECONNECT_DELAY_SECONDS, EventListener
-from lunchbell.events.publisher import Event
+from lunchbell.events.publisher import STAFF_ORDERS_EVENT, Event
 from lunchbell.events.schemas import EventType
 
 # After a batch, further events accumulate for this long, so a burst causes few refetches.
@@ -21,7 +21,7 @@ PUBLIC_TOPICS = {
     Event(type=event_type)
     for event_type in (EventType.CONNECTED, EventType.MENU, EventType.AVAILABILITY)
 }
-STAFF_TOPICS = {Event(type=EventType.STAFF_ORDERS)}
+STAFF_TOPICS = {STAFF_ORDERS_EVENT}
 # CONNECTED is included because an ACCOUNT event may have been lost before it.
 REAUTHENTICATION_TYPES = {EventType.CONNECTED, EventType.ACCOUNT}
 
@@ -71,7 +71,7 @@ async def authenticate_with_retry(
 ) -> AuthenticatedUser:
     while True:
         try:
-            async with database.begin_transaction() as session:
-                return await authenticate_user(session, claims=claims, now=clock.get_time())
+            async with database.begin_core_transaction() as connection:
+                return await authenticate_user(connection, claims=claims, now=clock.get_time())
         except DatabaseUnavailableError:
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)

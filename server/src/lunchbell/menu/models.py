@@ -98,7 +98,7 @@ class WeeklySpecial(Base):
 
 
 class MenuVersion(Base):
-    """One row. A trigger replaces `version` on any write to a category, item, special or window.
+    """One row. A trigger replaces `version` on any write to the menu or the schedule.
 
     The value is random, so a restored backup never repeats the version of another menu.
     """

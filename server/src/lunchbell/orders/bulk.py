@@ -18,7 +18,8 @@ async def update_orders(
     session: AsyncSession, *, request: BulkOrderRequest, school_time: SchoolTime
 ) -> tuple[list[Order], list[SkippedOrder]]:
     """Return the updated and the skipped orders, each in the order of `request.orders`."""
-    schedule = await get_daily_schedule(session, service_date=school_time.service_date)
+    connection = await session.connection()
+    schedule = await get_daily_schedule(connection, service_date=school_time.service_date)
     orders = await lock_orders(session, Order.id.in_([entry.id for entry in request.orders]))
     orders_by_id = {order.id: order for order in orders}
 

@@ -5,10 +5,9 @@ from datetime import date
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from lunchbell.clock import SchoolTime
-from lunchbell.database import execute_core_statement
 from lunchbell.locks import acquire_locks
 from lunchbell.menu.models import MenuItem
 from lunchbell.orders.models import Order, OrderLine, OrderStatus
@@ -41,25 +40,25 @@ SLOT_ORDER_COUNTS_QUERY = (
 
 
 async def lock_capacity(
-    session: AsyncSession, *, item_ids: Iterable[UUID], windows: Iterable[MealWindow]
+    connection: AsyncConnection, *, item_ids: Iterable[UUID], windows: Iterable[MealWindow]
 ) -> None:
     """Make other transactions wait before they use the stock of `item_ids` or these slots."""
     await acquire_locks(
-        session,
+        connection,
         *(f"item:{item_id}" for item_id in item_ids),
         *(f"slots:{window.period}" for window in windows if window.slot_minutes is not None),
     )
 
 
 async def get_remaining_stock(
-    session: AsyncSession, *, service_date: date, item_ids: Collection[UUID] | None = None
+    connection: AsyncConnection, *, service_date: date, item_ids: Collection[UUID] | None = None
 ) -> dict[UUID, int]:
     """Return the count for each item that has a daily stock, optionally only for `item_ids`."""
     if item_ids is None:
-        rows = await execute_core_statement(session, ALL_STOCK_QUERY, service_date=service_date)
+        rows = await connection.execute(ALL_STOCK_QUERY, {"service_date": service_date})
     elif item_ids:
-        rows = await execute_core_statement(
-            session, ITEM_STOCK_QUERY, service_date=service_date, item_ids=list(item_ids)
+        rows = await connection.execute(
+            ITEM_STOCK_QUERY, {"service_date": service_date, "item_ids": list(item_ids)}
         )
     else:
         return {}
@@ -67,16 +66,14 @@ async def get_remaining_stock(
 
 
 async def list_pickup_slots(
-    session: AsyncSession, *, window: MealWindow, school_time: SchoolTime
+    connection: AsyncConnection, *, window: MealWindow, school_time: SchoolTime
 ) -> list[PickupSlot]:
     """Return today's slots of `window` that have not ended."""
     if window.slot_minutes is None:
         return []
-    rows = await execute_core_statement(
-        session,
+    rows = await connection.execute(
         SLOT_ORDER_COUNTS_QUERY,
-        service_date=school_time.service_date,
-        meal_period=window.period,
+        {"service_date": school_time.service_date, "meal_period": window.period},
     )
     order_counts = {start: count for start, count in rows if start is not None}
     return [

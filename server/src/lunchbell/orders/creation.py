@@ -2,24 +2,26 @@ from collections.abc import Mapping
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from lunchbell.clock import SchoolTime
+from lunchbell.database import open_session
+from lunchbell.events.publisher import AVAILABILITY_EVENT
 from lunchbell.locks import acquire_locks
 from lunchbell.orders import rules
+from lunchbell.orders.catalog import CatalogCache, DailyCatalog
 from lunchbell.orders.errors import ClosedError, IdempotencyConflictError, SignInRequiredError
 from lunchbell.orders.events import build_order_events
 from lunchbell.orders.insertion import ColumnValues, insert_order
-from lunchbell.orders.items import get_orderable_items
 from lunchbell.orders.models import OrderStatus
-from lunchbell.orders.owner import OrderOwner, list_prior_orders
+from lunchbell.orders.owner import OrderOwner
+from lunchbell.orders.preconditions import read_preconditions
 from lunchbell.orders.queries import get_order
 from lunchbell.orders.reservations import reserve_capacity
 from lunchbell.orders.schemas import Order, OrderCreate
 from lunchbell.orders.serializers import serialize_order
-from lunchbell.schedule.rules import is_period_open
+from lunchbell.schedule.rules import DailySchedule, is_period_open
 from lunchbell.schedule.schemas import MealWindow, PickupSlot
-from lunchbell.schedule.service import get_daily_schedule
 
 
 class OrderAttempt(NamedTuple):
@@ -34,26 +36,37 @@ class CreationResult(NamedTuple):
     is_replay: bool
 
 
-async def create_order(session: AsyncSession, attempt: OrderAttempt) -> CreationResult:
+async def create_order(
+    connection: AsyncConnection, attempt: OrderAttempt, *, catalog_cache: CatalogCache
+) -> CreationResult:
     request, owner, idempotency_key, school_time = attempt
-    await acquire_locks(session, f"owner:{owner.user_id or owner.device_id}")
-    prior_orders = await list_prior_orders(
-        session, owner=owner, idempotency_key=idempotency_key, service_date=school_time.service_date
+    await acquire_locks(connection, f"owner:{owner.user_id or owner.device_id}")
+    menu_version, prior_orders = await read_preconditions(
+        connection,
+        owner=owner,
+        idempotency_key=idempotency_key,
+        service_date=school_time.service_date,
     )
     for prior_order in prior_orders:
         if idempotency_key is not None and prior_order.idempotency_key == idempotency_key:
-            return await replay_order(session, attempt, order_id=prior_order.id)
+            return await replay_order(connection, attempt, order_id=prior_order.id)
 
-    window = await require_open_window(session, attempt)
+    catalog = await catalog_cache.get_catalog(
+        connection, menu_version=menu_version, school_time=school_time
+    )
+    window = require_open_window(attempt, catalog.schedule)
     rules.validate_order_limit(owner, request.meal_period, daily_orders=prior_orders)
-    items = await require_orderable_items(session, attempt)
-    slot = await reserve_capacity(
-        session, request=request, items=items, window=window, school_time=school_time
+    items = require_orderable_items(request, catalog)
+    reservation = await reserve_capacity(
+        connection, request=request, items=items, window=window, school_time=school_time
     )
 
-    values = build_order_values(attempt, items, window, slot)
-    lines = build_line_values(request, items)
-    order_number = await insert_order(session, values, lines, events=build_order_events([owner]))
+    values = build_order_values(attempt, items, window, reservation.slot)
+    lines = build_line_values(request, items, order_values=values)
+    events = build_order_events([owner])
+    if reservation.changes_availability:
+        events.append(AVAILABILITY_EVENT)
+    order_number = await insert_order(connection, values, lines, events=events)
     order = serialize_order(
         values | {"order_number": order_number, "lines": lines}, school_time.time_zone
     )
@@ -61,18 +74,18 @@ async def create_order(session: AsyncSession, attempt: OrderAttempt) -> Creation
 
 
 async def replay_order(
-    session: AsyncSession, attempt: OrderAttempt, *, order_id: UUID
+    connection: AsyncConnection, attempt: OrderAttempt, *, order_id: UUID
 ) -> CreationResult:
-    stored_order = await get_order(session, order_id=order_id)
+    async with open_session(connection) as session:
+        stored_order = await get_order(session, order_id=order_id)
     order = serialize_order(stored_order, attempt.school_time.time_zone)
     if not rules.is_same_request(stored_order, attempt.request, attempt.school_time.service_date):
         raise IdempotencyConflictError(order)
     return CreationResult(order, is_replay=True)
 
 
-async def require_open_window(session: AsyncSession, attempt: OrderAttempt) -> MealWindow:
+def require_open_window(attempt: OrderAttempt, schedule: DailySchedule) -> MealWindow:
     meal_period = attempt.request.meal_period
-    schedule = await get_daily_schedule(session, service_date=attempt.school_time.service_date)
     if not is_period_open(schedule, meal_period, attempt.school_time):
         raise ClosedError(meal_period)
     if attempt.owner.is_guest and not schedule.guest_orders_allowed:
@@ -80,13 +93,13 @@ async def require_open_window(session: AsyncSession, attempt: OrderAttempt) -> M
     return schedule.windows[meal_period]
 
 
-async def require_orderable_items(
-    session: AsyncSession, attempt: OrderAttempt
+def require_orderable_items(
+    request: OrderCreate, catalog: DailyCatalog
 ) -> dict[UUID, rules.OrderableItem]:
-    item_ids = [line.menu_item_id for line in attempt.request.lines]
-    items = await get_orderable_items(session, item_ids=item_ids, school_time=attempt.school_time)
-    rules.validate_items(attempt.request, items)
-    rules.validate_prices(attempt.request, items)
+    item_ids = [line.menu_item_id for line in request.lines]
+    items = {item_id: catalog.items[item_id] for item_id in item_ids if item_id in catalog.items}
+    rules.validate_items(request, items)
+    rules.validate_prices(request, items)
     return items
 
 
@@ -128,10 +141,12 @@ def build_order_values(
 
 
 def build_line_values(
-    request: OrderCreate, items: Mapping[UUID, rules.OrderableItem]
+    request: OrderCreate, items: Mapping[UUID, rules.OrderableItem], *, order_values: ColumnValues
 ) -> list[ColumnValues]:
     return [
         {
+            "order_id": order_values["id"],
+            "service_date": order_values["service_date"],
             "position": position,
             "menu_item_id": line.menu_item_id,
             "name_snapshot": items[line.menu_item_id].name,

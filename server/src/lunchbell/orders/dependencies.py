@@ -3,13 +3,23 @@ from uuid import UUID
 
 from fastapi import Depends, Path
 
-from lunchbell.accounts.dependencies import DeviceId, OptionalUser
+from lunchbell.accounts.dependencies import DeviceId, OptionalClaims
+from lunchbell.accounts.sessions import authenticate_user
+from lunchbell.dependencies import CurrentSchoolTime, DatabaseConnection
 from lunchbell.orders.owner import OrderOwner
 
 
-async def get_order_owner(user: OptionalUser, device_id: DeviceId) -> OrderOwner:
-    return OrderOwner(user_id=user.id if user else None, device_id=device_id)
+async def authenticate_owner(
+    claims: OptionalClaims,
+    device_id: DeviceId,
+    connection: DatabaseConnection,
+    school_time: CurrentSchoolTime,
+) -> OrderOwner:
+    if claims is None:
+        return OrderOwner(user_id=None, device_id=device_id)
+    user = await authenticate_user(connection, claims=claims, now=school_time.now)
+    return OrderOwner(user_id=user.id, device_id=device_id)
 
 
-CurrentOwner = Annotated[OrderOwner, Depends(get_order_owner)]
+CurrentOwner = Annotated[OrderOwner, Depends(authenticate_owner)]
 OrderId = Annotated[UUID, Path(alias="id")]

@@ -1,30 +1,45 @@
 """Numbers an order, inserts it with its lines and queues its events, in one statement.
 
 Every order waits for the day's counter row, which stays locked until commit. Inserting through
-the session would hold that lock across three more round trips.
+the ORM would hold that lock across three more round trips.
 """
 
 from asyncpg import ForeignKeyViolationError
-from sqlalchemy import ARRAY, bindparam, func, select
+from sqlalchemy import JSON, TableValuedAlias, bindparam, column, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
-from lunchbell.database import execute_core_statement
 from lunchbell.errors import UnauthorizedError
 from lunchbell.events.publisher import NOTIFY_STATEMENT, Event, serialize_events
+from lunchbell.models import Base
 from lunchbell.orders.models import Order, OrderCounter, OrderLine
 
 ColumnValues = dict[str, object]
 
-ORDER_COLUMNS = [column for column in Order.__table__.columns if column.name != "order_number"]
-LINE_COLUMNS = OrderLine.__table__.columns[
-    "position", "menu_item_id", "name_snapshot", "unit_price_cents", "quantity"
-]
+
+def build_json_rows(
+    parameter_name: str, model: type[Base], *, excluded_column: str
+) -> TableValuedAlias:
+    """Expand the parameter's list of `ColumnValues` into rows of `model`.
+
+    One JSON parameter takes less CPU time to bind than a parameter for each column.
+    """
+    columns = [
+        column(name, definition.type)
+        for name, definition in model.__table__.columns.items()
+        if name != excluded_column
+    ]
+    rows = func.json_to_recordset(bindparam(parameter_name, type_=JSON))
+    return rows.table_valued(*columns).render_derived(with_types=True)
+
+
+ORDER_ROWS = build_json_rows("order_rows", Order, excluded_column="order_number")
+LINE_ROWS = build_json_rows("line_rows", OrderLine, excluded_column="id")
 
 INCREMENT_COUNTER = (
     insert(OrderCounter)
-    .values(service_date=bindparam("counter_service_date"), last_order_number=1)
+    .values(service_date=bindparam("counter_date"), last_order_number=1)
     .on_conflict_do_update(
         index_elements=[OrderCounter.service_date],
         set_={"last_order_number": OrderCounter.last_order_number + 1},
@@ -32,52 +47,38 @@ INCREMENT_COUNTER = (
     .returning(OrderCounter.last_order_number)
     .cte("counter")
 )
-INSERT_ORDER = (
-    insert(Order)
-    .values({column.name: bindparam(f"order_{column.name}") for column in ORDER_COLUMNS})
-    .values(order_number=select(INCREMENT_COUNTER).scalar_subquery())
-    .returning(Order.id, Order.service_date, Order.order_number)
-    .cte("new_order")
+ORDER_NUMBER = select(INCREMENT_COUNTER).scalar_subquery()
+INSERT_ORDER = insert(Order).from_select(
+    ["order_number", *ORDER_ROWS.columns.keys()], select(ORDER_NUMBER, ORDER_ROWS)
 )
-LINE_ROWS = select(
-    func.gen_random_uuid(),
-    INSERT_ORDER.c.id,
-    INSERT_ORDER.c.service_date,
-    # Each parameter is an array with one element a line, and unnest turns the arrays into rows.
-    *(
-        func.unnest(bindparam(f"line_{column.name}", type_=ARRAY(column.type)))
-        for column in LINE_COLUMNS
-    ),
+INSERT_LINES = insert(OrderLine).from_select(
+    ["id", *LINE_ROWS.columns.keys()], select(func.gen_random_uuid(), LINE_ROWS)
 )
-INSERT_LINES = (
-    insert(OrderLine)
-    .from_select(["id", "order_id", "service_date", *LINE_COLUMNS], LINE_ROWS)
-    .cte("new_lines")
+CREATE_ORDER_STATEMENT = select(ORDER_NUMBER, *NOTIFY_STATEMENT.selected_columns).add_cte(
+    INSERT_ORDER.cte("new_order"), INSERT_LINES.cte("new_lines")
 )
-CREATE_ORDER_STATEMENT = select(
-    INSERT_ORDER.c.order_number, *NOTIFY_STATEMENT.selected_columns
-).add_cte(INSERT_LINES)
 
 
 async def insert_order(
-    session: AsyncSession, values: ColumnValues, lines: list[ColumnValues], *, events: list[Event]
+    connection: AsyncConnection,
+    values: ColumnValues,
+    lines: list[ColumnValues],
+    *,
+    events: list[Event],
 ) -> int:
-    """Return the order's number. `values` covers ORDER_COLUMNS, and each line LINE_COLUMNS."""
+    """Return the order's number. `values` has every other column, and each line all but `id`."""
     parameters = {
-        "counter_service_date": values["service_date"],
+        "counter_date": values["service_date"],
+        "order_rows": [values],
+        "line_rows": lines,
         "payloads": serialize_events(events),
     }
-    for column in ORDER_COLUMNS:
-        parameters[f"order_{column.name}"] = values[column.name]
-    for column in LINE_COLUMNS:
-        parameters[f"line_{column.name}"] = [line[column.name] for line in lines]
-
     try:
-        result = await execute_core_statement(session, CREATE_ORDER_STATEMENT, **parameters)
+        result = await connection.execute(CREATE_ORDER_STATEMENT, parameters)
     except IntegrityError as error:
         if isinstance(error.driver_exception, ForeignKeyViolationError):
             raise UnauthorizedError("The account was deleted during the request") from error
         raise
     # The statement returns one row an event, each with the same number.
-    order_number: int = result.scalars().all()[0]
+    order_number: int = result.all()[0][0]
     return order_number

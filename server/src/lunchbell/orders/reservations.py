@@ -5,9 +5,10 @@ or a slot runs out or becomes available again.
 """
 
 from collections.abc import Mapping, Sequence
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from lunchbell.clock import SchoolTime
 from lunchbell.events.publisher import AVAILABILITY_EVENT, publish_events
@@ -19,59 +20,66 @@ from lunchbell.schedule.schemas import MealWindow, PickupSlot
 from lunchbell.schedule.service import get_daily_schedule
 
 
+class Reservation(NamedTuple):
+    slot: PickupSlot | None
+    changes_availability: bool
+
+
 async def reserve_capacity(
-    session: AsyncSession,
+    connection: AsyncConnection,
     *,
     request: OrderCreate,
     items: Mapping[UUID, OrderableItem],
     window: MealWindow,
     school_time: SchoolTime,
-) -> PickupSlot | None:
+) -> Reservation:
     """Check that `request` fits, and hold the locks that keep it so until the order commits."""
     item_ids = [item.id for item in items.values() if item.daily_stock is not None]
-    await lock_capacity(session, item_ids=item_ids, windows=[window])
+    await lock_capacity(connection, item_ids=item_ids, windows=[window])
 
     quantities = get_quantities(request)
     remaining_stock = await get_remaining_stock(
-        session, service_date=school_time.service_date, item_ids=item_ids
+        connection, service_date=school_time.service_date, item_ids=item_ids
     )
     validate_stock(quantities, remaining_stock)
-    slots = await list_pickup_slots(session, window=window, school_time=school_time)
+    slots = await list_pickup_slots(connection, window=window, school_time=school_time)
     slot = select_pickup_slot(slots, request.pickup_slot_start)
 
     empties_stock = any(count == quantities[item_id] for item_id, count in remaining_stock.items())
     fills_slot = slot is not None and slot.remaining_capacity == 1
-    if empties_stock or fills_slot:
-        await publish_events(session, AVAILABILITY_EVENT)
-    return slot
+    return Reservation(slot, changes_availability=empties_stock or fills_slot)
 
 
 async def release_capacity(
     session: AsyncSession, *, cancelled_orders: Sequence[Order], school_time: SchoolTime
 ) -> None:
     """Flush the pending cancellation of `cancelled_orders`, comparing capacity around it."""
+    connection = await session.connection()
     item_ids = {line.menu_item_id for order in cancelled_orders for line in order.lines}
-    schedule = await get_daily_schedule(session, service_date=school_time.service_date)
+    schedule = await get_daily_schedule(connection, service_date=school_time.service_date)
     periods = {order.meal_period for order in cancelled_orders}
     windows = [schedule.windows[period] for period in periods]
-    await lock_capacity(session, item_ids=item_ids, windows=windows)
+    await lock_capacity(connection, item_ids=item_ids, windows=windows)
 
-    # These are Core statements, which do not see the cancellation until it is flushed.
-    previous_count = await count_exhausted_limits(session, item_ids, windows, school_time)
+    # Statements on the connection do not see the cancellation until the session is flushed.
+    previous_count = await count_exhausted_limits(connection, item_ids, windows, school_time)
     await session.flush()
-    if await count_exhausted_limits(session, item_ids, windows, school_time) < previous_count:
+    if await count_exhausted_limits(connection, item_ids, windows, school_time) < previous_count:
         await publish_events(session, AVAILABILITY_EVENT)
 
 
 async def count_exhausted_limits(
-    session: AsyncSession, item_ids: set[UUID], windows: list[MealWindow], school_time: SchoolTime
+    connection: AsyncConnection,
+    item_ids: set[UUID],
+    windows: list[MealWindow],
+    school_time: SchoolTime,
 ) -> int:
     """Count the items with no stock left and the slots with no room."""
     remaining_stock = await get_remaining_stock(
-        session, service_date=school_time.service_date, item_ids=item_ids
+        connection, service_date=school_time.service_date, item_ids=item_ids
     )
     remaining_counts = list(remaining_stock.values())
     for window in windows:
-        slots = await list_pickup_slots(session, window=window, school_time=school_time)
+        slots = await list_pickup_slots(connection, window=window, school_time=school_time)
         remaining_counts += [slot.remaining_capacity for slot in slots]
     return remaining_counts.count(0)

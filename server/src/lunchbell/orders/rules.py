@@ -14,7 +14,8 @@ from lunchbell.orders.errors import (
     SoldOutError,
 )
 from lunchbell.orders.models import UNFINISHED_STATUSES, Order
-from lunchbell.orders.owner import OrderOwner, PriorOrder
+from lunchbell.orders.owner import OrderOwner
+from lunchbell.orders.preconditions import PriorOrder
 from lunchbell.orders.schemas import OrderCreate
 from lunchbell.schedule.models import MealPeriod
 from lunchbell.schedule.schemas import PickupSlot

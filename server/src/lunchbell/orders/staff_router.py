@@ -13,6 +13,7 @@ from lunchbell.schemas import BoundedDate
 
 router = APIRouter(
     prefix="/staff/orders",
+    tags=["orders"],
     dependencies=[Depends(require_staff)],
     responses=declare_errors(401, 403),
 )

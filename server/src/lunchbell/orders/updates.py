@@ -62,7 +62,8 @@ async def mark_order_no_show(
     session: AsyncSession, *, order_id: UUID, school_time: SchoolTime
 ) -> Order:
     order = await lock_order(session, order_id=order_id)
-    schedule = await get_daily_schedule(session, service_date=school_time.service_date)
+    connection = await session.connection()
+    schedule = await get_daily_schedule(connection, service_date=school_time.service_date)
     transitions.mark_no_show(
         order, window=schedule.windows[order.meal_period], school_time=school_time
     )

@@ -1,6 +1,6 @@
 from datetime import time
 
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from lunchbell.clock import SchoolTime
 from lunchbell.orders.capacity import get_remaining_stock, list_pickup_slots
@@ -10,10 +10,12 @@ from lunchbell.schedule.schemas import Availability, PeriodAvailability
 from lunchbell.schedule.service import get_daily_schedule, list_closed_days
 
 
-async def build_availability(session: AsyncSession, *, school_time: SchoolTime) -> Availability:
+async def build_availability(
+    connection: AsyncConnection, *, school_time: SchoolTime
+) -> Availability:
     service_date = school_time.service_date
-    schedule = await get_daily_schedule(session, service_date=service_date)
-    closed_days = await list_closed_days(session, from_date=service_date)
+    schedule = await get_daily_schedule(connection, service_date=service_date)
+    closed_days = await list_closed_days(connection, from_date=service_date)
     return Availability(
         server_time=school_time.now.astimezone(school_time.time_zone),
         service_date=service_date,
@@ -23,15 +25,18 @@ async def build_availability(session: AsyncSession, *, school_time: SchoolTime) 
         next_opening=find_next_opening(schedule, closed_days, school_time),
         guest_orders_allowed=schedule.guest_orders_allowed,
         periods=[
-            await build_period_availability(session, schedule, period, school_time)
+            await build_period_availability(connection, schedule, period, school_time)
             for period in MealPeriod
         ],
-        remaining_stock=await get_remaining_stock(session, service_date=service_date),
+        remaining_stock=await get_remaining_stock(connection, service_date=service_date),
     )
 
 
 async def build_period_availability(
-    session: AsyncSession, schedule: DailySchedule, period: MealPeriod, school_time: SchoolTime
+    connection: AsyncConnection,
+    schedule: DailySchedule,
+    period: MealPeriod,
+    school_time: SchoolTime,
 ) -> PeriodAvailability:
     window = schedule.windows[period]
     return PeriodAvailability(
@@ -41,5 +46,5 @@ async def build_period_availability(
         closes_at=school_time.resolve_instant_today(window.order_cutoff),
         pickup_starts_at=school_time.resolve_instant_today(window.pickup_start),
         pickup_ends_at=school_time.resolve_instant_today(window.pickup_end),
-        slots=await list_pickup_slots(session, window=window, school_time=school_time),
+        slots=await list_pickup_slots(connection, window=window, school_time=school_time),
     )

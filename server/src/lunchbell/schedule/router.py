@@ -5,7 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Path
 
 from lunchbell.accounts.dependencies import require_manager
-from lunchbell.dependencies import CurrentSchoolTime, DatabaseSession
+from lunchbell.dependencies import CurrentSchoolTime, DatabaseConnection, DatabaseSession
 from lunchbell.errors import declare_errors
 from lunchbell.schedule import models, schemas, service
 from lunchbell.schedule.availability import build_availability
@@ -18,9 +18,9 @@ manager_router = APIRouter(
 
 @router.get("/availability")
 async def get_availability(
-    session: DatabaseSession, school_time: CurrentSchoolTime
+    connection: DatabaseConnection, school_time: CurrentSchoolTime
 ) -> schemas.Availability:
-    return await build_availability(session, school_time=school_time)
+    return await build_availability(connection, school_time=school_time)
 
 
 @manager_router.put("/windows/{period}", responses=declare_errors(404))
@@ -33,9 +33,9 @@ async def update_window(
 
 @manager_router.get("/closed-days")
 async def list_closed_days(
-    session: DatabaseSession, school_time: CurrentSchoolTime
+    connection: DatabaseConnection, school_time: CurrentSchoolTime
 ) -> schemas.ClosedDayList:
-    closed_days = await service.list_closed_days(session, from_date=school_time.service_date)
+    closed_days = await service.list_closed_days(connection, from_date=school_time.service_date)
     return schemas.ClosedDayList(closed_days=closed_days)
 
 

@@ -6,8 +6,9 @@ from datetime import date, datetime, time, timedelta
 
 from lunchbell.clock import SchoolTime
 from lunchbell.errors import InvalidRequestError
-from lunchbell.schedule.models import ClosedDay, MealPeriod
+from lunchbell.schedule.models import MealPeriod
 from lunchbell.schedule.schemas import (
+    ClosedDay,
     Closure,
     ClosureKind,
     MealWindow,

@@ -1,11 +1,9 @@
-from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
 from sqlalchemy import bindparam, delete, select, true, update
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
-from lunchbell.database import execute_core_statement
 from lunchbell.errors import InvalidRequestError, NotFoundError
 from lunchbell.events.publisher import AVAILABILITY_EVENT, MENU_EVENT, publish_events
 from lunchbell.schedule import schemas
@@ -27,11 +25,15 @@ DAILY_SCHEDULE_QUERY = select(
     OrderingSettings.guest_orders_allowed,
     CLOSED_DAY_REASON.label("closed_day_reason"),
 ).join_from(MealWindow, OrderingSettings, true())
+CLOSED_DAYS_QUERY = (
+    select(ClosedDay.__table__)
+    .where(ClosedDay.end_date >= bindparam("from_date"))
+    .order_by(ClosedDay.start_date, ClosedDay.end_date)
+)
 
 
-async def get_daily_schedule(session: AsyncSession, *, service_date: date) -> DailySchedule:
-    result = await execute_core_statement(session, DAILY_SCHEDULE_QUERY, service_date=service_date)
-    rows = result.all()
+async def get_daily_schedule(connection: AsyncConnection, *, service_date: date) -> DailySchedule:
+    rows = (await connection.execute(DAILY_SCHEDULE_QUERY, {"service_date": service_date})).all()
     # Each row is one window, followed by the values that the whole day shares.
     day = rows[0]
     return DailySchedule(
@@ -57,13 +59,11 @@ async def update_window(
     return windows.one()
 
 
-async def list_closed_days(session: AsyncSession, *, from_date: date) -> Sequence[ClosedDay]:
-    closed_days = await session.scalars(
-        select(ClosedDay)
-        .where(ClosedDay.end_date >= from_date)
-        .order_by(ClosedDay.start_date, ClosedDay.end_date)
-    )
-    return closed_days.all()
+async def list_closed_days(
+    connection: AsyncConnection, *, from_date: date
+) -> list[schemas.ClosedDay]:
+    rows = await connection.execute(CLOSED_DAYS_QUERY, {"from_date": from_date})
+    return [schemas.ClosedDay(**row) for row in rows.mappings()]
 
 
 async def create_closed_day(session: AsyncSession, *, request: ClosedDayCreate) -> ClosedDay:

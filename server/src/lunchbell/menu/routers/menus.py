@@ -1,7 +1,4 @@
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
-
-from fastapi import APIRouter, Depends, FastAPI, Request, Response
+from fastapi import APIRouter, Depends, Request, Response
 
 from lunchbell.accounts.dependencies import require_staff
 from lunchbell.dependencies import CurrentSchoolTime, DatabaseSession
@@ -10,14 +7,7 @@ from lunchbell.menu.cache import MenuCache
 from lunchbell.menu.queries import load_staff_menu
 from lunchbell.menu.schemas import Menu, StaffMenu
 
-
-@asynccontextmanager
-async def create_menu_cache(app: FastAPI) -> AsyncIterator[None]:
-    app.state.menu_cache = MenuCache(app.state.settings, app.state.database)
-    yield
-
-
-router = APIRouter(lifespan=create_menu_cache)
+router = APIRouter()
 
 
 @router.get(
