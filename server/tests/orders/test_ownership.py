@@ -31,6 +31,15 @@ class TestAnotherCaller:
         assert (await other_client.post(f"/orders/{order['id']}/cancel")).status_code == 404
 
 
+async def test_cancellation_does_not_reuse_previous_owner(client, student_client, pizza):
+    first_order, second_order = await create_order(client, pizza), await create_order(client, pizza)
+    await client.post(f"/orders/{first_order['id']}/cancel")
+
+    response = await student_client.post(f"/orders/{second_order['id']}/cancel")
+
+    assert response.status_code == 404
+
+
 async def test_user_order_is_hidden_after_sign_out(student_client, pizza):
     await create_order(student_client, pizza)
     del student_client.headers["Authorization"]

@@ -7,8 +7,8 @@ from lunchbell.orders import transitions
 from lunchbell.orders.errors import OrderError
 from lunchbell.orders.events import publish_order_events
 from lunchbell.orders.models import Order, OrderStatus
-from lunchbell.orders.queries import lock_orders
 from lunchbell.orders.reservations import release_capacity
+from lunchbell.orders.row_locks import lock_orders
 from lunchbell.orders.schemas import BulkAction, BulkOrderRequest, SkippedOrder
 from lunchbell.schedule.schemas import MealWindow
 from lunchbell.schedule.service import get_daily_schedule

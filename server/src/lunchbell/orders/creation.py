@@ -5,7 +5,6 @@ from uuid import UUID, uuid4
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from lunchbell.clock import SchoolTime
-from lunchbell.database import open_session
 from lunchbell.events.publisher import AVAILABILITY_EVENT
 from lunchbell.locks import acquire_locks
 from lunchbell.orders import rules
@@ -76,10 +75,9 @@ async def create_order(
 async def replay_order(
     connection: AsyncConnection, attempt: OrderAttempt, *, order_id: UUID
 ) -> CreationResult:
-    async with open_session(connection) as session:
-        stored_order = await get_order(session, order_id=order_id)
+    stored_order = await get_order(connection, order_id=order_id)
     order = serialize_order(stored_order, attempt.school_time.time_zone)
-    if not rules.is_same_request(stored_order, attempt.request, attempt.school_time.service_date):
+    if not rules.is_same_request(order, attempt.request, attempt.school_time.service_date):
         raise IdempotencyConflictError(order)
     return CreationResult(order, is_replay=True)
 

@@ -1,6 +1,6 @@
 """Reads the owner's prior orders and the menu version, which every new order depends on.
 
-They share one statement, because each statement adds about a sixth to an order's CPU time.
+They share one statement, because each statement adds over a tenth to an order's CPU time.
 """
 
 from datetime import date
@@ -12,20 +12,22 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from lunchbell.menu.models import MenuVersion
 from lunchbell.orders.models import Order, OrderStatus
-from lunchbell.orders.owner import OrderOwner, build_guest_condition
+from lunchbell.orders.owner import (
+    IS_GUEST_ORDER,
+    IS_TODAY,
+    IS_USER_ORDER,
+    OrderOwner,
+    build_owner_parameters,
+)
 from lunchbell.schedule.models import MealPeriod
 
 # No condition on status: with one, PostgreSQL scans the whole day through the status index.
 CANDIDATE_ORDERS = select(
     Order.id, Order.user_id, Order.meal_period, Order.status, Order.idempotency_key
-).where(
-    (Order.service_date == bindparam("service_date"))
-    | (Order.idempotency_key == bindparam("idempotency_key"))
-)
-# A user's include the device's guest orders, for a student who signs in between two attempts.
+).where(IS_TODAY | (Order.idempotency_key == bindparam("idempotency_key")))
+# Guest orders are read for a user too, who may have signed in between two attempts.
 PRIOR_ORDERS = union_all(
-    CANDIDATE_ORDERS.where(build_guest_condition(bindparam("device_id"))),
-    CANDIDATE_ORDERS.where(Order.user_id == bindparam("user_id")),
+    CANDIDATE_ORDERS.where(IS_GUEST_ORDER), CANDIDATE_ORDERS.where(IS_USER_ORDER)
 ).subquery()
 # With no prior order, the outer join still returns one row for the version.
 PRECONDITIONS_QUERY = select(MenuVersion.version, PRIOR_ORDERS).outerjoin_from(
@@ -55,12 +57,7 @@ async def read_preconditions(
     idempotency_key: UUID | None,
     service_date: date,
 ) -> Preconditions:
-    parameters = {
-        "user_id": owner.user_id,
-        "device_id": owner.device_id,
-        "idempotency_key": idempotency_key,
-        "service_date": service_date,
-    }
+    parameters = build_owner_parameters(owner, service_date) | {"idempotency_key": idempotency_key}
     rows = (await connection.execute(PRECONDITIONS_QUERY, parameters)).all()
     return Preconditions(
         menu_version=rows[0].version,

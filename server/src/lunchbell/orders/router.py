@@ -4,12 +4,12 @@ from uuid import UUID
 from fastapi import APIRouter, Header, Query, Request, Response
 
 from lunchbell.accounts.dependencies import DeviceId, OptionalClaims
-from lunchbell.dependencies import CurrentSchoolTime, DatabaseSession
+from lunchbell.dependencies import CurrentSchoolTime, DatabaseConnection, DatabaseSession
 from lunchbell.errors import declare_errors
 from lunchbell.orders import creation, schemas, updates
 from lunchbell.orders.dependencies import CurrentOwner, OrderId, authenticate_owner
-from lunchbell.orders.owner import list_visible_orders
 from lunchbell.orders.pagination import CURSOR_PATTERN, format_cursor, parse_cursor
+from lunchbell.orders.queries import list_visible_orders
 from lunchbell.orders.serializers import serialize_order
 
 router = APIRouter(prefix="/orders", tags=["orders"], responses=declare_errors(401))
@@ -46,12 +46,12 @@ async def create_order(
 @router.get("/mine")
 async def list_my_orders(
     owner: CurrentOwner,
-    session: DatabaseSession,
+    connection: DatabaseConnection,
     school_time: CurrentSchoolTime,
     cursor: Annotated[str | None, Query(pattern=CURSOR_PATTERN)] = None,
 ) -> schemas.OrderPage:
     orders, next_cursor = await list_visible_orders(
-        session,
+        connection,
         owner=owner,
         service_date=school_time.service_date,
         cursor=parse_cursor(cursor) if cursor else None,

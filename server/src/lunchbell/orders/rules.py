@@ -13,10 +13,10 @@ from lunchbell.orders.errors import (
     SlotFullError,
     SoldOutError,
 )
-from lunchbell.orders.models import UNFINISHED_STATUSES, Order
+from lunchbell.orders.models import UNFINISHED_STATUSES
 from lunchbell.orders.owner import OrderOwner
 from lunchbell.orders.preconditions import PriorOrder
-from lunchbell.orders.schemas import OrderCreate
+from lunchbell.orders.schemas import Order, OrderCreate
 from lunchbell.schedule.models import MealPeriod
 from lunchbell.schedule.schemas import PickupSlot
 

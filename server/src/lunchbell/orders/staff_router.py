@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Query
 
 from lunchbell.accounts.dependencies import require_staff
-from lunchbell.dependencies import CurrentSchoolTime, DatabaseSession
+from lunchbell.dependencies import CurrentSchoolTime, DatabaseConnection, DatabaseSession
 from lunchbell.errors import declare_errors
 from lunchbell.orders import bulk, queries, schemas, updates
 from lunchbell.orders.dependencies import OrderId
@@ -21,13 +21,13 @@ router = APIRouter(
 
 @router.get("")
 async def list_staff_orders(
-    session: DatabaseSession,
+    connection: DatabaseConnection,
     school_time: CurrentSchoolTime,
     service_date: Annotated[BoundedDate | None, Query(alias="serviceDate")] = None,
     meal_period: Annotated[MealPeriod | None, Query(alias="mealPeriod")] = None,
 ) -> schemas.StaffOrderList:
     orders = await queries.list_daily_orders(
-        session, service_date=service_date or school_time.service_date, meal_period=meal_period
+        connection, service_date=service_date or school_time.service_date, meal_period=meal_period
     )
     return schemas.StaffOrderList(
         orders=[serialize_staff_order(order, school_time.time_zone) for order in orders]
@@ -36,10 +36,10 @@ async def list_staff_orders(
 
 @router.get("/unfinished")
 async def list_unfinished_orders(
-    session: DatabaseSession, school_time: CurrentSchoolTime
+    connection: DatabaseConnection, school_time: CurrentSchoolTime
 ) -> schemas.StaffOrderList:
     """List the orders of earlier service dates that are still received, preparing or ready."""
-    orders = await queries.list_unfinished_orders(session, before_date=school_time.service_date)
+    orders = await queries.list_unfinished_orders(connection, before_date=school_time.service_date)
     return schemas.StaffOrderList(
         orders=[serialize_staff_order(order, school_time.time_zone) for order in orders]
     )
@@ -58,9 +58,9 @@ async def update_orders_in_bulk(
 
 @router.get("/{id}", responses=declare_errors(404))
 async def get_staff_order(
-    order_id: OrderId, session: DatabaseSession, school_time: CurrentSchoolTime
+    order_id: OrderId, connection: DatabaseConnection, school_time: CurrentSchoolTime
 ) -> schemas.Order:
-    order = await queries.get_order(session, order_id=order_id)
+    order = await queries.get_order(connection, order_id=order_id)
     return serialize_staff_order(order, school_time.time_zone)
 
 

@@ -9,9 +9,9 @@ from lunchbell.clock import SchoolTime
 from lunchbell.orders import transitions
 from lunchbell.orders.events import publish_order_events
 from lunchbell.orders.models import Order, PaymentMethod
-from lunchbell.orders.owner import OrderOwner, build_visibility_condition
-from lunchbell.orders.queries import lock_order
+from lunchbell.orders.owner import IS_VISIBLE, OrderOwner, build_owner_parameters
 from lunchbell.orders.reservations import release_capacity
+from lunchbell.orders.row_locks import lock_order
 from lunchbell.orders.schemas import OrderAdvanceRequest
 from lunchbell.schedule.service import get_daily_schedule
 
@@ -19,8 +19,8 @@ from lunchbell.schedule.service import get_daily_schedule
 async def cancel_own_order(
     session: AsyncSession, *, order_id: UUID, owner: OrderOwner, school_time: SchoolTime
 ) -> Order:
-    is_visible = build_visibility_condition(owner, school_time.service_date)
-    order = await lock_order(session, is_visible, order_id=order_id)
+    parameters = build_owner_parameters(owner, school_time.service_date)
+    order = await lock_order(session, IS_VISIBLE, order_id=order_id, parameters=parameters)
     transitions.mark_cancelled(order, by_staff=False, reason=None, now=school_time.now)
     await release_capacity(session, cancelled_orders=[order], school_time=school_time)
     await publish_order_events(session, [order])
