@@ -1,5 +1,6 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from functools import partial
 from importlib.metadata import version
 
 from fastapi import FastAPI
@@ -14,6 +15,7 @@ from lunchbell.accounts.sign_in import SignInContext
 from lunchbell.body_limit import BodyLimitMiddleware
 from lunchbell.cache_control import NoStoreMiddleware
 from lunchbell.clock import Clock
+from lunchbell.coalesced_query import CoalescedQuery
 from lunchbell.database import Database
 from lunchbell.error_handler import add_error_handler
 from lunchbell.errors import declare_errors
@@ -30,6 +32,7 @@ from lunchbell.orders.catalog import CatalogCache
 from lunchbell.rate_limits import AddressRateLimiter
 from lunchbell.reports import router as reports
 from lunchbell.schedule import router as schedule
+from lunchbell.schedule.availability import build_availability
 from lunchbell.settings import Settings
 
 # A smaller response fits in one network packet, so compressing it saves no time.
@@ -53,7 +56,11 @@ def create_app(
     app.state.settings = settings
     app.state.clock = clock
     app.state.database = database
-    app.state.menu_cache = MenuCache(settings, database)
+    # Every phone requests these two at once after an event.
+    app.state.menu_query = CoalescedQuery(database, MenuCache(settings, clock).get_menu)
+    app.state.availability_query = CoalescedQuery(
+        database, partial(build_availability, clock=clock, time_zone=settings.school_time_zone)
+    )
     app.state.catalog_cache = CatalogCache()
     app.state.event_listener = EventListener(settings)
     app.state.sign_in_context = SignInContext(settings, database, clock, mailer, code_generator)

@@ -1,6 +1,5 @@
 """Serializes and compresses the menu once per version and week."""
 
-import asyncio
 import gzip
 import hashlib
 from collections.abc import Mapping
@@ -9,8 +8,10 @@ from http import HTTPStatus
 from uuid import UUID
 
 from fastapi import Response
+from sqlalchemy.ext.asyncio import AsyncConnection
 
-from lunchbell.database import Database
+from lunchbell.clock import Clock, SchoolTime
+from lunchbell.database import open_session
 from lunchbell.menu.queries import load_menu
 from lunchbell.menu.schemas import Menu
 from lunchbell.menu.version import get_menu_version
@@ -41,32 +42,18 @@ class EncodedMenu:
 
 
 class MenuCache:
-    """Holds one worker's latest menu.
+    """Holds one worker's latest menu, and checks the database's version on every read."""
 
-    A request waits for a check of the database's version that starts after it arrived, so it
-    never gets a stale menu. Requests that arrive before that check starts all share it.
-    """
-
-    def __init__(self, settings: Settings, database: Database) -> None:
+    def __init__(self, settings: Settings, clock: Clock) -> None:
         self._settings = settings
-        self._database = database
+        self._clock = clock
         self._menus_by_key: dict[tuple[UUID, date], EncodedMenu] = {}
-        self._pending_checks_by_week: dict[date, asyncio.Task[EncodedMenu]] = {}
-        self._lock = asyncio.Lock()
 
-    async def get_menu(self, *, week_start: date) -> EncodedMenu:
-        if week_start not in self._pending_checks_by_week:
-            check = asyncio.create_task(self._check_menu(week_start))
-            self._pending_checks_by_week[week_start] = check
-        # Shielded, so that a cancelled request does not cancel the check for the others.
-        return await asyncio.shield(self._pending_checks_by_week[week_start])
-
-    async def _check_menu(self, week_start: date) -> EncodedMenu:
-        async with self._lock:
-            del self._pending_checks_by_week[week_start]
-            async with self._database.begin_transaction() as session:
-                key = (await get_menu_version(session), week_start)
-                if key not in self._menus_by_key:
-                    menu = await load_menu(session, settings=self._settings, week_start=week_start)
-                    self._menus_by_key = {key: EncodedMenu(menu)}
-                return self._menus_by_key[key]
+    async def get_menu(self, connection: AsyncConnection) -> EncodedMenu:
+        week_start = SchoolTime(self._clock.get_time(), self._settings.school_time_zone).week_start
+        key = (await get_menu_version(connection), week_start)
+        if key not in self._menus_by_key:
+            async with open_session(connection) as session:
+                menu = await load_menu(session, settings=self._settings, week_start=week_start)
+            self._menus_by_key = {key: EncodedMenu(menu)}
+        return self._menus_by_key[key]

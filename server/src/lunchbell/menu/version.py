@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from lunchbell.events.publisher import MENU_EVENT, publish_events
 from lunchbell.menu.models import MenuVersion
@@ -11,8 +11,8 @@ from lunchbell.menu.models import MenuVersion
 VERSION_QUERY = select(MenuVersion.version)
 
 
-async def get_menu_version(session: AsyncSession) -> UUID:
-    return (await session.scalars(VERSION_QUERY)).one()
+async def get_menu_version(connection: AsyncConnection) -> UUID:
+    return (await connection.scalars(VERSION_QUERY)).one()
 
 
 async def lock_menu_for_reading(session: AsyncSession) -> None:

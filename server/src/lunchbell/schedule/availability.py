@@ -1,8 +1,9 @@
 from datetime import time
+from zoneinfo import ZoneInfo
 
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from lunchbell.clock import SchoolTime
+from lunchbell.clock import Clock, SchoolTime
 from lunchbell.orders.capacity import get_remaining_stock, list_pickup_slots
 from lunchbell.schedule.models import MealPeriod
 from lunchbell.schedule.rules import ONE_DAY, DailySchedule, find_next_opening, is_period_open
@@ -11,8 +12,9 @@ from lunchbell.schedule.service import get_daily_schedule, list_closed_days
 
 
 async def build_availability(
-    connection: AsyncConnection, *, school_time: SchoolTime
+    connection: AsyncConnection, *, clock: Clock, time_zone: ZoneInfo
 ) -> Availability:
+    school_time = SchoolTime(clock.get_time(), time_zone)
     service_date = school_time.service_date
     schedule = await get_daily_schedule(connection, service_date=service_date)
     closed_days = await list_closed_days(connection, from_date=service_date)

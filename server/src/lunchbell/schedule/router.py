@@ -2,13 +2,12 @@ from datetime import date
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path
+from fastapi import APIRouter, Depends, Path, Request
 
 from lunchbell.accounts.dependencies import require_manager
 from lunchbell.dependencies import CurrentSchoolTime, DatabaseConnection, DatabaseSession
 from lunchbell.errors import declare_errors
 from lunchbell.schedule import models, schemas, service
-from lunchbell.schedule.availability import build_availability
 
 router = APIRouter(tags=["schedule"])
 manager_router = APIRouter(
@@ -17,10 +16,9 @@ manager_router = APIRouter(
 
 
 @router.get("/availability")
-async def get_availability(
-    connection: DatabaseConnection, school_time: CurrentSchoolTime
-) -> schemas.Availability:
-    return await build_availability(connection, school_time=school_time)
+async def get_availability(request: Request) -> schemas.Availability:
+    availability: schemas.Availability = await request.app.state.availability_query.get_result()
+    return availability
 
 
 @manager_router.put("/windows/{period}", responses=declare_errors(404))
