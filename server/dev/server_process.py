@@ -14,7 +14,7 @@ from fastapi import FastAPI
 from dev.clock import FakeClock
 from lunchbell.app import create_app
 from lunchbell.mailer import Email
-from lunchbell.server import run_server
+from lunchbell.server import freeze_startup_objects, run_server
 from lunchbell.settings import Settings
 
 HOST = "127.0.0.1"
@@ -63,7 +63,9 @@ async def start_server_process(app_factory: Callable[[], FastAPI]) -> AsyncItera
 
 
 def serve_app(app_factory: Callable[[], FastAPI], port: int) -> None:
-    run_server(app_factory(), host=HOST, port=port)
+    app = app_factory()
+    freeze_startup_objects()
+    run_server(app, host=HOST, port=port)
 
 
 def find_free_port() -> int:

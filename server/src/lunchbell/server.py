@@ -1,5 +1,7 @@
 """The production app, and the HTTP server that runs it."""
 
+import gc
+
 import uvicorn
 from fastapi import FastAPI
 
@@ -18,7 +20,15 @@ GRACEFUL_SHUTDOWN_TIMEOUT_SECONDS = 10
 def create_production_app() -> FastAPI:
     settings = Settings()
     clock = SystemClock()
-    return create_app(settings, clock, SmtpMailer(settings, clock), generate_sign_in_code)
+    app = create_app(settings, clock, SmtpMailer(settings, clock), generate_sign_in_code)
+    freeze_startup_objects()
+    return app
+
+
+def freeze_startup_objects() -> None:
+    """Keep the garbage collector from scanning every module and route during long responses."""
+    gc.collect()
+    gc.freeze()
 
 
 def run_server(app: FastAPI | str, *, host: str, port: int, worker_count: int = 1) -> None:
