@@ -72,7 +72,12 @@ def create_app(
     )
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(NoStoreMiddleware)
-    app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_BYTES, compresslevel=4)
+    app.add_middleware(
+        GZipMiddleware,
+        minimum_size=MIN_COMPRESSED_BYTES,
+        compresslevel=4,
+        exclude_content_types=("image/*",),
+    )
     return app
 
 

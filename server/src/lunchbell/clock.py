@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
+from functools import cached_property
 from typing import Protocol
 from zoneinfo import ZoneInfo
 
@@ -23,7 +24,7 @@ class SchoolTime:
     now: datetime
     time_zone: ZoneInfo
 
-    @property
+    @cached_property
     def service_date(self) -> date:
         return self.now.astimezone(self.time_zone).date()
 

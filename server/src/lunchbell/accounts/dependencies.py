@@ -8,7 +8,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from lunchbell.accounts.models import STAFF_ROLES, Role
 from lunchbell.accounts.sessions import AuthenticatedUser, authenticate_user
-from lunchbell.accounts.tokens import TokenClaims, decode_token
+from lunchbell.accounts.tokens import decode_token
 from lunchbell.dependencies import DatabaseConnection
 from lunchbell.errors import ForbiddenError, UnauthorizedError
 
@@ -18,26 +18,26 @@ BearerCredentials = Annotated[
 ]
 
 
-async def get_token_claims(request: Request, bearer: BearerCredentials) -> TokenClaims | None:
-    """Return None for a guest. A malformed token is a 401, never a guest."""
+async def get_optional_user(
+    request: Request, bearer: BearerCredentials, connection: DatabaseConnection
+) -> AuthenticatedUser | None:
+    """Return None for a guest. A malformed or expired token is a 401, never a guest."""
     if bearer is None:
         if "Authorization" in request.headers:
             raise UnauthorizedError
         return None
-    return decode_token(bearer.credentials, request.app.state.settings.secret_key)
-
-
-# Not yet an identity: `authenticate_user` checks that the session is still active.
-OptionalClaims = Annotated[TokenClaims | None, Depends(get_token_claims)]
+    state = request.app.state
+    claims = decode_token(bearer.credentials, state.settings.secret_key)
+    return await authenticate_user(connection, claims=claims, now=state.clock.get_time())
 
 
 async def require_user(
-    request: Request, claims: OptionalClaims, connection: DatabaseConnection
+    request: Request, bearer: BearerCredentials, connection: DatabaseConnection
 ) -> AuthenticatedUser:
-    if claims is None:
+    user = await get_optional_user(request, bearer, connection)
+    if user is None:
         raise UnauthorizedError
-    now = request.app.state.clock.get_time()
-    return await authenticate_user(connection, claims=claims, now=now)
+    return user
 
 
 CurrentUser = Annotated[AuthenticatedUser, Depends(require_user)]

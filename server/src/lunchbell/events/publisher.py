@@ -1,10 +1,10 @@
 """Publishes events to every worker through PostgreSQL's NOTIFY."""
 
 from collections.abc import Iterable
+from dataclasses import dataclass
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from pydantic.dataclasses import dataclass
 from sqlalchemy import ARRAY, Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 

@@ -3,11 +3,16 @@ from uuid import UUID
 
 from fastapi import APIRouter, Header, Query, Request, Response
 
-from lunchbell.accounts.dependencies import DeviceId, OptionalClaims
-from lunchbell.dependencies import CurrentSchoolTime, DatabaseConnection, DatabaseSession
+from lunchbell.accounts.dependencies import BearerCredentials, DeviceId
+from lunchbell.dependencies import (
+    CurrentSchoolTime,
+    DatabaseConnection,
+    DatabaseSession,
+    get_school_time,
+)
 from lunchbell.errors import declare_errors
 from lunchbell.orders import creation, schemas, updates
-from lunchbell.orders.dependencies import CurrentOwner, OrderId, authenticate_owner
+from lunchbell.orders.dependencies import CurrentOwner, OrderId, get_order_owner
 from lunchbell.orders.pagination import CURSOR_PATTERN, format_cursor, parse_cursor
 from lunchbell.orders.queries import list_visible_orders
 from lunchbell.orders.serializers import serialize_order
@@ -22,15 +27,15 @@ async def create_order(
     body: schemas.OrderCreate,
     request: Request,
     response: Response,
-    claims: OptionalClaims,
+    bearer: BearerCredentials,
     device_id: DeviceId,
-    school_time: CurrentSchoolTime,
     idempotency_key: Annotated[UUID | None, Header(alias="Idempotency-Key")] = None,
 ) -> schemas.Order:
     state = request.app.state
-    # As dependencies, the transaction and the owner would add a tenth to an order's CPU time.
+    # Resolving the time, connection and owner as dependencies adds a tenth to an order's CPU time.
+    school_time = await get_school_time(request)
     async with state.database.begin_core_transaction() as connection:
-        owner = await authenticate_owner(claims, device_id, connection, school_time)
+        owner = await get_order_owner(request, bearer, device_id, connection)
         attempt = creation.OrderAttempt(body, owner, idempotency_key, school_time)
         order, is_replay = await creation.create_order(
             connection, attempt, catalog_cache=state.catalog_cache
