@@ -18,6 +18,7 @@ def build_settings(**overrides):
     defaults = {
         "database_pool_size": 5,
         "database_timeout_seconds": 120,
+        "database_statement_timeout_seconds": 120,
         "secret_key": "a-secret-key-that-only-the-tests-use",
         "school_name": "Westview High",
         "school_email_domain": "westview.example",

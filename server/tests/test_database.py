@@ -35,3 +35,12 @@ async def test_exhausted_pool_is_reported_as_unavailable(database_url):
     async with database.begin_transaction():
         with pytest.raises(DatabaseUnavailableError):
             await run_query(database)
+
+
+async def test_connection_timeout_does_not_limit_transaction(database_url):
+    database = Database(build_settings(database_url=database_url, database_timeout_seconds=2))
+
+    transaction_id = await run_query(database, delay_seconds=2.1)
+    await database.close_connections()
+
+    assert transaction_id > 0

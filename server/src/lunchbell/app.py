@@ -52,7 +52,9 @@ def create_app(
     settings: Settings, clock: Clock, mailer: Mailer, code_generator: CodeGenerator
 ) -> FastAPI:
     app = create_api()
-    database = Database(settings)
+    database = Database(
+        settings, statement_timeout_seconds=settings.database_statement_timeout_seconds
+    )
     app.state.settings = settings
     app.state.clock = clock
     app.state.database = database

@@ -7,7 +7,7 @@ from contextlib import asynccontextmanager
 
 import asyncpg
 from pydantic_core import from_json, to_json
-from sqlalchemy import exc
+from sqlalchemy import ExceptionContext, event, exc
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession, create_async_engine
 
 from lunchbell.errors import DatabaseUnavailableError
@@ -15,25 +15,45 @@ from lunchbell.settings import DatabaseSettings
 
 logger = logging.getLogger(__name__)
 
+# After it, PostgreSQL releases the locks of a worker that the network has cut off.
+IDLE_TRANSACTION_TIMEOUT = "30s"
 
-async def open_connection(settings: DatabaseSettings) -> "asyncpg.Connection[asyncpg.Record]":
+
+async def open_connection(
+    settings: DatabaseSettings, *, statement_timeout_seconds: float | None = None
+) -> "asyncpg.Connection[asyncpg.Record]":
     """Connect through asyncpg, which understands libpq's URL parameters such as `sslmode`."""
     try:
         return await asyncpg.connect(
-            settings.database_url, timeout=settings.database_timeout_seconds
+            settings.database_url,
+            timeout=settings.database_timeout_seconds,
+            command_timeout=statement_timeout_seconds,
+            server_settings={"idle_in_transaction_session_timeout": IDLE_TRANSACTION_TIMEOUT},
         )
     except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
         logger.warning("Cannot connect to DATABASE_URL: %r", error)
         raise DatabaseUnavailableError from error
 
 
+def handle_statement_timeout(context: ExceptionContext) -> None:
+    if isinstance(context.original_exception, TimeoutError):
+        logger.warning("A statement exceeded DATABASE_STATEMENT_TIMEOUT_SECONDS")
+        # A network fault that drops one connection silently has dropped the others too.
+        context.invalidate_pool_on_disconnect = True
+        raise DatabaseUnavailableError
+
+
 class Database:
     """A pool of connections to `settings.database_url`, opened on first use."""
 
-    def __init__(self, settings: DatabaseSettings) -> None:
+    def __init__(
+        self, settings: DatabaseSettings, *, statement_timeout_seconds: float | None = None
+    ) -> None:
         self.engine = create_async_engine(
             "postgresql+asyncpg://",
-            async_creator=lambda: open_connection(settings),
+            async_creator=lambda: open_connection(
+                settings, statement_timeout_seconds=statement_timeout_seconds
+            ),
             pool_size=settings.database_pool_size,
             max_overflow=0,
             # Parameters hold names and emails, which must stay out of logged errors.
@@ -42,6 +62,7 @@ class Database:
             json_serializer=lambda value: to_json(value).decode(),
             json_deserializer=from_json,
         )
+        event.listen(self.engine.sync_engine, "handle_error", handle_statement_timeout)
         self._timeout_seconds = settings.database_timeout_seconds
         # The pool gives a returned connection to whoever asks first, so in a burst new requests
         # would starve waiting ones. A semaphore of the same size admits them in arrival order.
@@ -56,27 +77,25 @@ class Database:
     @asynccontextmanager
     async def begin_core_transaction(self) -> AsyncIterator[AsyncConnection]:
         """Like `begin_transaction`, but without the CPU time that the ORM adds."""
-        await self._acquire_semaphore()
         try:
-            async with self.engine.connect() as connection:
+            async with (
+                asyncio.timeout(self._timeout_seconds) as connection_timeout,
+                self._semaphore,
+                self.engine.connect() as connection,
+            ):
+                connection_timeout.reschedule(None)
                 yield connection
                 await connection.commit()
+        except TimeoutError as error:
+            logger.warning("No connection was available within DATABASE_TIMEOUT_SECONDS")
+            raise DatabaseUnavailableError from error
         except exc.DBAPIError as error:
             if error.connection_invalidated:
                 raise DatabaseUnavailableError from error
             raise
-        finally:
-            self._semaphore.release()
 
     async def close_connections(self) -> None:
         await self.engine.dispose()
-
-    async def _acquire_semaphore(self) -> None:
-        try:
-            async with asyncio.timeout(self._timeout_seconds):
-                await self._semaphore.acquire()
-        except TimeoutError as error:
-            raise DatabaseUnavailableError from error
 
 
 @asynccontextmanager

@@ -22,6 +22,9 @@ class DatabaseSettings(BaseSettings):
 
 
 class Settings(DatabaseSettings):
+    # Closing the connection takes up to 2 seconds more, and the app waits for 10.
+    database_statement_timeout_seconds: PositiveFloat = 5
+
     secret_key: Annotated[SecretStr, Field(min_length=32)]
 
     school_name: str

@@ -5,7 +5,7 @@ from websockets.asyncio.client import connect
 
 from lunchbell.app import create_app
 from lunchbell.events import stream
-from lunchbell.events.publisher import Event, publish_events
+from lunchbell.events.publisher import MENU_EVENT, publish_events
 from tests.events.helpers import build_credentials, receive_event
 from tests.fakes import create_sequential_code_generator
 from tests.loopback import serve_on_loopback
@@ -53,7 +53,7 @@ def subscribe_client(open_socket):
 def publish_menu_event(database):
     async def publish_menu_event():
         async with database.begin_transaction() as session:
-            await publish_events(session, Event(type="menu"))
+            await publish_events(session, MENU_EVENT)
 
     return publish_menu_event
 
