@@ -19,8 +19,8 @@ from lunchbell.coalesced_query import CoalescedQuery
 from lunchbell.database import Database
 from lunchbell.error_handler import add_error_handler
 from lunchbell.errors import declare_errors
-from lunchbell.events import router as events
 from lunchbell.events.listener import EventListener
+from lunchbell.events.router import stream_events
 from lunchbell.events.schemas import ServerEvent
 from lunchbell.jobs import schedule_jobs
 from lunchbell.mailer import Mailer
@@ -101,8 +101,10 @@ def create_api() -> FastAPI:
     )
     add_error_handler(app)
     # Routers are tried in order, so the most requested come first.
-    for module in (orders, staff_orders, menu, schedule, health, accounts, reports, events):
+    for module in (orders, staff_orders, menu, schedule, health, accounts, reports):
         app.include_router(module.router)
+    # Starlette's own route, because FastAPI's holds dependency state for each open socket.
+    app.router.add_websocket_route("/events", stream_events)
     return app
 
 

@@ -1,7 +1,7 @@
 import asyncio
 from contextlib import aclosing, suppress
 
-from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
+from fastapi import WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 
 from lunchbell.accounts.tokens import decode_token
@@ -17,10 +17,7 @@ MESSAGES_BY_TYPE = {
     event_type: ServerEvent(type=event_type).model_dump_json() for event_type in EventType
 }
 
-router = APIRouter()
 
-
-@router.websocket("/events")
 async def stream_events(websocket: WebSocket) -> None:
     await websocket.accept()
     try:
