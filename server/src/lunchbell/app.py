@@ -111,7 +111,10 @@ def create_api() -> FastAPI:
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     state = app.state
+    # Without the requests' statement timeout, which a large backlog would exceed on every run.
+    job_database = Database(state.settings)
     async with state.event_listener.run_in_background():
-        with schedule_jobs(state.database, state.clock, state.settings.school_time_zone):
+        with schedule_jobs(job_database, state.clock, state.settings.school_time_zone):
             yield
+    await job_database.close_connections()
     await state.database.close_connections()

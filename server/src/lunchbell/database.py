@@ -17,18 +17,25 @@ logger = logging.getLogger(__name__)
 
 # After it, PostgreSQL releases the locks of a worker that the network has cut off.
 IDLE_TRANSACTION_TIMEOUT = "30s"
+# How long past the statement timeout a worker waits for PostgreSQL to report it.
+RESPONSE_GRACE_SECONDS = 1
 
 
 async def open_connection(
     settings: DatabaseSettings, *, statement_timeout_seconds: float | None = None
 ) -> "asyncpg.Connection[asyncpg.Record]":
     """Connect through asyncpg, which understands libpq's URL parameters such as `sslmode`."""
+    server_settings = {"idle_in_transaction_session_timeout": IDLE_TRANSACTION_TIMEOUT}
+    response_timeout_seconds = None
+    if statement_timeout_seconds is not None:
+        server_settings["statement_timeout"] = f"{statement_timeout_seconds}s"
+        response_timeout_seconds = statement_timeout_seconds + RESPONSE_GRACE_SECONDS
     try:
         return await asyncpg.connect(
             settings.database_url,
             timeout=settings.database_timeout_seconds,
-            command_timeout=statement_timeout_seconds,
-            server_settings={"idle_in_transaction_session_timeout": IDLE_TRANSACTION_TIMEOUT},
+            command_timeout=response_timeout_seconds,
+            server_settings=server_settings,
         )
     except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
         logger.warning("Cannot connect to DATABASE_URL: %r", error)
@@ -36,8 +43,12 @@ async def open_connection(
 
 
 def handle_statement_timeout(context: ExceptionContext) -> None:
-    if isinstance(context.original_exception, TimeoutError):
+    error = context.original_exception
+    if isinstance(error.__cause__, asyncpg.QueryCanceledError):
         logger.warning("A statement exceeded DATABASE_STATEMENT_TIMEOUT_SECONDS")
+        raise DatabaseUnavailableError
+    if isinstance(error, TimeoutError):
+        logger.warning("DATABASE_URL stopped responding")
         # A network fault that drops one connection silently has dropped the others too.
         context.invalidate_pool_on_disconnect = True
         raise DatabaseUnavailableError
@@ -87,7 +98,7 @@ class Database:
                 yield connection
                 await connection.commit()
         except TimeoutError as error:
-            logger.warning("No connection was available within DATABASE_TIMEOUT_SECONDS")
+            logger.warning("DATABASE_TIMEOUT_SECONDS expired: the pool is busy or the host is down")
             raise DatabaseUnavailableError from error
         except exc.DBAPIError as error:
             if error.connection_invalidated:

@@ -22,7 +22,7 @@ class DatabaseSettings(BaseSettings):
 
 
 class Settings(DatabaseSettings):
-    # Closing the connection takes up to 2 seconds more, and the app waits for 10.
+    # Abandoning an unresponsive connection takes 3 seconds more, and the app waits for 10.
     database_statement_timeout_seconds: PositiveFloat = 5
 
     secret_key: Annotated[SecretStr, Field(min_length=32)]
