@@ -1,11 +1,15 @@
 import asyncio
+from contextlib import suppress
+from datetime import date
 
 import pytest
 from sqlalchemy import func, select
 
-from lunchbell.database import Database
+from lunchbell.database import Database, open_session
 from lunchbell.errors import DatabaseUnavailableError
+from lunchbell.orders.models import OrderCounter
 from tests.factories import build_settings
+from tests.helpers import list_rows
 
 
 async def run_query(database, delay_seconds=0):
@@ -44,3 +48,13 @@ async def test_connection_timeout_does_not_limit_transaction(database_url):
     await database.close_connections()
 
     assert transaction_id > 0
+
+
+async def test_error_after_session_ends_rolls_back_its_writes(database):
+    with suppress(RuntimeError):
+        async with database.begin_core_transaction() as connection:
+            async with open_session(connection) as session:
+                session.add(OrderCounter(service_date=date(2027, 1, 13), last_order_number=1))
+            raise RuntimeError
+
+    assert await list_rows(database, OrderCounter) == []

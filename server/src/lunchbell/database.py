@@ -111,8 +111,10 @@ class Database:
 
 @asynccontextmanager
 async def open_session(connection: AsyncConnection) -> AsyncIterator[AsyncSession]:
-    """Yield an ORM session that shares the transaction of `connection`."""
-    async with AsyncSession(connection, expire_on_commit=False) as session:
+    """Yield an ORM session in the transaction of `connection`, and flush it when the block ends."""
+    # Otherwise the session would begin a transaction of its own, and roll it back on closing.
+    if not connection.in_transaction():
+        await connection.begin()
+    async with AsyncSession(connection) as session:
         yield session
-        # Only flushes if `connection` began the transaction, and leaves the commit to it.
-        await session.commit()
+        await session.flush()
