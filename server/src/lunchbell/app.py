@@ -74,12 +74,7 @@ def create_app(
     )
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(NoStoreMiddleware)
-    app.add_middleware(
-        GZipMiddleware,
-        minimum_size=MIN_COMPRESSED_BYTES,
-        compresslevel=4,
-        exclude_content_types=("image/*",),
-    )
+    app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_BYTES, compresslevel=4)
     return app
 
 

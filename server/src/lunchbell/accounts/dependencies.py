@@ -31,10 +31,10 @@ async def get_optional_user(
     return await authenticate_user(connection, claims=claims, now=state.clock.get_time())
 
 
-async def require_user(
-    request: Request, bearer: BearerCredentials, connection: DatabaseConnection
-) -> AuthenticatedUser:
-    user = await get_optional_user(request, bearer, connection)
+OptionalUser = Annotated[AuthenticatedUser | None, Depends(get_optional_user)]
+
+
+async def require_user(user: OptionalUser) -> AuthenticatedUser:
     if user is None:
         raise UnauthorizedError
     return user

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Header, Query, Request, Response
 
-from lunchbell.accounts.dependencies import BearerCredentials, DeviceId
+from lunchbell.accounts.dependencies import BearerCredentials, DeviceId, get_optional_user
 from lunchbell.dependencies import (
     CurrentSchoolTime,
     DatabaseConnection,
@@ -35,7 +35,8 @@ async def create_order(
     # Resolving the time, connection and owner as dependencies adds a tenth to an order's CPU time.
     school_time = await get_school_time(request)
     async with state.database.begin_core_transaction() as connection:
-        owner = await get_order_owner(request, bearer, device_id, connection)
+        user = await get_optional_user(request, bearer, connection)
+        owner = await get_order_owner(user, device_id)
         attempt = creation.OrderAttempt(body, owner, idempotency_key, school_time)
         order, is_replay = await creation.create_order(
             connection, attempt, catalog_cache=state.catalog_cache
