@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from tests.factories import build_order_line
@@ -60,3 +62,11 @@ async def test_bulk_action_has_no_statement_per_order(
     ]
 
     assert counts[0] == counts[1]
+
+
+async def test_concurrent_availability_requests_share_statements(client, count_statements):
+    single_count = await count_statements(client.get("/availability"))
+
+    requests = asyncio.gather(*(client.get("/availability") for _ in range(10)))
+
+    assert await count_statements(requests) == single_count
