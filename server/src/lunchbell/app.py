@@ -6,6 +6,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.openapi.constants import REF_TEMPLATE
+from fastapi.telemetry import TelemetryConfig
 from pydantic.json_schema import JsonSchemaValue, models_json_schema
 
 from lunchbell import health
@@ -37,6 +38,8 @@ from lunchbell.settings import Settings
 
 # A smaller response fits in one network packet, so compressing it saves no time.
 MIN_COMPRESSED_BYTES = 1400
+# OpenTelemetry would record exception messages, which can quote personal data.
+DISABLED_TELEMETRY = TelemetryConfig(tracing=False, metrics=False, logs=False, auto_configure=False)
 
 
 class LunchbellApi(FastAPI):
@@ -91,8 +94,7 @@ def create_api() -> FastAPI:
         # Both documentation pages load their scripts from a CDN.
         docs_url=None,
         redoc_url=None,
-        # OpenTelemetry would record exception messages, which can quote personal data.
-        telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
+        telemetry=DISABLED_TELEMETRY,
     )
     add_error_handler(app)
     # Routers are tried in order, so the most requested come first.
