@@ -8,10 +8,11 @@ from lunchbell.errors import DatabaseUnavailableError
 
 
 class BlockingQuery:
-    """Returns the number of each run, once `released` is set."""
+    """Returns the number of each run, or raises `error`, once `released` is set."""
 
     def __init__(self):
         self.run_count = 0
+        self.error = None
         self.started = asyncio.Event()
         self.released = asyncio.Event()
 
@@ -19,6 +20,8 @@ class BlockingQuery:
         self.run_count += 1
         self.started.set()
         await self.released.wait()
+        if self.error:
+            raise self.error
         return self.run_count
 
 
@@ -56,6 +59,18 @@ async def test_cancelled_caller_does_not_cancel_run(query, get_result):
     query.released.set()
 
     assert await other_call == 1
+
+
+async def test_waiting_caller_shares_failure_of_started_run(query, get_result):
+    earlier_call = asyncio.create_task(get_result())
+    await query.started.wait()
+
+    later_call = asyncio.create_task(get_result())
+    query.error = DatabaseUnavailableError()
+    query.released.set()
+    await asyncio.gather(earlier_call, later_call, return_exceptions=True)
+
+    assert (later_call.exception(), query.run_count) == (query.error, 1)
 
 
 async def test_connection_failure_is_not_reused(database, query, get_result):
